@@ -1,0 +1,4 @@
+/** Published on the bidder's `user:{id}` channel when the charge for a winning bid has its answer. */
+export type SettlementEvent =
+  | { type: 'auction_won'; auctionId: string; orderId: string; title: string; totalCents: number }
+  | { type: 'payment_declined'; auctionId: string; title: string; reason: string };

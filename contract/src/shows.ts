@@ -1,0 +1,181 @@
+import * as z from 'zod';
+import { publicUserSchema } from './accounts';
+import { auctionStateSchema } from './auctions';
+import { categorySchema } from './categories';
+import { chatTextSchema } from './chat';
+import {
+  createPageSchema,
+  createTextSchema,
+  emptySchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from './common';
+import { defineEndpoints } from './endpoint';
+import { priceCentsSchema, shippingCentsSchema } from './money';
+import { photoUrlSchema } from './photos';
+
+export const MAX_LOTS_PER_SHOW = 1000;
+const DURATION_MESSAGE = 'Choose 10 to 120 seconds.';
+
+export const lotInputSchema = z.object({
+  title: createTextSchema(80, 'Say what the lot is.'),
+  startCents: priceCentsSchema,
+  durationSec: z.int(DURATION_MESSAGE).min(10, DURATION_MESSAGE).max(120, DURATION_MESSAGE),
+  photoUrl: photoUrlSchema.nullable().default(null),
+  suddenDeath: z.boolean().default(false).describe('Late bids do not extend the lot.'),
+});
+export type LotInput = z.output<typeof lotInputSchema>;
+
+const lotInputsSchema = z.array(lotInputSchema).max(MAX_LOTS_PER_SHOW, 'A show holds at most 1,000 lots.');
+
+export const showInputSchema = z.object({
+  title: createTextSchema(80, 'Give your show a title.'),
+  category: categorySchema,
+  scheduledAt: timestampSchema.nullish().describe('Omit it for a show that starts now.'),
+  thumbnailUrl: photoUrlSchema.nullable().default(null),
+  firstItemShippingCents: shippingCentsSchema.default(0),
+  furtherItemShippingCents: shippingCentsSchema.default(0),
+  lots: lotInputsSchema.default([]),
+});
+export type ShowInput = z.output<typeof showInputSchema>;
+
+const lotSchema = auctionStateSchema.extend({
+  id: idSchema,
+  showId: idSchema,
+  title: z.string(),
+  photoUrl: z.string().nullable(),
+  durationSec: z.int(),
+  suddenDeath: z.boolean(),
+  order: z.int().describe('The 1-based position in the show.'),
+  winnerId: idSchema.nullable(),
+});
+export type Lot = z.infer<typeof lotSchema>;
+
+/** What `show_updated` carries. */
+const showStateSchema = z.object({
+  id: idSchema,
+  version: z.int(),
+  hostId: idSchema,
+  title: z.string(),
+  category: categorySchema,
+  status: z.enum(['scheduled', 'live', 'ended']),
+  scheduledAt: timestampSchema,
+  thumbnailUrl: z.string().nullable(),
+  firstItemShippingCents: z.int(),
+  furtherItemShippingCents: z.int(),
+  pinnedMessage: z.string().nullable(),
+  lotCount: z.int(),
+  isEnding: z.boolean().describe('The host has ended the show, and its last lot is running out.'),
+  isStreaming: z.boolean().describe("The host's video is reaching the provider."),
+  whepUrl: z.string(),
+  playbackUrl: z.string().describe('HLS, for viewers whose WebRTC cannot connect.'),
+});
+export type ShowState = z.infer<typeof showStateSchema>;
+
+const showSummarySchema = showStateSchema.extend({ host: publicUserSchema, viewerCount: z.int() });
+export type ShowSummary = z.infer<typeof showSummarySchema>;
+
+const showSchema = showSummarySchema.extend({
+  lots: z.array(lotSchema),
+  ingestUrl: z.string().optional().describe('The secret WHIP address. Only the host receives it.'),
+});
+export type Show = z.infer<typeof showSchema>;
+
+export type ShowEvent =
+  | { type: 'show_updated'; show: ShowState }
+  | { type: 'lot_open'; lotId: string; endsAt: string | null; lot: Lot }
+  /** `versions` holds the committed version of the show and of its current lots, by id. */
+  | { type: 'heartbeat'; viewerCount: number; versions: Record<string, number> };
+
+const showListQuerySchema = pageQuerySchema.extend({
+  status: showStateSchema.shape.status.default('live'),
+  category: categorySchema.optional(),
+  hostId: idSchema.optional(),
+});
+export type ShowListQuery = z.output<typeof showListQuerySchema>;
+
+const hostAction = { method: 'POST', access: 'user', params: idParamsSchema } as const;
+
+export const showEndpoints = defineEndpoints({
+  listShows: {
+    method: 'GET',
+    path: '/api/shows',
+    summary: 'List live shows by audience, scheduled shows by start, or ended shows by recency',
+    access: 'public',
+    query: showListQuerySchema,
+    response: createPageSchema(showSummarySchema),
+  },
+  getShow: {
+    method: 'GET',
+    path: '/api/shows/:id',
+    summary: 'Get a show',
+    access: 'public',
+    params: idParamsSchema,
+    query: z.object({
+      lots: z
+        .enum(['all', 'current'])
+        .default('all')
+        .describe('`current`: the latest opened lot, and lots being settled.'),
+    }),
+    response: showSchema,
+  },
+  createShow: {
+    method: 'POST',
+    path: '/api/shows',
+    summary: 'Create a show',
+    access: 'user',
+    body: showInputSchema,
+    response: showSchema,
+  },
+  startShow: { ...hostAction, path: '/api/shows/:id/start', summary: 'Go live', response: showSchema },
+  endShow: {
+    ...hostAction,
+    path: '/api/shows/:id/end',
+    summary: 'End or cancel a show',
+    response: showSchema,
+  },
+  openNextLot: {
+    ...hostAction,
+    path: '/api/shows/:id/next-lot',
+    summary: 'Open the first queued lot',
+    response: lotSchema,
+  },
+  pinMessage: {
+    ...hostAction,
+    path: '/api/shows/:id/pin',
+    summary: 'Pin a message, or unpin with null',
+    body: z.object({ text: chatTextSchema.nullable() }),
+    response: emptySchema,
+  },
+  addLots: {
+    ...hostAction,
+    path: '/api/shows/:id/lots',
+    summary: 'Add lots to the end of the queue',
+    body: z.object({ lots: lotInputsSchema }),
+    response: showSchema,
+  },
+  moveLot: {
+    ...hostAction,
+    path: '/api/lots/:id/move',
+    summary: 'Move a queued lot to a 0-based index among the queued lots',
+    body: z.object({ queueIndex: z.int().min(0).max(MAX_LOTS_PER_SHOW) }),
+    response: emptySchema,
+  },
+  updateLot: {
+    ...hostAction,
+    method: 'PUT',
+    path: '/api/lots/:id',
+    summary: 'Edit a queued lot',
+    body: lotInputSchema,
+    response: emptySchema,
+  },
+  removeLot: {
+    ...hostAction,
+    method: 'DELETE',
+    path: '/api/lots/:id',
+    summary: 'Remove a queued lot',
+    response: emptySchema,
+  },
+});

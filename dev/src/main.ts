@@ -1,0 +1,55 @@
+import { parseArgs } from 'node:util';
+import { parseSettings, settingsSchema } from '@lca/server/platform/settings';
+import { closeOnSignal, runEntryPoint } from '@lca/server/platform/startup-error';
+import getFreePort from 'get-port';
+import { ensureDevDatabase, getDatabaseUrl } from './databases';
+import { startEnvironment } from './environment';
+import { startMetro } from './expo';
+import { startSamples } from './samples/start-samples';
+import { TEST_CARD_DESCRIPTIONS } from './stand-ins/gateway/test-cards';
+import { INBOX_PATH } from './stand-ins/inbox';
+
+function printAddresses(url: string, isApiOnly: boolean): void {
+  const testCards = Object.entries(TEST_CARD_DESCRIPTIONS).map(
+    ([number, description]) => `    ${number}  ${description}`,
+  );
+  console.log(`
+Live Card Auction is running.
+
+  ${isApiOnly ? `API    ${url}/api/openapi.json` : `App    ${url}`}
+  Inbox  ${url}${INBOX_PATH}
+
+  Test cards
+${testCards.join('\n')}
+`);
+}
+
+await runEntryPoint(async () => {
+  const { values: flags } = parseArgs({
+    options: { empty: { type: 'boolean', default: false }, 'api-only': { type: 'boolean', default: false } },
+  });
+  const { HOST: host, PORT: port } = parseSettings(
+    settingsSchema.pick({ HOST: true, PORT: true }),
+    process.env,
+  );
+  await ensureDevDatabase();
+
+  const metroUrl = flags['api-only']
+    ? undefined
+    : `http://localhost:${await getFreePort({ host: 'localhost' })}`;
+  const environment = await startEnvironment({
+    databaseUrl: getDatabaseUrl(),
+    host,
+    port,
+    metroUrl,
+    variables: process.env,
+  });
+  closeOnSignal(environment.close);
+
+  if (metroUrl) console.log('Building the app. The first build takes about half a minute.');
+  await Promise.all([
+    metroUrl && startMetro(metroUrl, environment.url),
+    !flags.empty && startSamples(environment),
+  ]);
+  printAddresses(environment.url, flags['api-only']);
+});

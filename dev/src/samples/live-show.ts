@@ -1,0 +1,88 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { showEndpoints, type Show } from '@lca/contract/shows';
+import { startShow, uploadPhoto, type Account } from '../api-actions';
+import type { Environment } from '../environment';
+import { connectSocket } from '../socket-client';
+import { playAudience } from './audience';
+import { playClip } from './clip';
+import { renderSlabPhoto } from './slab-art';
+
+const LOT_COUNT = 240;
+const PAUSE_BETWEEN_LOTS_MS = 3000;
+const LOT_TITLES = [
+  '1989 Upper Deck Griffey #1',
+  '1993 SP Jeter #279',
+  '2018 Topps Update Ohtani #US1',
+  '2003 Topps Chrome Wade #115',
+  '2000 Bowman Brady #236',
+  '2011 Topps Update Trout #US175',
+];
+
+async function startSampleShow(host: Account): Promise<Show> {
+  const { items: staleShows } = await host.call(showEndpoints.listShows, {
+    query: { hostId: host.id, status: 'live' },
+  });
+  for (const { id } of staleShows) await host.call(showEndpoints.endShow, { params: { id } });
+
+  const distinctLots = await Promise.all(
+    LOT_TITLES.map(async (title, index) => {
+      const photoUrl = await uploadPhoto(host, await renderSlabPhoto((205 + index * 55) % 360));
+      return { title, photoUrl, startCents: 100, durationSec: 15 };
+    }),
+  );
+  const lots = Array.from({ length: LOT_COUNT / distinctLots.length }, () => distinctLots).flat();
+  const show = await startShow(host, {
+    title: 'Sample show: $1 starts',
+    lots,
+    firstItemShippingCents: 450,
+    furtherItemShippingCents: 50,
+  });
+  await host.call(showEndpoints.pinMessage, {
+    params: { id: show.id },
+    body: { text: 'A sample show with sample bidders. No real money moves.' },
+  });
+  return show;
+}
+
+async function runShow(
+  { url, relay, server }: Environment,
+  show: Show,
+  host: Account,
+  audience: Account[],
+): Promise<void> {
+  const signal = server.scheduler.stopSignal;
+  const sockets = await Promise.all(
+    audience.map(({ token }) => connectSocket(url, { token, channel: `show:${show.id}` })),
+  );
+  const stopClip = playClip(relay.startBroadcast(show.id));
+  try {
+    for (let openedCount = 0; openedCount < show.lotCount; openedCount++) {
+      await host.call(showEndpoints.openNextLot, { params: { id: show.id } });
+      await playAudience(audience, show.id, signal);
+      await sleep(PAUSE_BETWEEN_LOTS_MS, undefined, { signal });
+    }
+  } finally {
+    stopClip();
+    for (const socket of sockets) socket.close();
+  }
+}
+
+/** Resolves when the sample show is live. It then runs in the background, and starts over after its last lot. */
+export async function startSampleLiveShow(
+  environment: Environment,
+  host: Account,
+  audience: Account[],
+): Promise<void> {
+  const { scheduler } = environment.server;
+  let show = await startSampleShow(host);
+  scheduler.runInBackground('run-sample-show', async () => {
+    try {
+      for (;;) {
+        await runShow(environment, show, host, audience);
+        show = await startSampleShow(host);
+      }
+    } catch (error) {
+      if (!scheduler.stopSignal.aborted) throw error;
+    }
+  });
+}

@@ -1,0 +1,46 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { addSecondsToNow } from '@lca/server/platform/database/database';
+import { createTemporaryDatabase } from '../databases';
+import { startEnvironment, type Environment, type EnvironmentOptions } from '../environment';
+
+/** An environment with its own database and photo directory, which `close` deletes. */
+export async function startTestEnvironment(
+  options: Omit<EnvironmentOptions, 'databaseUrl'> = {},
+): Promise<Environment> {
+  const database = await createTemporaryDatabase();
+  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'lca-photos-'));
+  const environment = await startEnvironment({
+    ...options,
+    databaseUrl: database.url,
+    settings: {
+      PASSWORD_HASH_COST: 4,
+      DATABASE_POOL_SIZE: 8,
+      PHOTO_DIR: photoDirectory,
+      ...options.settings,
+    },
+  });
+  return {
+    ...environment,
+    async close() {
+      await environment.close();
+      await database.drop();
+      await rm(photoDirectory, { recursive: true });
+    },
+  };
+}
+
+/** Moves an auction's end, so that a test need not wait for it. The server then closes it as usual. */
+export async function setAuctionTimeLeft(
+  { server }: Environment,
+  auctionId: string,
+  timeLeftSec: number,
+): Promise<void> {
+  await server.db
+    .updateTable('auctions')
+    .set((eb) => ({ endsAt: addSecondsToNow(timeLeftSec), version: eb('version', '+', 1) }))
+    .where('id', '=', auctionId)
+    .execute();
+  await server.scheduler.runSweep('schedule-auction-closes');
+}

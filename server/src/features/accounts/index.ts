@@ -1,0 +1,5 @@
+export { findAddress, removeAddress, saveAddress } from './addresses';
+export { createAuthenticator } from './authenticator';
+export { registerAccounts } from './register';
+export { endSessions, startSession } from './sessions';
+export { getPublicUser, getUser, loadPublicUsers, promoteToModerator } from './users';

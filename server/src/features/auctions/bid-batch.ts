@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+import type { BidReceipt } from '@lca/contract/auctions';
+import { getMinimumBidCents } from '@lca/contract/increments';
+import { sql, type Insertable } from 'kysely';
+import { NOW, readDatabaseTime, type Queryable, type Transaction } from '../../platform/database/database';
+import type { AuctionKind, Bids } from '../../platform/database/schema.generated';
+import { createNotFoundError } from '../../platform/http/errors';
+import { findLeaderHandle, lockAuction, publishAuctionEvent, saveAuction, type Auction } from './auction';
+import {
+  createBidRefusal,
+  decideBid,
+  type BidAcceptance,
+  type BidRefusal,
+  type BidRequest,
+} from './decide-bid';
+
+export type BidOutcome = { receipt: BidReceipt } | { refusal: BidRefusal };
+
+/** Returns why `bidderId` may not commit to paying up to `maxCents`, or null. */
+export type BidderCheck = (bidderId: string, maxCents: number) => BidRefusal | null;
+
+/** Loads, once per batch, what other features know about the bidders. */
+export type LoadBidderCheck = (
+  tx: Transaction,
+  auction: Auction,
+  bidderIds: string[],
+) => Promise<BidderCheck>;
+
+export interface BidHooks {
+  loadBidderCheck: LoadBidderCheck;
+  /** Runs once per batch that moved the price. `outbidUserIds` led during the batch and no longer do. */
+  onPriceChanged: (tx: Transaction, auction: Auction, outbidUserIds: string[]) => Promise<void>;
+}
+
+export interface AuctionKey {
+  kind: AuctionKind;
+  id: string;
+}
+
+type ReceiptsById = Map<string, { bidderId: string; receipt: BidReceipt | null }>;
+
+async function findReceipts(db: Queryable, auctionId: string, requests: BidRequest[]): Promise<ReceiptsById> {
+  const rows = await db
+    .selectFrom('bids')
+    .select(['id', 'bidderId', sql<BidReceipt | null>`receipt`.as('receipt')])
+    .where('auctionId', '=', auctionId)
+    .where('id', '=', sql<string>`any(${requests.map((request) => request.id)})`)
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+function findRepeatOutcome(receipts: ReceiptsById, request: BidRequest): BidOutcome | null {
+  const first = receipts.get(request.id);
+  if (!first) return null;
+  if (first.bidderId === request.bidderId && first.receipt) return { receipt: first.receipt };
+  return { refusal: createBidRefusal('id_in_use', "That bid didn't go through. Please try again.") };
+}
+
+function buildReceipt(id: string, { auction, bid }: BidAcceptance, now: Date): BidReceipt {
+  return {
+    id,
+    amountCents: bid.amountCents,
+    maxCents: bid.maxCents,
+    createdAt: now.toISOString(),
+    isLeading: auction.leaderId === bid.bidderId,
+    minimumCents: getMinimumBidCents(auction),
+    currentCents: auction.currentCents,
+    endsAt: auction.endsAt?.toISOString() ?? null,
+    bidCount: auction.bidCount,
+    version: auction.version,
+  };
+}
+
+function buildRows({ auction, bid, automaticBids }: BidAcceptance, receipt: BidReceipt): Insertable<Bids>[] {
+  const common = { auctionId: auction.id, createdAt: receipt.createdAt };
+  return [
+    { ...common, ...bid, id: receipt.id, receipt: JSON.stringify(receipt) },
+    ...automaticBids.map((automaticBid) => ({ ...common, ...automaticBid, id: randomUUID(), receipt: null })),
+  ];
+}
+
+/** Locks the auction, reads the clock, decides `requests` in order, and writes the accepted ones together. */
+export async function placeBids(
+  tx: Transaction,
+  hooks: BidHooks,
+  key: AuctionKey,
+  requests: BidRequest[],
+): Promise<BidOutcome[]> {
+  const lockedAuction = await lockAuction(tx, key.id);
+  if (lockedAuction?.kind !== key.kind) throw createNotFoundError(key.kind);
+  const now = await readDatabaseTime(tx);
+  const receipts = await findReceipts(tx, key.id, requests);
+  const checkBidder = await hooks.loadBidderCheck(
+    tx,
+    lockedAuction,
+    requests.map((request) => request.bidderId),
+  );
+
+  let auction = lockedAuction;
+  let leaderHandle = await findLeaderHandle(tx, auction);
+  const rows: Insertable<Bids>[] = [];
+  const formerLeaderIds = new Set<string>();
+
+  function placeBid(request: BidRequest): BidOutcome {
+    const decision = decideBid(auction, request, now);
+    if ('refusal' in decision) return decision;
+    const refusal = checkBidder(request.bidderId, request.maxCents ?? request.amountCents);
+    if (refusal) return { refusal };
+
+    if (auction.leaderId) formerLeaderIds.add(auction.leaderId);
+    auction = decision.auction;
+    if (auction.leaderId === request.bidderId) leaderHandle = request.bidderHandle;
+    if (decision.bid.kind === 'manual') publishAuctionEvent(tx, 'bid', auction, leaderHandle);
+    if (decision.bid.kind === 'pre_bid') publishAuctionEvent(tx, 'lot_updated', auction, null);
+
+    const receipt = buildReceipt(request.id, decision, now);
+    receipts.set(request.id, { bidderId: request.bidderId, receipt });
+    rows.push(...buildRows(decision, receipt));
+    return { receipt };
+  }
+
+  const outcomes = requests.map((request) => findRepeatOutcome(receipts, request) ?? placeBid(request));
+  if (rows.length === 0) return outcomes;
+
+  await tx.insertInto('bids').values(rows).execute();
+  await saveAuction(tx, auction);
+  if (auction.currentCents !== lockedAuction.currentCents) {
+    await hooks.onPriceChanged(
+      tx,
+      auction,
+      [...formerLeaderIds].filter((userId) => userId !== auction.leaderId),
+    );
+  }
+  return outcomes;
+}
+
+/** Answers a batch from committed state when each request is a repeat or too low. Otherwise returns null. */
+export async function refuseLowBidsWithoutLock(
+  db: Queryable,
+  key: AuctionKey,
+  requests: BidRequest[],
+): Promise<BidOutcome[] | null> {
+  // The auction is read first: a bid that raised the price seen here is then certain to have its receipt.
+  const auction = await db
+    .selectFrom('auctions')
+    .selectAll()
+    .select(NOW.as('now'))
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
+  if (!auction) return null;
+  const receipts = await findReceipts(db, key.id, requests);
+
+  const outcomes: BidOutcome[] = [];
+  for (const request of requests) {
+    const outcome = findRepeatOutcome(receipts, request) ?? decideBid(auction, request, auction.now);
+    if ('auction' in outcome || ('refusal' in outcome && outcome.refusal.body.code !== 'bid_too_low'))
+      return null;
+    outcomes.push(outcome);
+  }
+  return outcomes;
+}

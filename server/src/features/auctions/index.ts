@@ -1,0 +1,14 @@
+export { lockAuction, toAuctionState, type Auction } from './auction';
+export type { BidderCheck, BidHooks, LoadBidderCheck } from './bid-batch';
+export { createBidQueue, type PlaceBid } from './bid-queue';
+export { hasChargeableBid } from './bids';
+export { registerAuctionCloser } from './closer';
+export { createBidRefusal } from './decide-bid';
+export {
+  createQueuedAuctions,
+  deleteAuction,
+  lockAuctionWithoutBids,
+  openAuction,
+  updateAuctionTerms,
+} from './opening';
+export { markAuctionSold, markAuctionUnsold, markQueuedAuctionsUnsold, passOverBidder } from './transitions';

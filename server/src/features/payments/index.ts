@@ -1,0 +1,8 @@
+export { createCharge, resolveAttempt, type PaymentDependencies } from './attempts';
+export {
+  findPaymentMethod,
+  markCardDeclined,
+  removePaymentMethod,
+  savePaymentMethod,
+} from './payment-methods';
+export { registerRefunds, requestRefund } from './refunds';

@@ -1,0 +1,2 @@
+export { assertPhotosOwned } from './photos';
+export { registerPhotos } from './register';

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { idSchema } from '@lca/contract/common';
+import type { ShowEvent } from '@lca/contract/shows';
+import { sql } from 'kysely';
+import { addSecondsToNow, NOW, type Database } from '../../platform/database/database';
+import { createNotFoundError } from '../../platform/http/errors';
+import type { Platform } from '../../platform/platform';
+import type { SocketHub } from '../../platform/sockets/hub';
+import { selectCurrentLotIds } from './lots';
+import { VIEWER_COUNT } from './show-queries';
+import { markHostsPresent } from './streams';
+
+const HEARTBEAT_INTERVAL_MS = 3000;
+/** The counts of a killed process expire after this long. */
+const VIEWER_COUNT_TTL_SEC = 10;
+
+async function replaceViewerCounts(
+  db: Database,
+  processId: string,
+  countsByShowId: Map<string, number>,
+): Promise<void> {
+  const expiresAt = addSecondsToNow(VIEWER_COUNT_TTL_SEC);
+  const rows = [...countsByShowId].map(([showId, viewerCount]) => ({
+    showId,
+    processId,
+    viewerCount,
+    expiresAt,
+  }));
+  await db.transact(async (tx) => {
+    await tx
+      .deleteFrom('showViewerCounts')
+      .where((eb) => eb('processId', '=', processId).or('expiresAt', '<', NOW))
+      .execute();
+    if (rows.length > 0) await tx.insertInto('showViewerCounts').values(rows).execute();
+  });
+}
+
+/** Reports this process's viewers, and notes the hosts among its sockets as present. */
+async function reportPresence(db: Database, sockets: SocketHub, processId: string): Promise<string[]> {
+  const shows = await db
+    .selectFrom('shows')
+    .select(['id', 'hostId'])
+    .where('id', '=', sql<string>`any(${sockets.listChannelIds('show')})`)
+    .execute();
+
+  const countsByShowId = new Map<string, number>();
+  const hostedShowIds: string[] = [];
+  for (const { id, hostId } of shows) {
+    const subscribers = sockets.listSubscribers(`show:${id}`);
+    const viewerCount = subscribers.filter(({ session }) => session?.userId !== hostId).length;
+    countsByShowId.set(id, viewerCount);
+    if (viewerCount < subscribers.length) hostedShowIds.push(id);
+  }
+  await replaceViewerCounts(db, processId, countsByShowId);
+  await markHostsPresent(db, hostedShowIds);
+  return shows.map((show) => show.id);
+}
+
+/** The versions come from the database, so a viewer detects any event that was lost on the way. */
+async function sendHeartbeats(db: Database, sockets: SocketHub, showIds: string[]): Promise<void> {
+  const lotVersions = sql<Record<string, number> | null>`(
+    select json_object_agg(lot.id, lot.version) from auctions lot
+    where lot.id in ${selectCurrentLotIds(sql.ref('shows.id'), sql.ref('shows.currentLotId'))}
+  )`;
+  const shows = await db
+    .selectFrom('shows')
+    .select(['id', 'version', VIEWER_COUNT.as('viewerCount'), lotVersions.as('lotVersions')])
+    .where('id', '=', sql<string>`any(${showIds})`)
+    .execute();
+  for (const show of shows) {
+    const event: ShowEvent = {
+      type: 'heartbeat',
+      viewerCount: show.viewerCount,
+      versions: { [show.id]: show.version, ...show.lotVersions },
+    };
+    sockets.deliverLocally(`show:${show.id}`, event);
+  }
+}
+
+export function registerShowChannel({
+  db,
+  sockets,
+  scheduler,
+}: Pick<Platform, 'db' | 'sockets' | 'scheduler'>): void {
+  sockets.defineChannel('show', {
+    droppableTypes: ['chat'],
+    authorize(showId) {
+      if (idSchema.safeParse(showId).data !== showId) throw createNotFoundError('show');
+    },
+  });
+  const processId = randomUUID();
+  scheduler.addSweep('send-show-heartbeats', HEARTBEAT_INTERVAL_MS, async () => {
+    await sendHeartbeats(db, sockets, await reportPresence(db, sockets, processId));
+  });
+}

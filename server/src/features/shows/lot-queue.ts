@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_LOTS_PER_SHOW, type Lot, type LotInput, type ShowEvent } from '@lca/contract/shows';
+import { sql } from 'kysely';
+import type { Transaction } from '../../platform/database/database';
+import { createConflictError } from '../../platform/http/errors';
+import {
+  createQueuedAuctions,
+  deleteAuction,
+  lockAuctionWithoutBids,
+  openAuction,
+  updateAuctionTerms,
+  type BidHooks,
+} from '../auctions';
+import { assertPhotosOwned } from '../photos';
+import { getLot } from './lots';
+import { lockHostedShow, updateShow, type ShowRow } from './show-state';
+
+// Positions run from 1 without gaps, and opened lots always precede queued ones.
+
+async function countLots(
+  tx: Transaction,
+  showId: string,
+): Promise<{ lotCount: number; openedCount: number }> {
+  return tx
+    .selectFrom('auctions')
+    .select(({ fn }) => [fn.countAll<number>().as('lotCount'), fn.count<number>('endsAt').as('openedCount')])
+    .where('showId', '=', showId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Appends lots to a locked show, and returns their ids. */
+export async function appendLots(tx: Transaction, show: ShowRow, inputs: LotInput[]): Promise<string[]> {
+  if (inputs.length === 0) return [];
+  const { lotCount } = await countLots(tx, show.id);
+  if (lotCount + inputs.length > MAX_LOTS_PER_SHOW)
+    throw createConflictError('too_many_lots', 'A show holds at most 1,000 lots.');
+  await assertPhotosOwned(
+    tx,
+    show.hostId,
+    inputs.map((input) => input.photoUrl),
+  );
+
+  const lots = inputs.map((input, index) => ({
+    ...input,
+    id: randomUUID(),
+    showId: show.id,
+    position: lotCount + index + 1,
+  }));
+  await createQueuedAuctions(
+    tx,
+    lots.map(({ id, showId, startCents, suddenDeath }) => ({
+      id,
+      kind: 'lot',
+      sellerId: show.hostId,
+      showId,
+      startCents,
+      hasAntiSnipe: !suddenDeath,
+    })),
+  );
+  await tx
+    .insertInto('lots')
+    .values(lots.map(({ startCents, suddenDeath, ...lot }) => lot))
+    .execute();
+  await updateShow(tx, show.id);
+  return lots.map((lot) => lot.id);
+}
+
+async function lockQueuedLot(tx: Transaction, lotId: string, userId: string): Promise<Lot> {
+  await lockHostedShow(tx, (await getLot(tx, lotId)).showId, userId);
+  // Read again: the lot may have moved or opened during the wait for the lock.
+  const lot = await getLot(tx, lotId);
+  if (lot.status !== 'queued') throw createConflictError('lot_not_queued', 'That lot has already opened.');
+  return lot;
+}
+
+export async function updateLot(
+  tx: Transaction,
+  lotId: string,
+  userId: string,
+  { startCents, suddenDeath, ...details }: LotInput,
+): Promise<void> {
+  const lot = await lockQueuedLot(tx, lotId, userId);
+  await assertPhotosOwned(tx, userId, [details.photoUrl]);
+  await updateAuctionTerms(tx, await lockAuctionWithoutBids(tx, lotId), {
+    startCents,
+    hasAntiSnipe: !suddenDeath,
+  });
+  await tx.updateTable('lots').set(details).where('id', '=', lotId).execute();
+  await updateShow(tx, lot.showId);
+}
+
+/** Moves `lot` to `position`, and shifts the lots in between by one. */
+async function repositionLot(tx: Transaction, lot: Lot, position: number): Promise<void> {
+  await tx
+    .updateTable('lots')
+    .set({
+      position: sql`case when id = ${lot.id} then ${position} else position + ${Math.sign(lot.order - position)} end`,
+    })
+    .where('showId', '=', lot.showId)
+    .where((eb) => eb.betweenSymmetric('position', lot.order, position))
+    .execute();
+}
+
+export async function moveLot(
+  tx: Transaction,
+  lotId: string,
+  userId: string,
+  queueIndex: number,
+): Promise<void> {
+  const lot = await lockQueuedLot(tx, lotId, userId);
+  const { lotCount, openedCount } = await countLots(tx, lot.showId);
+  await repositionLot(tx, lot, Math.min(openedCount + queueIndex + 1, lotCount));
+  await updateShow(tx, lot.showId);
+}
+
+export async function removeLot(tx: Transaction, lotId: string, userId: string): Promise<void> {
+  const lot = await lockQueuedLot(tx, lotId, userId);
+  const auction = await lockAuctionWithoutBids(tx, lotId);
+  await repositionLot(tx, lot, (await countLots(tx, lot.showId)).lotCount);
+  await tx.deleteFrom('lots').where('id', '=', lotId).execute();
+  await deleteAuction(tx, auction);
+  await updateShow(tx, lot.showId);
+}
+
+export async function openNextLot(
+  tx: Transaction,
+  bidHooks: BidHooks,
+  showId: string,
+  userId: string,
+): Promise<Lot> {
+  const show = await lockHostedShow(tx, showId, userId);
+  if (show.status !== 'live') throw createConflictError('show_not_live', 'Go live before you open a lot.');
+  const previousLot = show.currentLotId ? await getLot(tx, show.currentLotId) : null;
+  if (previousLot?.status === 'open')
+    throw createConflictError('lot_running', 'The current lot is still running.');
+
+  const { id, durationSec } = await tx
+    .selectFrom('lots')
+    .select(['id', 'durationSec'])
+    .where((eb) => eb.and({ showId, position: (previousLot?.order ?? 0) + 1 }))
+    .executeTakeFirstOrThrow(() =>
+      createConflictError('queue_empty', 'There are no lots left. Add one first.'),
+    );
+  await openAuction(tx, bidHooks, id, durationSec);
+
+  const lot = await getLot(tx, id);
+  const event: ShowEvent = { type: 'lot_open', lotId: id, endsAt: lot.endsAt, lot };
+  tx.publish(`show:${showId}`, event);
+  await updateShow(tx, showId, { currentLotId: id, hostSeenAt: sql`now()` });
+  return lot;
+}

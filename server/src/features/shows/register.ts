@@ -1,0 +1,91 @@
+import { auctionEndpoints } from '@lca/contract/auctions';
+import { showEndpoints } from '@lca/contract/shows';
+import type { StreamProvider } from '../../outside/stream-provider';
+import type { Platform } from '../../platform/platform';
+import type { BidHooks, PlaceBid } from '../auctions';
+import { registerShowChannel } from './heartbeat';
+import { createShow, endShow, registerShowEnder, startShow, type ShowHooks } from './lifecycle';
+import { appendLots, moveLot, openNextLot, removeLot, updateLot } from './lot-queue';
+import { getShow, listShows } from './show-queries';
+import { assertHost, lockHostedShow, lockShow, updateShow } from './show-state';
+import { registerStreams } from './streams';
+
+interface ShowDependencies extends Pick<
+  Platform,
+  'db' | 'router' | 'http' | 'jobs' | 'scheduler' | 'sockets' | 'clock'
+> {
+  streamProvider: StreamProvider;
+  placeBid: PlaceBid;
+  bidHooks: BidHooks;
+  showHooks: ShowHooks;
+}
+
+function registerShowRoutes(dependencies: ShowDependencies): void {
+  const { db, router, showHooks } = dependencies;
+
+  router.handle(showEndpoints.listShows, ({ query }) => listShows(db, query));
+  router.handle(showEndpoints.getShow, ({ params, query, session }) =>
+    getShow(db, params.id, session?.userId, query.lots),
+  );
+  router.handle(showEndpoints.createShow, async ({ body, session }) => {
+    const showId = await createShow(dependencies, session.userId, body);
+    return getShow(db, showId, session.userId);
+  });
+  router.handle(showEndpoints.startShow, async ({ params, session }) => {
+    await db.transact((tx) => startShow(tx, showHooks, params.id, session.userId));
+    return getShow(db, params.id, session.userId);
+  });
+  router.handle(showEndpoints.endShow, async ({ params, session }) => {
+    await db.transact(async (tx) => {
+      const show = await lockShow(tx, params.id);
+      assertHost(show, session.userId);
+      await endShow(tx, showHooks, show);
+    });
+    return getShow(db, params.id, session.userId);
+  });
+  router.handle(showEndpoints.pinMessage, async ({ params, body, session }) => {
+    await db.transact(async (tx) => {
+      await lockHostedShow(tx, params.id, session.userId);
+      await updateShow(tx, params.id, { pinnedMessage: body.text });
+    });
+    return {};
+  });
+}
+
+function registerLotRoutes({ db, router, placeBid, bidHooks }: ShowDependencies): void {
+  router.handle(auctionEndpoints.bidOnLot, ({ params, body, session }) =>
+    placeBid(
+      { kind: 'lot', id: params.id },
+      { ...body, bidderId: session.userId, bidderHandle: session.handle },
+    ),
+  );
+  router.handle(showEndpoints.openNextLot, ({ params, session }) =>
+    db.transact((tx) => openNextLot(tx, bidHooks, params.id, session.userId)),
+  );
+  router.handle(showEndpoints.addLots, async ({ params, body, session }) => {
+    await db.transact(async (tx) =>
+      appendLots(tx, await lockHostedShow(tx, params.id, session.userId), body.lots),
+    );
+    return getShow(db, params.id, session.userId);
+  });
+  router.handle(showEndpoints.updateLot, async ({ params, body, session }) => {
+    await db.transact((tx) => updateLot(tx, params.id, session.userId, body));
+    return {};
+  });
+  router.handle(showEndpoints.moveLot, async ({ params, body, session }) => {
+    await db.transact((tx) => moveLot(tx, params.id, session.userId, body.queueIndex));
+    return {};
+  });
+  router.handle(showEndpoints.removeLot, async ({ params, session }) => {
+    await db.transact((tx) => removeLot(tx, params.id, session.userId));
+    return {};
+  });
+}
+
+export function registerShows(dependencies: ShowDependencies): void {
+  registerShowRoutes(dependencies);
+  registerLotRoutes(dependencies);
+  registerShowChannel(dependencies);
+  registerStreams(dependencies);
+  registerShowEnder(dependencies, dependencies.showHooks);
+}

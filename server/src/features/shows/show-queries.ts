@@ -1,0 +1,81 @@
+import { idSchema, type Page } from '@lca/contract/common';
+import type { Show, ShowListQuery, ShowSummary } from '@lca/contract/shows';
+import { sql, type SqlBool } from 'kysely';
+import * as z from 'zod';
+import { addSecondsToNow, NOW, type Queryable } from '../../platform/database/database';
+import { buildPage, decodeCursor } from '../../platform/database/pagination';
+import { createNotFoundError } from '../../platform/http/errors';
+import { getPublicUser, loadPublicUsers } from '../accounts';
+import { listLots } from './lots';
+import { LOT_SUMMARY_COLUMNS, toShowState } from './show-state';
+
+/** A scheduled show leaves the public list when its host is this late. */
+const MAX_START_DELAY_SEC = 2 * 3600;
+
+export const VIEWER_COUNT = sql<number>`(
+  select coalesce(sum(viewer_count), 0) from show_viewer_counts where show_id = shows.id and expires_at > ${NOW}
+)`;
+
+/** Ascending sort keys. */
+const SORT_KEYS = {
+  live: sql<number>`-${VIEWER_COUNT}`,
+  scheduled: sql<number>`(extract(epoch from scheduled_at) * 1000)::bigint`,
+  ended: sql<number>`(extract(epoch from ended_at) * -1000)::bigint`,
+};
+
+export async function getShow(
+  db: Queryable,
+  showId: string,
+  viewerId: string | undefined,
+  lotScope: 'all' | 'current' = 'all',
+): Promise<Show> {
+  const row = await db
+    .selectFrom('shows')
+    .selectAll()
+    .select([...LOT_SUMMARY_COLUMNS, VIEWER_COUNT.as('viewerCount')])
+    .where('id', '=', showId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('show'));
+  return {
+    ...toShowState(row),
+    viewerCount: row.viewerCount,
+    host: await getPublicUser(db, row.hostId),
+    lots: await listLots(db, row, lotScope),
+    ingestUrl: viewerId === row.hostId && row.ingestKey ? row.ingestUrl : undefined,
+  };
+}
+
+export async function listShows(
+  db: Queryable,
+  { status, category, hostId, cursor, limit }: ShowListQuery,
+): Promise<Page<ShowSummary>> {
+  let query = db
+    .selectFrom('shows')
+    .selectAll()
+    .select([...LOT_SUMMARY_COLUMNS, VIEWER_COUNT.as('viewerCount'), SORT_KEYS[status].as('sortKey')])
+    .where('status', '=', status)
+    .orderBy('sortKey')
+    .orderBy('id')
+    .limit(limit + 1);
+  if (category) query = query.where('category', '=', category);
+  if (hostId) query = query.where('hostId', '=', hostId);
+  else if (status === 'scheduled')
+    query = query.where('scheduledAt', '>', addSecondsToNow(-MAX_START_DELAY_SEC));
+  if (cursor) {
+    const [lastSortKey, lastId] = decodeCursor(cursor, z.tuple([z.int(), idSchema]));
+    query = query.where(sql<SqlBool>`(${SORT_KEYS[status]}, id) > (${lastSortKey}, ${lastId})`);
+  }
+
+  const page = buildPage(await query.execute(), limit, (row) => [row.sortKey, row.id]);
+  const getHost = await loadPublicUsers(
+    db,
+    page.items.map((row) => row.hostId),
+  );
+  return {
+    ...page,
+    items: page.items.map((row) => ({
+      ...toShowState(row),
+      viewerCount: row.viewerCount,
+      host: getHost(row.hostId),
+    })),
+  };
+}

@@ -1,0 +1,50 @@
+import { checkoutSetupEndpoints } from '@lca/contract/checkout-setup';
+import { findAddress, removeAddress, saveAddress } from '../features/accounts';
+import { hasChargeableBid } from '../features/auctions';
+import {
+  findPaymentMethod,
+  removePaymentMethod,
+  savePaymentMethod,
+  type PaymentDependencies,
+} from '../features/payments';
+import type { Queryable } from '../platform/database/database';
+import { createConflictError } from '../platform/http/errors';
+import type { Platform } from '../platform/platform';
+
+async function assertNoChargeableBid(db: Queryable, userId: string, noun: string): Promise<void> {
+  if (await hasChargeableBid(db, userId)) {
+    throw createConflictError(
+      'has_open_bids',
+      `You have a bid that could still win. You can replace your ${noun}, but not remove it yet.`,
+    );
+  }
+}
+
+export function registerCheckoutSetup(
+  dependencies: PaymentDependencies & Pick<Platform, 'router' | 'settings'>,
+): void {
+  const { db, router, settings } = dependencies;
+
+  router.handle(checkoutSetupEndpoints.getCheckoutSetup, async ({ session }) => ({
+    address: await findAddress(db, session.userId),
+    paymentMethod: await findPaymentMethod(db, session.userId),
+    cardFormUrl: settings.CARD_FORM_URL,
+  }));
+  router.handle(checkoutSetupEndpoints.saveAddress, async ({ session, body }) => {
+    await saveAddress(db, session.userId, body);
+    return body;
+  });
+  router.handle(checkoutSetupEndpoints.removeAddress, async ({ session }) => {
+    await assertNoChargeableBid(db, session.userId, 'address');
+    await removeAddress(db, session.userId);
+    return {};
+  });
+  router.handle(checkoutSetupEndpoints.savePaymentMethod, ({ session, body }) =>
+    savePaymentMethod(dependencies, session.userId, body.token),
+  );
+  router.handle(checkoutSetupEndpoints.removePaymentMethod, async ({ session }) => {
+    await assertNoChargeableBid(db, session.userId, 'card');
+    await removePaymentMethod(db, session.userId);
+    return {};
+  });
+}

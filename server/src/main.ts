@@ -1,0 +1,38 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import * as z from 'zod';
+import { adapterSettingsSchema, loadAdapters } from './outside/adapters';
+import { createSmtpMailer } from './outside/mailer';
+import { createMediaMtxProvider, mediaMtxSettingsSchema } from './outside/mediamtx';
+import { createDirectoryPhotoStore } from './outside/photo-store';
+import { regionalTaxService } from './outside/tax-service';
+import { parseSettings, settingsSchema } from './platform/settings';
+import { closeOnSignal, rethrowListenError, runEntryPoint } from './platform/startup-error';
+import { createServer } from './server';
+
+const productionSettingsSchema = settingsSchema.extend({
+  ...adapterSettingsSchema.shape,
+  ...mediaMtxSettingsSchema.shape,
+  WEB_DIR: z
+    .string()
+    .refine(
+      (directory) => existsSync(path.join(directory, 'index.html')),
+      'holds no browser build; run `npm run build`',
+    )
+    .prefault(path.join(import.meta.dirname, '../../app/dist')),
+});
+
+await runEntryPoint(async () => {
+  const settings = parseSettings(productionSettingsSchema, process.env);
+  const { gateway, taxService = regionalTaxService } = await loadAdapters(settings.ADAPTERS_MODULE);
+  const server = await createServer(settings, {
+    gateway,
+    taxService,
+    mailer: createSmtpMailer(settings),
+    photoStore: createDirectoryPhotoStore(settings.PHOTO_DIR),
+    streamProvider: createMediaMtxProvider(settings),
+  });
+  const { HOST: host, PORT: port } = settings;
+  await server.http.listen({ host, port }).catch((error: unknown) => rethrowListenError(error, host, port));
+  closeOnSignal(server.close);
+});

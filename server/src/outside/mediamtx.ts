@@ -1,0 +1,101 @@
+import * as z from 'zod';
+import { createSignInRequiredError } from '../platform/http/errors';
+import { httpUrlSchema } from '../platform/settings';
+import type { StreamProvider } from './stream-provider';
+
+const API_TIMEOUT_MS = 5000;
+
+export const mediaMtxSettingsSchema = z.object({
+  MEDIAMTX_WEBRTC_URL: httpUrlSchema,
+  MEDIAMTX_HLS_URL: httpUrlSchema,
+  MEDIAMTX_API_URL: httpUrlSchema.default('http://127.0.0.1:9997'),
+});
+
+const authRequestSchema = z.object({
+  action: z.string(),
+  path: z.string(),
+  token: z.string().default(''),
+  query: z.string().default(''),
+});
+
+const pathListSchema = z.object({
+  items: z.array(
+    z.object({
+      name: z.string(),
+      bytesReceived: z.number(),
+      source: z.object({ type: z.string(), id: z.string() }).nullable(),
+    }),
+  ),
+});
+
+/** The API collection that holds each type of publisher. */
+const PUBLISHER_COLLECTIONS: Record<string, string> = {
+  webRTCSession: 'webrtcsessions',
+  rtmpConn: 'rtmpconns',
+  rtmpsConn: 'rtmpsconns',
+  rtspSession: 'rtspsessions',
+};
+
+/** A show's path is `show/{id}`. */
+function getShowId(path: string): string {
+  return path.split('/')[1] ?? '';
+}
+
+/** Requires the configuration in deploy/mediamtx.yml. */
+export function createMediaMtxProvider(settings: z.output<typeof mediaMtxSettingsSchema>): StreamProvider {
+  let previousByteCounts = new Map<string, number>();
+
+  async function callApi(method: 'GET' | 'POST', path: string): Promise<string> {
+    const response = await fetch(`${settings.MEDIAMTX_API_URL}/v3/${path}`, {
+      method,
+      signal: AbortSignal.timeout(API_TIMEOUT_MS),
+    });
+    if (!response.ok) throw new Error(`MediaMTX answered ${method} ${path} with status ${response.status}`);
+    return response.text();
+  }
+
+  async function listPaths(): Promise<z.infer<typeof pathListSchema>['items']> {
+    return pathListSchema.parse(JSON.parse(await callApi('GET', 'paths/list?itemsPerPage=100000'))).items;
+  }
+
+  return {
+    registerIngestCheck(http, isIngestAllowed) {
+      const schema = { hide: true, body: authRequestSchema };
+      http.post<{ Body: z.output<typeof authRequestSchema> }>(
+        '/api/mediamtx/auth',
+        { schema },
+        async ({ body }) => {
+          const ingestKey = body.token || (/(?:^|&)token=(\w+)/.exec(body.query)?.[1] ?? '');
+          if (body.action !== 'publish' || !(await isIngestAllowed(getShowId(body.path), ingestKey)))
+            throw createSignInRequiredError();
+          return {};
+        },
+      );
+    },
+
+    createStream: (showId, ingestKey) =>
+      Promise.resolve({
+        ingestUrl: `${settings.MEDIAMTX_WEBRTC_URL}/show/${showId}/whip?token=${ingestKey}`,
+        whepUrl: `${settings.MEDIAMTX_WEBRTC_URL}/show/${showId}/whep`,
+        playbackUrl: `${settings.MEDIAMTX_HLS_URL}/show/${showId}/index.m3u8`,
+      }),
+
+    // A killed publisher's path stays "ready" for 30 s, but its byte count stops at once.
+    async listStreamingShowIds() {
+      const paths = await listPaths();
+      const activePaths = paths.filter(
+        ({ name, bytesReceived }) => bytesReceived > 0 && bytesReceived !== previousByteCounts.get(name),
+      );
+      previousByteCounts = new Map(paths.map(({ name, bytesReceived }) => [name, bytesReceived]));
+      return activePaths.map(({ name }) => getShowId(name));
+    },
+
+    async endStream(showId) {
+      for (const { name, source } of await listPaths()) {
+        const collection = source && PUBLISHER_COLLECTIONS[source.type];
+        if (collection && getShowId(name) === showId)
+          await callApi('POST', `${collection}/kick/${source.id}`);
+      }
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import type { SocketEvent } from '@lca/contract/socket';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely';
+import retry from 'p-retry';
+import pg from 'pg';
+import type { Logger } from '../logger';
+import { isDatabaseUnavailable, isDeadlock } from './errors';
+import type { DB } from './schema.generated';
+
+/** The pool or an open transaction. Functions that only read accept this. */
+export type Queryable = Kysely<DB>;
+
+export type Transaction = Queryable & {
+  /** Publishes `event` after the commit. A rollback discards it. */
+  publish: (channel: string, event: SocketEvent) => void;
+  /** Runs `callback` after the commit. A rollback discards it. */
+  afterCommit: (callback: () => void) => void;
+};
+
+export type Database = Queryable & {
+  /** Runs `work` in a transaction, again after a deadlock. `work` must use `tx` only and call no outside service. */
+  transact: <Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>;
+};
+
+interface DatabaseOptions {
+  url: string;
+  poolSize: number;
+  logger: Logger;
+  publish: Transaction['publish'];
+}
+
+// Counts and sums of cents stay far below 2^53, so they are read as numbers rather than strings.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+// A calendar date has no time zone, so it stays "YYYY-MM-DD".
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+function createDialect({ url, poolSize, logger }: DatabaseOptions): PostgresDialect {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: 2000,
+    idleTimeoutMillis: 60_000,
+    statement_timeout: 15_000,
+    idle_in_transaction_session_timeout: 30_000,
+    // JIT compilation costs more than these short queries take.
+    options: '-c TimeZone=UTC -c jit=off',
+  });
+  // Without listeners, a lost connection (idle or checked out) terminates the process.
+  const logLostConnection = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logLostConnection);
+  pool.on('connect', (client) => client.on('error', logLostConnection));
+
+  const connectWithBackoff = (): Promise<pg.PoolClient> =>
+    retry(() => pool.connect(), {
+      retries: 2,
+      minTimeout: 100,
+      shouldRetry: ({ error }) => isDatabaseUnavailable(error),
+    });
+  return new PostgresDialect({ pool: { connect: connectWithBackoff, end: () => pool.end() } });
+}
+
+export function createDatabase(options: DatabaseOptions): Database {
+  const kysely = new Kysely<DB>({
+    dialect: createDialect(options),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+
+  async function runTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const callbacks: (() => void)[] = [];
+    const afterCommit: Transaction['afterCommit'] = (callback) => void callbacks.push(callback);
+    const publish: Transaction['publish'] = (channel, event) =>
+      afterCommit(() => options.publish(channel, event));
+    const result = await kysely
+      .transaction()
+      .execute((tx) => work(Object.assign(tx, { afterCommit, publish })));
+    for (const callback of callbacks) callback();
+    return result;
+  }
+
+  const transact: Database['transact'] = (work) =>
+    retry(() => runTransaction(work), {
+      retries: 2,
+      minTimeout: 10,
+      shouldRetry: ({ error }) => isDeadlock(error),
+    });
+  return Object.assign(kysely, { transact });
+}
+
+/** The database's current time. Read it after taking a row lock: `now()` is frozen at the transaction's start. */
+export async function readDatabaseTime(db: Queryable): Promise<Date> {
+  const row = await db.selectNoFrom(sql<Date>`clock_timestamp()`.as('time')).executeTakeFirstOrThrow();
+  return row.time;
+}
+
+export const NOW = sql<Date>`statement_timestamp()`;
+
+/** An SQL expression for the database's time plus `seconds`, which may be negative. */
+export function addSecondsToNow(seconds: number): RawBuilder<Date> {
+  return sql<Date>`${NOW} + make_interval(secs => ${seconds})`;
+}

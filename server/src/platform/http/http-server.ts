@@ -1,0 +1,55 @@
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Settings } from '../settings';
+import { sendError } from './error-handler';
+import { assertStorableInput } from './storable-input';
+
+const MAX_JSON_BYTES = 1024 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 4096;
+
+/** Many clients send `content-type: application/json` on calls that have no body. */
+function acceptEmptyJsonBody(http: FastifyInstance): void {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') done(null, undefined);
+    else void parseJson(request, body, done);
+  });
+}
+
+export async function createHttpServer(
+  settings: Settings,
+  logger: FastifyBaseLogger,
+): Promise<FastifyInstance> {
+  const http = Fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    bodyLimit: MAX_JSON_BYTES,
+    routerOptions: { maxParamLength: 500 },
+    frameworkErrors: sendError,
+  });
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(sendError);
+  acceptEmptyJsonBody(http);
+  http.addHook('preValidation', (request, _reply, done) => {
+    for (const part of [request.params, request.query, request.body]) assertStorableInput(part);
+    done();
+  });
+
+  await http.register(multipart, { limits: { files: 1, fields: 10 } });
+  await http.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Live Card Auction', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  http.get('/api/openapi.json', { schema: { hide: true } }, () => http.swagger());
+  return http;
+}

@@ -1,0 +1,79 @@
+import type { Readable } from 'node:stream';
+import type { Endpoint, EndpointOutput, ParsedEndpointInput } from '@lca/contract/endpoint';
+import { errorBodySchema } from '@lca/contract/errors';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type { Authenticate, Session } from '../session';
+import { createForbiddenError, createSignInRequiredError } from './errors';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    session: Session | null;
+  }
+}
+
+export type RouteInput<E extends Endpoint> = ParsedEndpointInput<E> & {
+  session: E['access'] extends 'public' ? Session | null : Session;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+type RouteOutput<E extends Endpoint> = E extends { produces: string } ? string | Readable : EndpointOutput<E>;
+
+export interface Router {
+  /** Serves `endpoint`: checks access, validates the input, and strips fields that `endpoint.response` lacks. */
+  handle: <E extends Endpoint>(
+    endpoint: E,
+    handler: (input: RouteInput<E>) => Promise<NoInfer<RouteOutput<E>>>,
+  ) => void;
+  endpoints: readonly Endpoint[];
+}
+
+function buildRouteSchema(endpoint: Endpoint): FastifySchema {
+  const { summary, access, params, query, body, consumes, produces, response } = endpoint;
+  return {
+    summary,
+    ...(access !== 'public' && { security: [{ bearer: [] }] }),
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(consumes && { description: `The request is ${consumes}, with the file in the part named \`file\`.` }),
+    ...(produces && { produces: [produces] }),
+    response: { 200: response, default: errorBodySchema },
+  };
+}
+
+export function createRouter(http: FastifyInstance, authenticate: Authenticate): Router {
+  const endpoints: Endpoint[] = [];
+  http.decorateRequest('session', null);
+
+  async function authorizeRequest(request: FastifyRequest, access: Endpoint['access']): Promise<void> {
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    request.session = token ? await authenticate(token) : null;
+    if (access === 'public') return;
+    if (!request.session) throw createSignInRequiredError();
+    if (access === 'moderator' && request.session.role !== 'moderator') {
+      throw createForbiddenError('Only moderators can do that.');
+    }
+  }
+
+  return {
+    endpoints,
+    handle(endpoint, handler) {
+      endpoints.push(endpoint);
+      http.route({
+        method: endpoint.method,
+        url: endpoint.path,
+        schema: buildRouteSchema(endpoint),
+        onRequest: (request) => authorizeRequest(request, endpoint.access),
+        async handler(request, reply) {
+          const { params, query, body, session } = request;
+          // Fastify has parsed each part with the endpoint's schema.
+          const input = { params, query, body, session, request, reply } as RouteInput<typeof endpoint>;
+          const output = await handler(input);
+          if (endpoint.produces) reply.type(`${endpoint.produces}; charset=utf-8`);
+          return output;
+        },
+      });
+    },
+  };
+}

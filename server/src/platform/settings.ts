@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import { StartupError } from './startup-error';
+
+/** The default for development, tests and admin commands. The production server has no default. */
+export const LOCAL_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/live_card_auction';
+
+const MIN_DISTINCT_SECRET_CHARACTERS = 10;
+const WEAK_SECRET = 'must be 32 or more random characters; generate one with `openssl rand -hex 32`';
+const INVALID_PORT = 'must be a number from 1 to 65535';
+
+export const httpUrlSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+  .transform((url) => url.replace(/\/$/, ''));
+
+export const settingsSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce
+    .number(INVALID_PORT)
+    .int(INVALID_PORT)
+    .min(1, INVALID_PORT)
+    .max(65_535, INVALID_PORT)
+    .default(3000),
+  PUBLIC_URL: httpUrlSchema,
+  TRUSTED_PROXIES: z.string().optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(16),
+  JWT_SECRET: z
+    .string(WEAK_SECRET)
+    .refine(
+      (secret) => secret.length >= 32 && new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS,
+      WEAK_SECRET,
+    ),
+  PASSWORD_HASH_COST: z.coerce.number().int().min(10).max(15).default(10),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string('must be set to the sender address').includes('@', 'must contain an email address'),
+  CARD_FORM_URL: httpUrlSchema,
+  PHOTO_DIR: z.string().default('.data/photos'),
+  MARKET_DATA_DIR: z.string().optional(),
+  WEB_DIR: z.string().optional(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Parses environment variables, treating an empty one as unset. Throws a `StartupError` that lists every problem. */
+export function parseSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  variables: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== '')),
+  );
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new StartupError(['Correct these settings and start again:', ...problems].join('\n'));
+}

@@ -1,0 +1,98 @@
+import { createAuthenticator, registerAccounts } from './features/accounts';
+import { createBidQueue, registerAuctionCloser, type BidHooks } from './features/auctions';
+import { registerChat } from './features/chat';
+import { registerOrders, type OnOrderStatusChanged } from './features/orders';
+import { registerRefunds, removePaymentMethod } from './features/payments';
+import { registerPhotos } from './features/photos';
+import { describeLotForSale, registerShows, type ShowHooks } from './features/shows';
+import { combineBidderChecks, loadCheckoutSetupCheck } from './flows/check-bidders';
+import { registerCheckoutSetup } from './flows/checkout-setup';
+import {
+  createAuctionSaleHandler,
+  createSaleToLeader,
+  type AuctionSaleHooks,
+} from './flows/settlement/auction-sales';
+import { createSettlement } from './flows/settlement/settlement';
+import type { Mailer } from './outside/mailer';
+import type { PaymentGateway } from './outside/payment-gateway';
+import type { PhotoStore } from './outside/photo-store';
+import type { StreamProvider } from './outside/stream-provider';
+import type { TaxService } from './outside/tax-service';
+import { combineCallbacks } from './platform/callbacks';
+import { serveWebApp } from './platform/http/web-app';
+import { closeStorage, createPlatform, openStorage, type Platform } from './platform/platform';
+import type { Settings } from './platform/settings';
+
+/** Everything that the server reaches besides PostgreSQL. Each entry point hands in its own. */
+export interface Outside {
+  gateway: PaymentGateway;
+  mailer: Mailer;
+  photoStore: PhotoStore;
+  streamProvider: StreamProvider;
+  taxService: TaxService;
+}
+
+export interface Server extends Platform {
+  close: () => Promise<void>;
+}
+
+function wireFeatures(platform: Platform, outside: Outside): void {
+  const { gateway, mailer, photoStore, streamProvider, taxService } = outside;
+
+  // What must follow from one feature's work in another. Each callback runs in the caller's transaction.
+  const bidHooks: BidHooks = {
+    loadBidderCheck: combineBidderChecks([loadCheckoutSetupCheck]),
+    onPriceChanged: combineCallbacks([]),
+  };
+  const auctionSaleHooks: AuctionSaleHooks = {
+    describeItem: (tx, auction) => describeLotForSale(tx, auction.id),
+    onAuctionEnded: combineCallbacks([]),
+    onWinDeclined: combineCallbacks([]),
+  };
+  const showHooks: ShowHooks = { onShowStarted: combineCallbacks([]), onShowEnded: combineCallbacks([]) };
+  const onOrderStatusChanged: OnOrderStatusChanged = combineCallbacks([]);
+
+  const placeBid = createBidQueue(platform.db, bidHooks);
+  const settlement = createSettlement({
+    ...platform,
+    gateway,
+    taxService,
+    saleHandlers: { auction: createAuctionSaleHandler(auctionSaleHooks) },
+    findChargeRefusal: () => Promise.resolve(null),
+    onOrderStatusChanged,
+  });
+  registerAuctionCloser({
+    ...platform,
+    async onBiddingClosed(tx, auction) {
+      const sale = await createSaleToLeader(tx, auctionSaleHooks, auction);
+      if (sale) await settlement.queueSale(tx, sale);
+    },
+  });
+
+  registerAccounts({ ...platform, mailer, onAccountClaimed: removePaymentMethod });
+  registerChat(platform);
+  registerCheckoutSetup({ ...platform, gateway });
+  registerOrders(platform);
+  registerPhotos({ ...platform, photoStore });
+  registerRefunds({ ...platform, gateway });
+  registerShows({ ...platform, streamProvider, placeBid, bidHooks, showHooks });
+}
+
+/** Migrates the database, wires every feature and starts the background work. The caller makes `http` listen. */
+export async function createServer(settings: Settings, outside: Outside): Promise<Server> {
+  const storage = await openStorage(settings);
+  const platform = await createPlatform(settings, storage, createAuthenticator(storage, settings.JWT_SECRET));
+  wireFeatures(platform, outside);
+  await serveWebApp(platform.http, settings.WEB_DIR);
+  await platform.http.ready();
+  platform.scheduler.start();
+
+  return {
+    ...platform,
+    async close() {
+      await platform.http.close();
+      await platform.scheduler.stop();
+      await closeStorage(storage);
+    },
+  };
+}

@@ -18,6 +18,8 @@ export default defineConfig(
       'no-nested-ternary': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // zod's documented way to leave a transform is `return z.NEVER`.
+      '@typescript-eslint/no-unsafe-never': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },

@@ -34,7 +34,7 @@ const addressInputSchema = z
   })
   .refine((address) => resolveRegion(address) !== undefined, {
     path: ['region'],
-    error: 'Choose a state or province.',
+    error: 'Enter a state or province, like NY or Ontario.',
   })
   .transform((address): Address => ({
     ...address,

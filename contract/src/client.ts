@@ -3,7 +3,7 @@ import { ApiError, errorBodySchema } from './errors';
 
 const JSON_TIMEOUT_MS = 30_000;
 const UPLOAD_TIMEOUT_MS = 180_000;
-const UNREACHABLE = {
+export const UNREACHABLE = {
   code: 'unreachable',
   message: "Can't reach the server. Check your connection and try again.",
 };
@@ -58,8 +58,8 @@ async function sendRequest(
       body: input.formData ?? JSON.stringify(input.body),
       signal: controller.signal,
     });
-    const payload: unknown = await (response.ok && endpoint.produces ? response.text() : response.json());
-    return { status: response.status, payload };
+    const isText = response.ok && endpoint.produces;
+    return { status: response.status, payload: await (isText ? response.text() : response.json()) };
   } catch {
     // A network failure, a timeout, or a non-JSON page from a proxy or captive portal.
     return { status: 0, payload: UNREACHABLE };

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import getFreePort from 'get-port';
 import { REPOSITORY_ROOT } from '../expo';
+import { findFreePort } from './service-process';
 
 export interface ServerProcess {
   url: string;
@@ -15,7 +15,7 @@ export async function startServerProcess(
   databaseUrl: string,
   variables: NodeJS.ProcessEnv = {},
 ): Promise<ServerProcess> {
-  const port = variables.PORT ?? String(await getFreePort({ host: '127.0.0.1' }));
+  const port = variables.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/src/main.ts', '--api-only', '--empty'], {
     cwd: REPOSITORY_ROOT,

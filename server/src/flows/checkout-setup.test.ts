@@ -23,7 +23,7 @@ test.each([
 
 test('an unknown US state is refused rather than taxed at 0%', async () => {
   await expect(saveAddress({ region: 'Calif' })).rejects.toMatchObject({
-    body: { fields: { region: 'Choose a state or province.' } },
+    body: { fields: { region: 'Enter a state or province, like NY or Ontario.' } },
   });
 });
 

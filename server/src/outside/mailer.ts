@@ -8,5 +8,9 @@ export interface Mailer {
 
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const transport = createTransport(SMTP_URL, { from: MAIL_FROM });
-  return { send: async (mail) => void (await transport.sendMail(mail)) };
+  return {
+    send: async (mail) => {
+      await transport.sendMail(mail);
+    },
+  };
 }

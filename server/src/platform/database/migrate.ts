@@ -18,7 +18,11 @@ export async function readMigrationFiles(): Promise<{ name: string; statements: 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
   for (const { name, statements } of await readMigrationFiles()) {
-    migrations[name] = { up: async (db) => void (await sql.raw(statements).execute(db)) };
+    migrations[name] = {
+      up: async (db) => {
+        await sql.raw(statements).execute(db);
+      },
+    };
   }
   return migrations;
 }

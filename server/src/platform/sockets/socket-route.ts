@@ -1,7 +1,7 @@
+import type { WebSocket } from '@fastify/websocket';
 import { ApiError } from '@lca/contract/errors';
 import { CLOSE_CODES, clientMessageSchema, SOCKET_PATH, type ClientMessage } from '@lca/contract/socket';
 import type { FastifyInstance } from 'fastify';
-import type { WebSocket } from 'ws';
 import type { Clock } from '../clock';
 import { convertToApiError } from '../http/error-handler';
 import { assertStorableInput } from '../http/storable-input';

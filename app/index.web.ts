@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from './src/create-app';
+import { createBrowserDevice } from './src/device/browser';
+
+registerRootComponent(createApp(createBrowserDevice()));

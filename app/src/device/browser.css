@@ -1,0 +1,6 @@
+html {
+  color-scheme: dark;
+  background: #0b0d12;
+  scrollbar-color: #2a3040 transparent;
+  -webkit-font-smoothing: antialiased;
+}

@@ -1,0 +1,17 @@
+import './browser.css';
+import { BrowserCardForm } from './card-form/browser';
+import type { Device } from './device';
+import { browserDocuments } from './documents/browser';
+import { browserMedia } from './media/browser';
+import { browserPhotoPicker } from './photos/browser';
+import { browserSystem } from './system/browser';
+
+export function createBrowserDevice(): Device {
+  return {
+    ...browserSystem,
+    CardForm: BrowserCardForm,
+    documents: browserDocuments,
+    media: browserMedia,
+    photos: browserPhotoPicker,
+  };
+}

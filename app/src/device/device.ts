@@ -1,0 +1,14 @@
+import type { ComponentType } from 'react';
+import type { CardFormProps } from './card-form/types';
+import type { Documents } from './documents/types';
+import type { Media } from './media/types';
+import type { PhotoPicker } from './photos/types';
+import type { System } from './system/types';
+
+/** Everything that differs between a phone and a browser. Only files under device/ import native modules. */
+export interface Device extends System {
+  CardForm: ComponentType<CardFormProps>;
+  documents: Documents;
+  media: Media;
+  photos: PhotoPicker;
+}

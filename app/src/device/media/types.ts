@@ -1,0 +1,30 @@
+import type { ComponentType } from 'react';
+
+interface PlayerProps {
+  isMuted: boolean;
+  /** Crops portrait video to fill the view. Landscape video is always shown whole. */
+  shouldFill: boolean;
+  /** The platform refused to play sound before the user has interacted with it. */
+  onSoundBlocked?: () => void;
+}
+
+export interface StreamViewProps extends PlayerProps {
+  stream: MediaStream;
+  isMirrored?: boolean;
+}
+
+export interface HlsViewProps extends PlayerProps {
+  url: string;
+  onPlaying: () => void;
+  onError: () => void;
+}
+
+/** The standard WebRTC objects, so that signalling is written once, and the views that display them. */
+export interface Media {
+  getUserMedia: (constraints: MediaStreamConstraints) => Promise<MediaStream>;
+  createPeerConnection: (configuration: RTCConfiguration) => RTCPeerConnection;
+  createStream: (tracks: MediaStreamTrack[]) => MediaStream;
+  listVideoCodecs: () => RTCRtpCodec[];
+  StreamView: ComponentType<StreamViewProps>;
+  HlsView: ComponentType<HlsViewProps>;
+}

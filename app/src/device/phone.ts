@@ -1,0 +1,16 @@
+import { PhoneCardForm } from './card-form/phone';
+import type { Device } from './device';
+import { phoneDocuments } from './documents/phone';
+import { createPhoneMedia } from './media/phone';
+import { phonePhotoPicker } from './photos/phone';
+import { createPhoneSystem } from './system/phone';
+
+export function createPhoneDevice(): Device {
+  return {
+    ...createPhoneSystem(),
+    CardForm: PhoneCardForm,
+    documents: phoneDocuments,
+    media: createPhoneMedia(),
+    photos: phonePhotoPicker,
+  };
+}

@@ -1,0 +1,43 @@
+import { v4 as createUuid } from 'uuid';
+import type { KeyValueStorage, System } from './types';
+
+const storage: KeyValueStorage = {
+  getItem: (key) => Promise.resolve().then(() => localStorage.getItem(key)),
+  setItem: (key, value) => Promise.resolve().then(() => localStorage.setItem(key, value)),
+  removeItem: (key) => Promise.resolve().then(() => localStorage.removeItem(key)),
+};
+
+function subscribeToEvents(target: EventTarget, eventNames: string[], listener: () => void): () => void {
+  const controller = new AbortController();
+  for (const name of eventNames) target.addEventListener(name, listener, { signal: controller.signal });
+  return () => controller.abort();
+}
+
+function keepAwake(): () => void {
+  // Wake locks need a secure context, can be refused, and are released whenever the page is hidden.
+  const requestLock = (): Promise<WakeLockSentinel | null> =>
+    'wakeLock' in navigator ? navigator.wakeLock.request().catch(() => null) : Promise.resolve(null);
+  let lock = requestLock();
+  const unsubscribe = subscribeToEvents(document, ['visibilitychange'], () => {
+    lock = requestLock();
+  });
+  return () => {
+    unsubscribe();
+    void lock.then((sentinel) => sentinel?.release());
+  };
+}
+
+export const browserSystem: System = {
+  serverUrl: location.origin,
+  storage,
+  secureStorage: storage,
+  subscribeToNetwork: (listener) =>
+    subscribeToEvents(window, ['online', 'offline'], () => listener(navigator.onLine)),
+  subscribeToForeground: (listener) =>
+    subscribeToEvents(document, ['visibilitychange'], () => listener(!document.hidden)),
+  createId: () => createUuid(),
+  // Browsers have no haptic engine.
+  playHaptic: () => undefined,
+  keepAwake,
+  openSettings: null,
+};

@@ -1,0 +1,72 @@
+import { formatCents } from '@lca/contract/money';
+import { showEndpoints, type Lot, type Show } from '@lca/contract/shows';
+import { LegendList } from '@legendapp/list/react-native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import List from 'lucide-react-native/icons/list';
+import { useEffect, type ReactNode } from 'react';
+import { useApiQuery } from '../../api/queries';
+import { ListRow } from '../../ui/list-row';
+import { Thumbnail } from '../../ui/photo';
+import { EmptyState, QueryPlaceholder } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { EDGE } from '../../ui/theme';
+import { describeLotStatus } from './lot-status';
+import { useRoom, useRoomShow } from './room-store';
+
+/** The show with all its lots. Every change to the queue raises the show's version, which refetches it. */
+export function useShowWithLots(): UseQueryResult<Show> {
+  const { id, version } = useRoomShow();
+  const query = useApiQuery(showEndpoints.getShow, { params: { id }, query: { lots: 'all' } });
+  const { refetch } = query;
+  const loadedVersion = query.data?.version ?? version;
+  useEffect(() => {
+    if (loadedVersion < version) void refetch({ cancelRefetch: false });
+  }, [loadedVersion, version, refetch]);
+  return query;
+}
+
+interface LotListProps {
+  /** Returns what a tap on `lot` does, if anything. */
+  getLotAction?: (lot: Lot) => (() => void) | undefined;
+}
+
+function LotRow({ fetchedLot, getLotAction }: LotListProps & { fetchedLot: Lot }): ReactNode {
+  const auction = useRoom((state) => state.auctions[fetchedLot.id]);
+  const lot = auction && auction.version > fetchedLot.version ? { ...fetchedLot, ...auction } : fetchedLot;
+  return (
+    <ListRow
+      leading={<Thumbnail url={lot.photoUrl} name={lot.title} />}
+      overline={lot.status === 'open' ? 'On now' : undefined}
+      title={`${lot.order}. ${lot.title}`}
+      subtitle={describeLotStatus(lot)}
+      trailing={
+        lot.currentCents !== null && (
+          <Text variant="label" isNumeric>
+            {formatCents(lot.currentCents)}
+          </Text>
+        )
+      }
+      onPress={getLotAction?.(lot)}
+    />
+  );
+}
+
+export function LotList({ getLotAction }: LotListProps): ReactNode {
+  const query = useShowWithLots();
+  const currentOrder = useRoom((state) => state.lot?.order ?? 0);
+  if (!query.data) return <QueryPlaceholder query={query} />;
+  if (query.data.lots.length === 0)
+    return <EmptyState icon={List} title="No lots yet" message="Lots appear here as the host adds them." />;
+  return (
+    <LegendList
+      data={query.data.lots}
+      keyExtractor={(lot) => lot.id}
+      renderItem={({ item }) => <LotRow fetchedLot={item} getLotAction={getLotAction} />}
+      recycleItems={false}
+      estimatedItemSize={81}
+      initialScrollIndex={Math.max(0, currentOrder - 2)}
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingLeft: EDGE, paddingRight: EDGE }}
+    />
+  );
+}

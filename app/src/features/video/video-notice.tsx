@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { colors, RADIUS } from '../../ui/theme';
+
+/** A message over the upper part of the video, clear of the chat and the lot. */
+export function VideoNotice({ message, children }: { message?: string; children?: ReactNode }): ReactNode {
+  return (
+    <Column role="status" gap={12} align="center" style={styles.notice}>
+      {message ? (
+        <Text variant="label" align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { position: 'absolute', top: '20%', left: 24, right: 24 },
+  message: {
+    maxWidth: 360,
+    padding: 12,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: colors.scrim,
+  },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import Radio from 'lucide-react-native/icons/radio';
+import Receipt from 'lucide-react-native/icons/receipt';
+import type { ReactNode } from 'react';
+import { useUser } from '../api/runtime';
+import { ShowRow } from '../features/shows/show-tiles';
+import { useShows } from '../features/shows/use-shows';
+import { Button } from '../ui/button';
+import { Column } from '../ui/layout';
+import { ListRow } from '../ui/list-row';
+import { Screen } from '../ui/screen';
+import { SignInPrompt } from '../ui/states';
+import { Heading } from '../ui/text';
+
+function HostedShows({ hostId }: { hostId: string }): ReactNode {
+  const liveShows = useShows({ status: 'live', hostId }).data ?? [];
+  const scheduledShows = useShows({ status: 'scheduled', hostId }).data ?? [];
+  if (liveShows.length + scheduledShows.length === 0) return null;
+  return (
+    <Column>
+      <Heading>Your shows</Heading>
+      {[...liveShows, ...scheduledShows].map((show) => (
+        <ShowRow key={show.id + show.status} show={show} />
+      ))}
+    </Column>
+  );
+}
+
+export function SellScreen(): ReactNode {
+  const navigation = useNavigation();
+  const user = useUser();
+  if (!user)
+    return (
+      <Screen isTab title="Sell">
+        <SignInPrompt title="Sign in to go live and list cards." />
+      </Screen>
+    );
+  return (
+    <Screen isTab title="Sell">
+      <Button icon={Radio} label="Go live" onPress={() => navigation.navigate('GoLive')} />
+      <HostedShows hostId={user.id} />
+      <Column>
+        <ListRow
+          icon={Receipt}
+          title="Sales"
+          onPress={() => navigation.navigate('Orders', { side: 'sales' })}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { isCheckoutSetupComplete } from '@lca/contract/checkout-setup';
+import List from 'lucide-react-native/icons/list';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useState, type ReactNode } from 'react';
+import { ChatFeed } from '../../features/chat/chat-feed';
+import { ChatInput } from '../../features/chat/chat-input';
+import { useCheckoutSetup } from '../../features/checkout-setup/use-checkout-setup';
+import { BidControls } from '../../features/room/bid-controls';
+import { LotList } from '../../features/room/lot-list';
+import { LotPanel } from '../../features/room/lot-panel';
+import { RoomLayout } from '../../features/room/room-layout';
+import { useRoomShow } from '../../features/room/room-store';
+import { ShowStatusBadge } from '../../features/room/show-status-badge';
+import { Button, IconButton } from '../../ui/button';
+import { formatRating } from '../../ui/format';
+import { Column, Row } from '../../ui/layout';
+import { Avatar } from '../../ui/photo';
+import { BackButton, useGoBack } from '../../ui/screen';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { useIsWide } from '../../ui/theme';
+import { ShowVideo } from './show-video';
+
+function RoomHeader(): ReactNode {
+  const { host } = useRoomShow();
+  return (
+    <>
+      <BackButton />
+      <Avatar handle={host.handle} url={host.avatarUrl} />
+      <Column grow>
+        <Text variant="label" numberOfLines={1}>
+          {host.handle}
+        </Text>
+        <Text variant="caption">{formatRating(host)}</Text>
+      </Column>
+      <ShowStatusBadge />
+    </>
+  );
+}
+
+export function LiveRoom(): ReactNode {
+  const show = useRoomShow();
+  const goBack = useGoBack();
+  const isWide = useIsWide();
+  const setup = useCheckoutSetup().data;
+  const [isMuted, setIsMuted] = useState(false);
+  const [areLotsOpen, setAreLotsOpen] = useState(false);
+
+  return (
+    <>
+      <RoomLayout
+        header={<RoomHeader />}
+        video={<ShowVideo isMuted={isMuted} />}
+        lots={<LotList />}
+        chat={<ChatFeed showId={show.id} pinnedMessage={show.pinnedMessage} />}
+        toolbar={
+          <Row justify="flex-end">
+            {show.status !== 'ended' && <ChatInput showId={show.id} />}
+            <IconButton
+              icon={isMuted ? VolumeX : Volume2}
+              label={isMuted ? 'Turn sound on' : 'Turn sound off'}
+              onPress={() => setIsMuted(!isMuted)}
+            />
+            {!isWide && <IconButton icon={List} label="Lots" onPress={() => setAreLotsOpen(true)} />}
+          </Row>
+        }
+        lotPanel={
+          <LotPanel>
+            {show.status === 'ended' ? (
+              <Button label="Find another show" onPress={goBack} />
+            ) : (
+              <BidControls needsCheckoutSetup={setup !== undefined && !isCheckoutSetupComplete(setup)} />
+            )}
+          </LotPanel>
+        }
+      />
+      {areLotsOpen && (
+        <Sheet holdsList title="Lots" onClose={() => setAreLotsOpen(false)}>
+          <LotList />
+        </Sheet>
+      )}
+    </>
+  );
+}

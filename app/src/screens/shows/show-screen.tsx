@@ -1,0 +1,20 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useUser } from '../../api/runtime';
+import { RoomProvider, useRoomShow } from '../../features/room/room-store';
+import { HostConsole } from './host-console';
+import { LiveRoom } from './live-room';
+
+function RoomForRole(): ReactNode {
+  return useRoomShow().hostId === useUser()?.id ? <HostConsole /> : <LiveRoom />;
+}
+
+/** One URL per show: its host gets the console, and everyone else the room. */
+export function ShowScreen({ route }: StaticScreenProps<{ showId: string }>): ReactNode {
+  const { showId } = route.params;
+  return (
+    <RoomProvider key={showId} showId={showId}>
+      <RoomForRole />
+    </RoomProvider>
+  );
+}

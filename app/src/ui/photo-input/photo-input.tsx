@@ -1,0 +1,128 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../api/runtime';
+import { Badge } from '../badge';
+import { Button, IconButton } from '../button';
+import { Column, Row } from '../layout';
+import { Photo } from '../photo';
+import { Text } from '../text';
+import { Field, type FieldProps } from '../text-field';
+import { colors, RADIUS } from '../theme';
+import type { PhotoUpload, PhotoUploads } from './use-photo-uploads';
+
+function UploadTile({
+  upload,
+  index,
+  photos,
+}: {
+  upload: PhotoUpload;
+  index: number;
+  photos: PhotoUploads;
+}): ReactNode {
+  const { url, picked, progress, error } = upload;
+  return (
+    <View style={[styles.tile, error ? styles.failedTile : null]}>
+      {url ? (
+        <Photo url={url} name="Photo" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Image
+          source={{ uri: picked?.previewUri }}
+          resizeMode="contain"
+          style={[StyleSheet.absoluteFill, styles.preview]}
+        />
+      )}
+      {progress !== undefined && <Badge label={`Uploading ${Math.round(progress * 100)}%`} />}
+      {error ? (
+        <Button isCompact variant="light" label="Retry" onPress={() => photos.retryUpload(upload)} />
+      ) : null}
+      <View style={styles.remove}>
+        <IconButton
+          icon={X}
+          label={`Remove photo ${index + 1}`}
+          onPress={() => photos.removeUpload(upload)}
+        />
+      </View>
+    </View>
+  );
+}
+
+function PhotoSourceButtons({ photos }: { photos: PhotoUploads }): ReactNode {
+  const { openSettings } = useRuntime().device;
+  const canUseCamera = !photos.deniedSources.includes('camera');
+  const canUseLibrary = !photos.deniedSources.includes('library');
+  if (!canUseCamera && !canUseLibrary) {
+    return (
+      <Column gap={8} align="flex-start">
+        <Text color="muted">To add photos, allow access to your camera or photo library in Settings.</Text>
+        {openSettings && (
+          <Button isCompact variant="secondary" label="Open Settings" onPress={openSettings} />
+        )}
+      </Column>
+    );
+  }
+  return (
+    <Row gap={8} wrap>
+      {canUseCamera && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={Camera}
+          label="Take photo"
+          onPress={() => photos.addPhotos('camera')}
+        />
+      )}
+      {canUseLibrary && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={ImagePlus}
+          label="Choose photo"
+          onPress={() => photos.addPhotos('library')}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** Picks photos and shows their uploads. The state comes from `usePhotoUploads`. */
+export function PhotoInput({
+  photos,
+  error,
+  ...fieldProps
+}: FieldProps & { photos: PhotoUploads }): ReactNode {
+  return (
+    <Field {...fieldProps} error={photos.uploads.find((upload) => upload.error)?.error ?? error}>
+      <Row gap={8} wrap>
+        {photos.uploads.map((upload, index) => (
+          <UploadTile key={upload.key} upload={upload} index={index} photos={photos} />
+        ))}
+      </Row>
+      {photos.uploads.length < photos.maxCount && <PhotoSourceButtons photos={photos} />}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 112,
+    height: 140,
+    padding: 4,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: colors.raised,
+  },
+  failedTile: { borderWidth: 1, borderColor: colors.red },
+  preview: { opacity: 0.4 },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    borderBottomLeftRadius: RADIUS,
+    backgroundColor: colors.scrim,
+  },
+});

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useRuntime } from '../../api/runtime';
+import { uploadPhoto } from '../../api/upload-photo';
+import type { PhotoSource, PickedPhoto } from '../../device/photos/types';
+import { showToast } from '../toast';
+
+export interface PhotoUpload {
+  key: string;
+  /** Absent for a photo that was uploaded earlier. */
+  picked?: PickedPhoto;
+  /** Set once the upload has succeeded. */
+  url?: string;
+  progress?: number;
+  error?: string;
+}
+
+export interface PhotoUploads {
+  uploads: PhotoUpload[];
+  urls: string[];
+  maxCount: number;
+  /** False while any upload is running or has failed. Saving must wait for it. */
+  isComplete: boolean;
+  deniedSources: PhotoSource[];
+  addPhotos: (source: PhotoSource) => void;
+  retryUpload: (upload: PhotoUpload) => void;
+  removeUpload: (upload: PhotoUpload) => void;
+}
+
+export function usePhotoUploads(maxCount: number, initialUrls: string[] = []): PhotoUploads {
+  const runtime = useRuntime();
+  const [uploads, setUploads] = useState<PhotoUpload[]>(() => initialUrls.map((url) => ({ key: url, url })));
+  const [deniedSources, setDeniedSources] = useState<PhotoSource[]>([]);
+
+  function startUpload({ key, picked }: PhotoUpload): void {
+    if (!picked) return;
+    const setStatus = (status: Partial<PhotoUpload>): void =>
+      setUploads((current) =>
+        current.map((upload) => (upload.key === key ? { key, picked, ...status } : upload)),
+      );
+    setStatus({ progress: 0 });
+    uploadPhoto(runtime, picked, (progress) => setStatus({ progress })).then(
+      (url) => setStatus({ url }),
+      (error: unknown) => setStatus({ error: (error as Error).message }),
+    );
+  }
+
+  async function pickAndUpload(source: PhotoSource): Promise<void> {
+    const freeCount = maxCount - uploads.length;
+    const photos = await runtime.device.photos.pick(source, freeCount);
+    if (photos === 'denied') {
+      setDeniedSources((current) => [...current, source]);
+      return;
+    }
+    if (photos.length > freeCount) showToast({ title: `You can add up to ${maxCount} photos.` });
+    const added = photos.slice(0, freeCount).map((picked) => ({ key: runtime.device.createId(), picked }));
+    setUploads((current) => [...current, ...added]);
+    added.forEach(startUpload);
+  }
+
+  const urls = uploads.flatMap(({ url }) => url ?? []);
+  return {
+    uploads,
+    urls,
+    maxCount,
+    isComplete: urls.length === uploads.length,
+    deniedSources,
+    addPhotos: (source) =>
+      void pickAndUpload(source).catch(() =>
+        showToast({ title: "We couldn't open that photo.", color: 'red' }),
+      ),
+    retryUpload: startUpload,
+    removeUpload: ({ key }) => setUploads((current) => current.filter((upload) => upload.key !== key)),
+  };
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Column } from './layout';
+import { ErrorText, Text } from './text';
+import { colors, fonts, RADIUS } from './theme';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  grow?: boolean;
+}
+
+/** A label above a control, with its hint or error below. */
+export function Field({
+  label,
+  hint,
+  error,
+  grow,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
+  return (
+    <Column gap={4} grow={grow}>
+      <Text variant="captionStrong" color="muted">
+        {label}
+      </Text>
+      {children}
+      <ErrorText message={error} />
+      {hint && !error ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+/** The bare input. Give it an `aria-label`. */
+export function Input({ style, onBlur, ...props }: TextInputProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <TextInput
+      placeholderTextColor={colors.muted}
+      keyboardAppearance="dark"
+      {...props}
+      onFocus={() => setIsFocused(true)}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
+      style={[inputStyles.box, inputStyles.text, style, isFocused && inputStyles.focused]}
+    />
+  );
+}
+
+export type TextFieldProps = FieldProps & TextInputProps;
+
+export function TextField({ label, hint, error, grow, style, ...inputProps }: TextFieldProps): ReactNode {
+  return (
+    <Field label={label} hint={hint} error={error} grow={grow}>
+      <Input aria-label={label} {...inputProps} style={[style, error ? inputStyles.invalid : null]} />
+    </Field>
+  );
+}
+
+export const inputStyles = StyleSheet.create({
+  box: {
+    minHeight: 48,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+  },
+  text: { color: colors.text, fontFamily: fonts.regular, fontSize: 16, minWidth: 0 },
+  focused: { borderColor: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  invalid: { borderColor: colors.red },
+});

@@ -1,0 +1,5 @@
+import { createApp } from '@lca/app/src/create-app';
+import { createBrowserDevice } from '@lca/app/src/device/browser';
+import { registerRootComponent } from 'expo';
+
+registerRootComponent(createApp(createBrowserDevice()));

@@ -1,0 +1,21 @@
+import { CHROMIUM_MEDIA_FLAGS, findChromium } from '@lca/dev/testing/chromium';
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/build-app.ts',
+  outputDir: '.cache/playwright',
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_MEDIA_FLAGS },
+  },
+  projects: [
+    { name: 'default', testIgnore: '**/*.services.spec.ts' },
+    { name: 'services', testMatch: '**/*.services.spec.ts' },
+  ],
+});

@@ -1,5 +1,6 @@
 import { createApp } from '@lca/app/src/create-app';
 import { createBrowserDevice } from '@lca/app/src/device/browser';
 import { registerRootComponent } from 'expo';
+import { addStandIns } from './device/add-stand-ins';
 
-registerRootComponent(createApp(createBrowserDevice()));
+registerRootComponent(createApp(addStandIns(createBrowserDevice())));

@@ -6,9 +6,11 @@ import { parseSettings, settingsSchema, type Settings } from '@lca/server/platfo
 import { createServer, type Outside, type Server } from '@lca/server/server';
 import Fastify from 'fastify';
 import { startFrontServer } from './front-server';
+import { createAppleStandIn, type AppleStandIn } from './stand-ins/apple';
 import { createFakeGateway, type FakeGateway } from './stand-ins/gateway/fake-gateway';
 import { CARD_FORM_PATH, registerGatewayRoutes } from './stand-ins/gateway/routes';
 import { registerInboxRoutes, startInbox, type Inbox } from './stand-ins/inbox';
+import { createFakeNotifier, type FakeNotifier } from './stand-ins/notifier';
 import { createRelay, type Relay } from './stand-ins/relay/relay';
 import { createStandInPool, loadJwtSecret } from './stand-ins/storage';
 
@@ -29,8 +31,10 @@ export interface EnvironmentOptions {
 export interface Environment {
   url: string;
   server: Server;
+  apple: AppleStandIn;
   gateway: FakeGateway;
   inbox: Inbox;
+  notifier: FakeNotifier;
   relay: Relay;
   close: () => Promise<void>;
 }
@@ -46,6 +50,9 @@ export async function startEnvironment(options: EnvironmentOptions): Promise<Env
   const inbox = await startInbox();
   registerInboxRoutes(standInHttp, inbox);
   const relay = createRelay(standInHttp, front.url, front.ipAddress);
+  const standInContext = { http: standInHttp, pool, publicUrl: front.url };
+  const apple = await createAppleStandIn(standInContext);
+  const notifier = await createFakeNotifier(standInContext);
   if (metroUrl) await standInHttp.register(httpProxy, { upstream: metroUrl, websocket: true });
 
   const settings = {
@@ -62,7 +69,9 @@ export async function startEnvironment(options: EnvironmentOptions): Promise<Env
     ...options.settings,
   };
   const server = await createServer(settings, {
+    apple: apple.services,
     gateway,
+    notifier,
     mailer: createSmtpMailer(settings),
     photoStore: createDirectoryPhotoStore(settings.PHOTO_DIR),
     streamProvider: relay,
@@ -77,8 +86,10 @@ export async function startEnvironment(options: EnvironmentOptions): Promise<Env
   return {
     url: front.url,
     server,
+    apple,
     gateway,
     inbox,
+    notifier,
     relay,
     async close() {
       front.close();

@@ -1,4 +1,6 @@
 import { program } from 'commander';
+import { exportPayoutsCommand } from './commands/export-payouts';
+import { importMarketCommand } from './commands/import-market';
 import { promoteCommand } from './commands/promote';
 import { runEntryPoint } from './platform/startup-error';
 
@@ -6,5 +8,7 @@ program
   .name('npm run admin --')
   .description("The operator's commands. They use the database at DATABASE_URL.");
 program.addCommand(promoteCommand);
+program.addCommand(exportPayoutsCommand);
+program.addCommand(importMarketCommand);
 
 await runEntryPoint(() => program.parseAsync());

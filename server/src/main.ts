@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import * as z from 'zod';
 import { adapterSettingsSchema, loadAdapters } from './outside/adapters';
+import { appleSettingsSchema, createAppleServices } from './outside/apple';
 import { createSmtpMailer } from './outside/mailer';
 import { createMediaMtxProvider, mediaMtxSettingsSchema } from './outside/mediamtx';
 import { createDirectoryPhotoStore } from './outside/photo-store';
@@ -12,6 +13,7 @@ import { createServer } from './server';
 
 const productionSettingsSchema = settingsSchema.extend({
   ...adapterSettingsSchema.shape,
+  ...appleSettingsSchema.shape,
   ...mediaMtxSettingsSchema.shape,
   WEB_DIR: z
     .string()
@@ -24,9 +26,11 @@ const productionSettingsSchema = settingsSchema.extend({
 
 await runEntryPoint(async () => {
   const settings = parseSettings(productionSettingsSchema, process.env);
-  const { gateway, taxService = regionalTaxService } = await loadAdapters(settings.ADAPTERS_MODULE);
+  const { gateway, notifier, taxService = regionalTaxService } = await loadAdapters(settings.ADAPTERS_MODULE);
   const server = await createServer(settings, {
+    apple: await createAppleServices(settings),
     gateway,
+    notifier,
     taxService,
     mailer: createSmtpMailer(settings),
     photoStore: createDirectoryPhotoStore(settings.PHOTO_DIR),

@@ -1,19 +1,42 @@
 import { createAuthenticator, registerAccounts } from './features/accounts';
+import {
+  alertListingPublished,
+  alertOrderUpdate,
+  alertOutbid,
+  alertShowStarted,
+  alertWinDeclined,
+  registerAlerts,
+} from './features/alerts';
 import { createBidQueue, registerAuctionCloser, type BidHooks } from './features/auctions';
 import { registerChat } from './features/chat';
+import { registerCollection } from './features/collection';
+import { registerGiveaways } from './features/giveaways';
 import { registerOrders, type OnOrderStatusChanged } from './features/orders';
 import { registerRefunds, removePaymentMethod } from './features/payments';
 import { registerPhotos } from './features/photos';
+import { registerPriceGuide } from './features/price-guide';
 import { describeLotForSale, registerShows, type ShowHooks } from './features/shows';
+import { registerVip } from './features/vip';
 import { combineBidderChecks, loadCheckoutSetupCheck } from './flows/check-bidders';
 import { registerCheckoutSetup } from './flows/checkout-setup';
+import {
+  buyNowSaleHandler,
+  describeListingForSale,
+  endAuctionListing,
+  registerMarketplace,
+  syncListingPrice,
+} from './flows/marketplace';
+import { registerProfiles } from './flows/profiles';
+import { recordCardSale } from './flows/record-card-sale';
 import {
   createAuctionSaleHandler,
   createSaleToLeader,
   type AuctionSaleHooks,
 } from './flows/settlement/auction-sales';
 import { createSettlement } from './flows/settlement/settlement';
+import type { AppleServices } from './outside/apple';
 import type { Mailer } from './outside/mailer';
+import type { Notifier } from './outside/notifier';
 import type { PaymentGateway } from './outside/payment-gateway';
 import type { PhotoStore } from './outside/photo-store';
 import type { StreamProvider } from './outside/stream-provider';
@@ -25,8 +48,11 @@ import type { Settings } from './platform/settings';
 
 /** Everything that the server reaches besides PostgreSQL. Each entry point hands in its own. */
 export interface Outside {
+  /** Null when the operator has not configured Apple's services. */
+  apple: AppleServices | null;
   gateway: PaymentGateway;
   mailer: Mailer;
+  notifier: Notifier;
   photoStore: PhotoStore;
   streamProvider: StreamProvider;
   taxService: TaxService;
@@ -37,20 +63,24 @@ export interface Server extends Platform {
 }
 
 function wireFeatures(platform: Platform, outside: Outside): void {
-  const { gateway, mailer, photoStore, streamProvider, taxService } = outside;
+  const { apple, gateway, mailer, notifier, photoStore, streamProvider, taxService } = outside;
 
   // What must follow from one feature's work in another. Each callback runs in the caller's transaction.
   const bidHooks: BidHooks = {
     loadBidderCheck: combineBidderChecks([loadCheckoutSetupCheck]),
-    onPriceChanged: combineCallbacks([]),
+    onPriceChanged: combineCallbacks([syncListingPrice, alertOutbid]),
   };
   const auctionSaleHooks: AuctionSaleHooks = {
-    describeItem: (tx, auction) => describeLotForSale(tx, auction.id),
-    onAuctionEnded: combineCallbacks([]),
-    onWinDeclined: combineCallbacks([]),
+    describeItem: (tx, auction) =>
+      auction.kind === 'lot' ? describeLotForSale(tx, auction.id) : describeListingForSale(tx, auction.id),
+    onAuctionEnded: combineCallbacks([endAuctionListing]),
+    onWinDeclined: combineCallbacks([alertWinDeclined]),
   };
-  const showHooks: ShowHooks = { onShowStarted: combineCallbacks([]), onShowEnded: combineCallbacks([]) };
-  const onOrderStatusChanged: OnOrderStatusChanged = combineCallbacks([]);
+  const showHooks: ShowHooks = {
+    onShowStarted: combineCallbacks([alertShowStarted]),
+    onShowEnded: combineCallbacks([]),
+  };
+  const onOrderStatusChanged: OnOrderStatusChanged = combineCallbacks([recordCardSale, alertOrderUpdate]);
 
   const placeBid = createBidQueue(platform.db, bidHooks);
   const settlement = createSettlement({
@@ -69,13 +99,27 @@ function wireFeatures(platform: Platform, outside: Outside): void {
     },
   });
 
-  registerAccounts({ ...platform, mailer, onAccountClaimed: removePaymentMethod });
+  registerAccounts({ ...platform, apple, mailer, onAccountClaimed: removePaymentMethod });
+  registerAlerts({ ...platform, notifier });
   registerChat(platform);
   registerCheckoutSetup({ ...platform, gateway });
-  registerOrders(platform);
+  registerCollection(platform);
+  registerGiveaways({ ...platform, onOrderStatusChanged });
+  registerMarketplace({
+    ...platform,
+    settlement,
+    taxService,
+    placeBid,
+    bidHooks,
+    onListingPublished: alertListingPublished,
+  });
+  registerOrders({ ...platform, onOrderStatusChanged });
   registerPhotos({ ...platform, photoStore });
+  registerPriceGuide(platform);
+  registerProfiles(platform);
   registerRefunds({ ...platform, gateway });
   registerShows({ ...platform, streamProvider, placeBid, bidHooks, showHooks });
+  registerVip({ ...platform, apple, onVipExpired: combineCallbacks([]) });
 }
 
 /** Migrates the database, wires every feature and starts the background work. The caller makes `http` listen. */

@@ -3,6 +3,8 @@ import { BrowserCardForm } from './card-form/browser';
 import type { Device } from './device';
 import { browserDocuments } from './documents/browser';
 import { browserMedia } from './media/browser';
+import { browserApple } from './apple/browser';
+import { browserNotifications } from './notifications/browser';
 import { browserPhotoPicker } from './photos/browser';
 import { browserSystem } from './system/browser';
 
@@ -12,6 +14,8 @@ export function createBrowserDevice(): Device {
     CardForm: BrowserCardForm,
     documents: browserDocuments,
     media: browserMedia,
+    apple: browserApple,
+    notifications: browserNotifications,
     photos: browserPhotoPicker,
   };
 }

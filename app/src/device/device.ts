@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import type { CardFormProps } from './card-form/types';
 import type { Documents } from './documents/types';
 import type { Media } from './media/types';
+import type { Apple } from './apple/types';
+import type { Notifications } from './notifications/types';
 import type { PhotoPicker } from './photos/types';
 import type { System } from './system/types';
 
@@ -10,5 +12,7 @@ export interface Device extends System {
   CardForm: ComponentType<CardFormProps>;
   documents: Documents;
   media: Media;
+  apple: Apple;
+  notifications: Notifications;
   photos: PhotoPicker;
 }

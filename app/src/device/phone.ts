@@ -2,6 +2,8 @@ import { PhoneCardForm } from './card-form/phone';
 import type { Device } from './device';
 import { phoneDocuments } from './documents/phone';
 import { createPhoneMedia } from './media/phone';
+import { phoneApple } from './apple/phone';
+import { phoneNotifications } from './notifications/phone';
 import { phonePhotoPicker } from './photos/phone';
 import { createPhoneSystem } from './system/phone';
 
@@ -11,6 +13,8 @@ export function createPhoneDevice(): Device {
     CardForm: PhoneCardForm,
     documents: phoneDocuments,
     media: createPhoneMedia(),
+    apple: phoneApple,
+    notifications: phoneNotifications,
     photos: phonePhotoPicker,
   };
 }

@@ -7,6 +7,11 @@ import { colors } from '../ui/theme';
 import { accountRoutes } from './routes/accounts';
 import { orderRoutes } from './routes/orders';
 import { showRoutes } from './routes/shows';
+import { marketplaceRoutes } from './routes/marketplace';
+import { priceGuideRoutes } from './routes/price-guide';
+import { collectionRoutes } from './routes/collection';
+import { socialRoutes } from './routes/social';
+import { vipRoutes } from './routes/vip';
 import { Tabs } from './tabs';
 
 const RootStack = createNativeStackNavigator({
@@ -18,6 +23,11 @@ const RootStack = createNativeStackNavigator({
     ...accountRoutes,
     ...orderRoutes,
     ...showRoutes,
+    ...marketplaceRoutes,
+    ...priceGuideRoutes,
+    ...collectionRoutes,
+    ...socialRoutes,
+    ...vipRoutes,
     NotFound: { screen: NotFoundScreen, linking: '*', options: { title: 'Not found' } },
   },
 });

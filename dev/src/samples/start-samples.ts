@@ -1,6 +1,8 @@
 import type { Environment } from '../environment';
 import { signInSampleAccount } from './accounts';
+import { publishSampleListings } from './listings';
 import { startSampleLiveShow } from './live-show';
+import { loadSampleMarket } from './market';
 import { scheduleSampleShows } from './upcoming-shows';
 
 const AUDIENCE_HANDLES = ['slabby_bot', 'mintcorners_bot', 'jr_fan_bot', 'waxpack_bot'];
@@ -11,6 +13,8 @@ export async function startSamples(environment: Environment): Promise<void> {
   const audience = await Promise.all(
     AUDIENCE_HANDLES.map((handle) => signInSampleAccount(environment, handle)),
   );
+  await loadSampleMarket(environment);
+  await publishSampleListings(environment);
   await scheduleSampleShows(environment);
   await startSampleLiveShow(environment, host, audience);
 }

@@ -1,0 +1,5 @@
+import type { Device } from '@lca/app/src/device/device';
+
+export function createStandInApple(device: Device): Device['apple'] {
+  return device.apple;
+}

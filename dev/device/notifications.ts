@@ -1,0 +1,5 @@
+import type { Device } from '@lca/app/src/device/device';
+
+export function createStandInNotifications(device: Device): Device['notifications'] {
+  return device.notifications;
+}

@@ -1,0 +1,1 @@
+export const publishSampleListings: (...parameters: unknown[]) => Promise<void> = () => Promise.resolve();

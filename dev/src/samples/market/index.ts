@@ -1,0 +1,1 @@
+export const loadSampleMarket: (...parameters: unknown[]) => Promise<void> = () => Promise.resolve();

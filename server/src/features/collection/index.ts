@@ -1,0 +1,1 @@
+export const registerCollection: (dependencies: object) => void = () => undefined;

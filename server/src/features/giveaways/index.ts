@@ -1,0 +1,1 @@
+export const registerGiveaways: (dependencies: object) => void = () => undefined;

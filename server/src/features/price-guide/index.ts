@@ -1,0 +1,1 @@
+export const registerPriceGuide: (dependencies: object) => void = () => undefined;

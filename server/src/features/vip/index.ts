@@ -1,0 +1,1 @@
+export const registerVip: (dependencies: object) => void = () => undefined;

@@ -1,0 +1,1 @@
+export const registerProfiles: (dependencies: object) => void = () => undefined;

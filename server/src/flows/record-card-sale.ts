@@ -1,0 +1,1 @@
+export const recordCardSale: (...parameters: unknown[]) => Promise<void> = () => Promise.resolve();

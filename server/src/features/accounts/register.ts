@@ -1,4 +1,5 @@
 import { accountEndpoints } from '@lca/contract/accounts';
+import type { AppleServices } from '../../outside/apple';
 import type { Mailer } from '../../outside/mailer';
 import { createForbiddenError, createSignInRequiredError } from '../../platform/http/errors';
 import type { Platform } from '../../platform/platform';
@@ -22,7 +23,10 @@ import {
 import { getUser } from './users';
 
 type AccountDependencies = SignInDependencies &
-  Pick<Platform, 'router' | 'jobs' | 'bus' | 'sockets' | 'scheduler'> & { mailer: Mailer };
+  Pick<Platform, 'router' | 'jobs' | 'bus' | 'sockets' | 'scheduler'> & {
+    apple: AppleServices | null;
+    mailer: Mailer;
+  };
 
 function registerRoutes(dependencies: AccountDependencies): void {
   const { router, db } = dependencies;

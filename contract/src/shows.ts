@@ -93,6 +93,7 @@ const showListQuerySchema = pageQuerySchema.extend({
   status: showStateSchema.shape.status.default('live'),
   category: categorySchema.optional(),
   hostId: idSchema.optional(),
+  hosts: z.enum(['all', 'followed']).optional().describe('`followed` is empty without a session.'),
 });
 export type ShowListQuery = z.output<typeof showListQuerySchema>;
 
@@ -102,7 +103,7 @@ export const showEndpoints = defineEndpoints({
   listShows: {
     method: 'GET',
     path: '/api/shows',
-    summary: 'List live shows by audience, scheduled shows by start, or ended shows by recency',
+    summary: 'List shows, followed hosts first: live by audience, scheduled by start, ended by recency',
     access: 'public',
     query: showListQuerySchema,
     response: createPageSchema(showSummarySchema),

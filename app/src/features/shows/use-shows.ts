@@ -7,7 +7,7 @@ const REFRESH_INTERVAL_MS = 10_000;
 
 /** Refreshes while its screen is in front, so viewer counts and new shows stay current. */
 export function useShows(
-  query: Pick<ShowListQuery, 'status' | 'category' | 'hostId'>,
+  query: Pick<ShowListQuery, 'status' | 'category' | 'hostId' | 'hosts'>,
 ): UseInfiniteQueryResult<ShowSummary[]> {
   return useApiPages(
     showEndpoints.listShows,

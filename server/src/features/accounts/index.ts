@@ -3,3 +3,4 @@ export { createAuthenticator } from './authenticator';
 export { registerAccounts } from './register';
 export { endSessions, startSession } from './sessions';
 export { getPublicUser, getUser, loadPublicUsers, promoteToModerator } from './users';
+export { getActiveUserId, setAvatar } from './profile';

@@ -23,7 +23,7 @@ interface ShowDependencies extends Pick<
 function registerShowRoutes(dependencies: ShowDependencies): void {
   const { db, router, showHooks } = dependencies;
 
-  router.handle(showEndpoints.listShows, ({ query }) => listShows(db, query));
+  router.handle(showEndpoints.listShows, ({ query, session }) => listShows(db, session?.userId, query));
   router.handle(showEndpoints.getShow, ({ params, query, session }) =>
     getShow(db, params.id, session?.userId, query.lots),
   );

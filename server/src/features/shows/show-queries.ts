@@ -6,6 +6,7 @@ import { addSecondsToNow, NOW, type Queryable } from '../../platform/database/da
 import { buildPage, decodeCursor } from '../../platform/database/pagination';
 import { createNotFoundError } from '../../platform/http/errors';
 import { getPublicUser, loadPublicUsers } from '../accounts';
+import { selectBlockedEitherWayIds, selectFolloweeIds } from '../social';
 import { listLots } from './lots';
 import { LOT_SUMMARY_COLUMNS, toShowState } from './show-state';
 
@@ -46,26 +47,35 @@ export async function getShow(
 
 export async function listShows(
   db: Queryable,
-  { status, category, hostId, cursor, limit }: ShowListQuery,
+  viewerId: string | undefined,
+  { status, category, hostId, hosts, cursor, limit }: ShowListQuery,
 ): Promise<Page<ShowSummary>> {
+  // False sorts first, which puts followed hosts before the others.
+  const isUnfollowed = viewerId
+    ? sql<boolean>`(host_id not in ${selectFolloweeIds(viewerId)})`
+    : sql<boolean>`true`;
   let query = db
     .selectFrom('shows')
     .selectAll()
     .select([...LOT_SUMMARY_COLUMNS, VIEWER_COUNT.as('viewerCount'), SORT_KEYS[status].as('sortKey')])
+    .select(isUnfollowed.as('isUnfollowed'))
     .where('status', '=', status)
+    .orderBy('isUnfollowed')
     .orderBy('sortKey')
     .orderBy('id')
     .limit(limit + 1);
   if (category) query = query.where('category', '=', category);
+  if (hosts === 'followed') query = query.where(isUnfollowed, '=', false);
+  if (viewerId) query = query.where('hostId', 'not in', selectBlockedEitherWayIds(viewerId));
   if (hostId) query = query.where('hostId', '=', hostId);
   else if (status === 'scheduled')
     query = query.where('scheduledAt', '>', addSecondsToNow(-MAX_START_DELAY_SEC));
   if (cursor) {
-    const [lastSortKey, lastId] = decodeCursor(cursor, z.tuple([z.int(), idSchema]));
-    query = query.where(sql<SqlBool>`(${SORT_KEYS[status]}, id) > (${lastSortKey}, ${lastId})`);
+    const lastKey = decodeCursor(cursor, z.tuple([z.boolean(), z.int(), idSchema]));
+    query = query.where(sql<SqlBool>`(${isUnfollowed}, ${SORT_KEYS[status]}, id) > (${sql.join(lastKey)})`);
   }
 
-  const page = buildPage(await query.execute(), limit, (row) => [row.sortKey, row.id]);
+  const page = buildPage(await query.execute(), limit, (row) => [row.isUnfollowed, row.sortKey, row.id]);
   const getHost = await loadPublicUsers(
     db,
     page.items.map((row) => row.hostId),

@@ -1,0 +1,83 @@
+import { socialEndpoints, type Profile } from '@lca/contract/social';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../../api/queries';
+import { useUser } from '../../api/runtime';
+import { ShowRow } from '../../features/shows/show-tiles';
+import { useShows } from '../../features/shows/use-shows';
+import { BlockButton, UnblockButton } from '../../features/social/block-buttons';
+import { FollowButton } from '../../features/social/follow-button';
+import { FollowCounts, ProfileHeader } from '../../features/social/profile-header';
+import { useBlockedUserIds } from '../../features/social/use-relations';
+import { Button } from '../../ui/button';
+import { Column, Row } from '../../ui/layout';
+import { Avatar } from '../../ui/photo';
+import { Screen } from '../../ui/screen';
+import { EmptyState, QueryPlaceholder, QueryView, SkeletonRows } from '../../ui/states';
+import { Heading, Text } from '../../ui/text';
+
+function HostedShows({ hostId }: { hostId: string }): ReactNode {
+  const live = useShows({ status: 'live', hostId });
+  const scheduled = useShows({ status: 'scheduled', hostId });
+  if (!live.data || !scheduled.data)
+    return <QueryPlaceholder query={live.data ? scheduled : live} skeleton={<SkeletonRows count={1} />} />;
+
+  const shows = [...live.data, ...scheduled.data];
+  if (shows.length === 0) return <Text color="muted">No shows scheduled.</Text>;
+  return (
+    <Column>
+      {shows.map((show) => (
+        <ShowRow key={`${show.id}:${show.status}`} show={show} />
+      ))}
+      {scheduled.hasNextPage && (
+        <Button variant="plain" label="Show more" onPress={() => void scheduled.fetchNextPage()} />
+      )}
+    </Column>
+  );
+}
+
+function ProfileActivity({ profile }: { profile: Profile }): ReactNode {
+  return (
+    <>
+      <Row wrap gap={8} justify="space-between">
+        <FollowCounts profile={profile} />
+        <FollowButton userId={profile.id} />
+      </Row>
+      <Column gap={4}>
+        <Heading>Shows</Heading>
+        <HostedShows hostId={profile.id} />
+      </Column>
+    </>
+  );
+}
+
+export function UserScreen({ route }: StaticScreenProps<{ handle: string }>): ReactNode {
+  const user = useUser();
+  const blockedUserIds = useBlockedUserIds();
+  const query = useApiQuery(socialEndpoints.getProfile, { params: { handle: route.params.handle } });
+  const canBlock = (profile: Profile): boolean =>
+    user !== null && user.id !== profile.id && !blockedUserIds.has(profile.id);
+
+  return (
+    <Screen title="Profile" actions={query.data && canBlock(query.data) && <BlockButton user={query.data} />}>
+      <QueryView query={query}>
+        {(profile) => (
+          <>
+            <ProfileHeader
+              user={profile}
+              avatar={<Avatar handle={profile.handle} url={profile.avatarUrl} size={72} />}
+            />
+            {blockedUserIds.has(profile.id) ? (
+              <EmptyState icon={Ban} title={`You blocked ${profile.handle}`}>
+                <UnblockButton user={profile} />
+              </EmptyState>
+            ) : (
+              <ProfileActivity profile={profile} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { countRelatedUsers, listRelatedUserIds, type RelationList } from './lists';
+export { registerSocial } from './register';
+export { isBlockedEitherWay, selectBlockedEitherWayIds, selectFolloweeIds } from './relations';

@@ -87,7 +87,7 @@ function wireFeatures(platform: Platform, outside: Outside): void {
     ...platform,
     gateway,
     taxService,
-    saleHandlers: { auction: createAuctionSaleHandler(auctionSaleHooks) },
+    saleHandlers: { auction: createAuctionSaleHandler(auctionSaleHooks), buy_now: buyNowSaleHandler },
     findChargeRefusal: () => Promise.resolve(null),
     onOrderStatusChanged,
   });

@@ -1,0 +1,21 @@
+import { sql } from 'kysely';
+import type { Queryable } from '../database/database';
+import { splitWords, stripLeadingZeros } from './words';
+
+function listIndexWords(text: string): string[] {
+  return splitWords(text).map(stripLeadingZeros);
+}
+
+/** The value of a row's `search_vector tsvector` column. It needs no escaping, also in COPY. */
+export function buildSearchVector(text: string): string {
+  return listIndexWords(text).join(' ');
+}
+
+/** Adds the words of `texts` to the vocabulary of `scope`. A search finds only words that were added. */
+export async function addSearchWords(db: Queryable, scope: string, texts: string[]): Promise<void> {
+  // Sorted, so that concurrent transactions take their locks in the same order.
+  const words = [...new Set(texts.flatMap(listIndexWords))].sort();
+  await sql`
+    insert into search_words (scope, word) select ${scope}, unnest(${words}::text[]) on conflict do nothing
+  `.execute(db);
+}

@@ -19,7 +19,14 @@ export default defineConfig({
           ...timeouts,
         },
       },
-      { test: { name: 'services', include: [`${sourceDirectories}/**/*.services.test.ts`], ...timeouts } },
+      {
+        test: {
+          name: 'services',
+          include: [`${sourceDirectories}/**/*.services.test.ts`, 'server/src/several-servers.test.ts'],
+          provide: { hasServices: true },
+          ...timeouts,
+        },
+      },
     ],
   },
 });

@@ -6,6 +6,7 @@ import { appleSettingsSchema, createAppleServices } from './outside/apple';
 import { createSmtpMailer } from './outside/mailer';
 import { createMediaMtxProvider, mediaMtxSettingsSchema } from './outside/mediamtx';
 import { createDirectoryPhotoStore } from './outside/photo-store';
+import { createS3PhotoStore, s3SettingsSchema } from './outside/s3-photo-store';
 import { regionalTaxService } from './outside/tax-service';
 import { parseSettings, settingsSchema } from './platform/settings';
 import { closeOnSignal, rethrowListenError, runEntryPoint } from './platform/startup-error';
@@ -33,7 +34,9 @@ await runEntryPoint(async () => {
     notifier,
     taxService,
     mailer: createSmtpMailer(settings),
-    photoStore: createDirectoryPhotoStore(settings.PHOTO_DIR),
+    photoStore: process.env.S3_BUCKET_URL
+      ? createS3PhotoStore(parseSettings(s3SettingsSchema, process.env))
+      : createDirectoryPhotoStore(settings.PHOTO_DIR),
     streamProvider: createMediaMtxProvider(settings),
   });
   const { HOST: host, PORT: port } = settings;

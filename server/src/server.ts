@@ -43,6 +43,7 @@ import type { StreamProvider } from './outside/stream-provider';
 import type { TaxService } from './outside/tax-service';
 import { combineCallbacks } from './platform/callbacks';
 import { serveWebApp } from './platform/http/web-app';
+import { serveMetrics } from './platform/metrics';
 import { closeStorage, createPlatform, openStorage, type Platform } from './platform/platform';
 import type { Settings } from './platform/settings';
 
@@ -125,7 +126,9 @@ function wireFeatures(platform: Platform, outside: Outside): void {
 /** Migrates the database, wires every feature and starts the background work. The caller makes `http` listen. */
 export async function createServer(settings: Settings, outside: Outside): Promise<Server> {
   const storage = await openStorage(settings);
-  const platform = await createPlatform(settings, storage, createAuthenticator(storage, settings.JWT_SECRET));
+  const authenticate = createAuthenticator(storage, settings.JWT_SECRET);
+  const platform = await createPlatform(settings, storage, authenticate, outside.streamProvider.origins);
+  await serveMetrics(platform);
   wireFeatures(platform, outside);
   await serveWebApp(platform.http, settings.WEB_DIR);
   await platform.http.ready();

@@ -5,6 +5,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import getFreePort from 'get-port';
 import which from 'which';
 
+const STOP_TIMEOUT_MS = 2000;
+
 export function findFreePort(): Promise<number> {
   return getFreePort({ host: '127.0.0.1' });
 }
@@ -40,6 +42,8 @@ export async function startService(
   }
   return async () => {
     child.kill('SIGINT');
+    const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
     await exited;
+    clearTimeout(killTimer);
   };
 }

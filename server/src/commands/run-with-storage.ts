@@ -5,6 +5,7 @@ const storageSettingsSchema = settingsSchema.pick({
   DATABASE_URL: true,
   DATABASE_POOL_SIZE: true,
   LOG_LEVEL: true,
+  REDIS_URL: true,
 });
 
 /** Runs an admin command against `DATABASE_URL`, or against the local development database when that is unset. */

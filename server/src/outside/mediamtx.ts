@@ -59,6 +59,8 @@ export function createMediaMtxProvider(settings: z.output<typeof mediaMtxSetting
   }
 
   return {
+    origins: [settings.MEDIAMTX_WEBRTC_URL, settings.MEDIAMTX_HLS_URL].map((url) => new URL(url).origin),
+
     registerIngestCheck(http, isIngestAllowed) {
       const schema = { hide: true, body: authRequestSchema };
       http.post<{ Body: z.output<typeof authRequestSchema> }>(

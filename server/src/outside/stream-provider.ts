@@ -11,6 +11,8 @@ export interface StreamUrls {
 export type IngestCheck = (showId: string, ingestKey: string) => Promise<boolean>;
 
 export interface StreamProvider {
+  /** The origins of the stream URLs, which the browser app's content security policy must allow. */
+  origins: string[];
   /** Called once at start. The provider must admit a publisher only when `isIngestAllowed` resolves to true. */
   registerIngestCheck: (http: FastifyInstance, isIngestAllowed: IngestCheck) => void;
   createStream: (showId: string, ingestKey: string) => Promise<StreamUrls>;

@@ -1,11 +1,15 @@
 import type { FastifyInstance } from 'fastify';
 import { createBus, type Bus } from './bus/bus';
 import { createPostgresTransport } from './bus/postgres-transport';
+import { createRedisTransport } from './bus/redis-transport';
 import { createClock, type Clock } from './clock';
 import { createDatabase, type Database } from './database/database';
 import { migrateDatabase } from './database/migrate';
+import { registerHealthRoutes } from './health';
 import { createHttpServer } from './http/http-server';
-import { createRouter, type Router } from './http/router';
+import { createRequestLimiter } from './http/request-limiter';
+import { createRouter, identifyAndLimitRequests, type Router } from './http/router';
+import { addSecurityHeaders } from './http/security-headers';
 import { createJobWorker, type JobWorker } from './jobs/worker';
 import { createLogger, type Logger } from './logger';
 import { deleteExpiredRateLimits } from './rate-limit';
@@ -34,11 +38,14 @@ export interface Platform extends Storage {
 }
 
 export async function openStorage(
-  settings: Pick<Settings, 'DATABASE_URL' | 'DATABASE_POOL_SIZE' | 'LOG_LEVEL'>,
+  settings: Pick<Settings, 'DATABASE_URL' | 'DATABASE_POOL_SIZE' | 'LOG_LEVEL' | 'REDIS_URL'>,
 ): Promise<Storage> {
   const logger = createLogger(settings.LOG_LEVEL);
   await migrateDatabase(settings.DATABASE_URL);
-  const bus = await createBus(createPostgresTransport(settings.DATABASE_URL, logger), logger);
+  const transport = settings.REDIS_URL
+    ? createRedisTransport(settings.REDIS_URL, logger)
+    : createPostgresTransport(settings.DATABASE_URL, logger);
+  const bus = await createBus(transport, logger);
   const db = createDatabase({
     url: settings.DATABASE_URL,
     poolSize: settings.DATABASE_POOL_SIZE,
@@ -57,6 +64,7 @@ export async function createPlatform(
   settings: Settings,
   storage: Storage,
   authenticate: Authenticate,
+  streamOrigins: string[],
 ): Promise<Platform> {
   const { db, bus, logger } = storage;
   const scheduler = createScheduler(logger);
@@ -66,9 +74,9 @@ export async function createPlatform(
   scheduler.addSweep('delete-expired-rate-limits', 60_000, () => deleteExpiredRateLimits(db));
 
   const http = await createHttpServer(settings, logger);
-  http.get('/api/health', { schema: { summary: 'Check that the process is running' } }, () => ({
-    status: 'ok',
-  }));
+  await addSecurityHeaders(http, settings, streamOrigins);
+  identifyAndLimitRequests(http, authenticate, createRequestLimiter(bus));
+  registerHealthRoutes(http, db);
   const sockets = createSocketHub();
   bus.subscribe(sockets.deliverLocally);
   registerSocketRoute(http, { sockets, authenticate, clock, logger });
@@ -82,6 +90,6 @@ export async function createPlatform(
     jobs,
     sockets,
     http,
-    router: createRouter(http, authenticate),
+    router: createRouter(http),
   };
 }

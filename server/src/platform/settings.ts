@@ -8,23 +8,27 @@ const MIN_DISTINCT_SECRET_CHARACTERS = 10;
 const WEAK_SECRET = 'must be 32 or more random characters; generate one with `openssl rand -hex 32`';
 const INVALID_PORT = 'must be a number from 1 to 65535';
 
+const portSchema = z.coerce
+  .number(INVALID_PORT)
+  .int(INVALID_PORT)
+  .min(1, INVALID_PORT)
+  .max(65_535, INVALID_PORT);
+
 export const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
   .transform((url) => url.replace(/\/$/, ''));
 
 export const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce
-    .number(INVALID_PORT)
-    .int(INVALID_PORT)
-    .min(1, INVALID_PORT)
-    .max(65_535, INVALID_PORT)
-    .default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   PUBLIC_URL: httpUrlSchema,
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(16),
+  REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must be a redis:// or rediss:// URL' }).optional(),
   JWT_SECRET: z
     .string(WEAK_SECRET)
     .refine(

@@ -71,6 +71,7 @@ export function createRelay(http: FastifyInstance, publicUrl: string, ipAddress:
   void http.register(registerRoutes, { prefix: '/dev/relay' });
 
   return {
+    origins: [publicUrl],
     startBroadcast,
     registerIngestCheck(_http, check) {
       isIngestAllowed = check;

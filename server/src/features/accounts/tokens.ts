@@ -14,13 +14,23 @@ export function signToken(
     .sign(Buffer.from(jwtSecret));
 }
 
-/** Returns the session id of a correctly signed, unexpired token. */
-export async function verifyToken(jwtSecret: string, token: string): Promise<string | undefined> {
-  try {
-    const { payload } = await jwtVerify(token, Buffer.from(jwtSecret), { algorithms: [ALGORITHM] });
-    return payload.jti;
-  } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined;
-    throw error;
-  }
+/** The verifier resolves to the session id of a correctly signed, unexpired token. */
+export function createTokenVerifier(jwtSecret: string): (token: string) => Promise<string | undefined> {
+  // Imported once: given raw bytes, jose imports the key again for every token.
+  const key = crypto.subtle.importKey(
+    'raw',
+    Buffer.from(jwtSecret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['verify'],
+  );
+  return async (token) => {
+    try {
+      const { payload } = await jwtVerify(token, await key, { algorithms: [ALGORITHM] });
+      return payload.jti;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return undefined;
+      throw error;
+    }
+  };
 }

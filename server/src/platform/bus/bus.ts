@@ -22,7 +22,8 @@ export interface BusTransport {
   close: () => Promise<void>;
 }
 
-type Payload = [processId: string, ...messages: [channel: string, event: SocketEvent][]];
+/** `sequence` makes each payload distinct: PostgreSQL delivers identical payloads of one transaction only once. */
+type Payload = [processId: string, sequence: number, ...messages: [channel: string, event: SocketEvent][]];
 
 function groupByByteSize(messages: string[], maxBytes: number): string[][] {
   const groups: string[][] = [];
@@ -46,6 +47,7 @@ export async function createBus(transport: BusTransport, logger: Logger): Promis
   const maxMessageBytes = transport.maxPayloadBytes - ENVELOPE_BYTES;
   const listeners: BusListener[] = [];
   const queuedMessages: string[] = [];
+  let payloadCount = 0;
   let flushing: Promise<void> | undefined;
 
   const deliverLocally: BusListener = (channel, event) => {
@@ -57,7 +59,7 @@ export async function createBus(transport: BusTransport, logger: Logger): Promis
     while (queuedMessages.length > 0) {
       const groups = groupByByteSize(queuedMessages.splice(0), maxMessageBytes);
       await transport
-        .send(groups.map((group) => `${payloadPrefix}${group.join(',')}]`))
+        .send(groups.map((group) => `${payloadPrefix}${payloadCount++},${group.join(',')}]`))
         .catch((error: unknown) => logger.warn({ err: error }, 'bus events dropped'));
     }
     flushing = undefined;
@@ -65,7 +67,7 @@ export async function createBus(transport: BusTransport, logger: Logger): Promis
 
   await transport.listen((payload) => {
     if (payload.startsWith(payloadPrefix)) return;
-    const [, ...messages] = JSON.parse(payload) as Payload;
+    const [, , ...messages] = JSON.parse(payload) as Payload;
     for (const [channel, event] of messages) deliverLocally(channel, event);
   });
 

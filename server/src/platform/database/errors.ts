@@ -9,7 +9,8 @@ const DRIVER_MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Client .* not queryable)/;
 
 export function isDatabaseUnavailable(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQL_STATES.test(error.code ?? '');
+  if (error instanceof pg.DatabaseError)
+    return error.severity === 'FATAL' || UNAVAILABLE_SQL_STATES.test(error.code ?? '');
   return (
     NETWORK_ERROR_CODES.test(getErrorCode(error)) ||
     (error instanceof Error && DRIVER_MESSAGES.test(error.message))

@@ -4,6 +4,7 @@ import { errorBodySchema } from '@lca/contract/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import type { Authenticate, Session } from '../session';
 import { createForbiddenError, createSignInRequiredError } from './errors';
+import type { CountRequest } from './request-limiter';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -42,20 +43,30 @@ function buildRouteSchema(endpoint: Endpoint): FastifySchema {
   };
 }
 
-export function createRouter(http: FastifyInstance, authenticate: Authenticate): Router {
-  const endpoints: Endpoint[] = [];
+/** Sets `request.session` and applies the request limit, on every route. */
+export function identifyAndLimitRequests(
+  http: FastifyInstance,
+  authenticate: Authenticate,
+  countRequest: CountRequest,
+): void {
   http.decorateRequest('session', null);
-
-  async function authorizeRequest(request: FastifyRequest, access: Endpoint['access']): Promise<void> {
+  http.addHook('onRequest', async (request) => {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     request.session = token ? await authenticate(token) : null;
-    if (access === 'public') return;
-    if (!request.session) throw createSignInRequiredError();
-    if (access === 'moderator' && request.session.role !== 'moderator') {
-      throw createForbiddenError('Only moderators can do that.');
-    }
-  }
+    if (request.session) countRequest('user', request.session.userId);
+    else countRequest('address', request.ip);
+  });
+}
 
+function assertAccess(session: Session | null, access: Endpoint['access']): void {
+  if (access === 'public') return;
+  if (!session) throw createSignInRequiredError();
+  if (access === 'moderator' && session.role !== 'moderator')
+    throw createForbiddenError('Only moderators can do that.');
+}
+
+export function createRouter(http: FastifyInstance): Router {
+  const endpoints: Endpoint[] = [];
   return {
     endpoints,
     handle(endpoint, handler) {
@@ -64,7 +75,10 @@ export function createRouter(http: FastifyInstance, authenticate: Authenticate):
         method: endpoint.method,
         url: endpoint.path,
         schema: buildRouteSchema(endpoint),
-        onRequest: (request) => authorizeRequest(request, endpoint.access),
+        onRequest(request, _reply, done) {
+          assertAccess(request.session, endpoint.access);
+          done();
+        },
         async handler(request, reply) {
           const { params, query, body, session } = request;
           // Fastify has parsed each part with the endpoint's schema.

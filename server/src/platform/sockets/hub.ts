@@ -33,6 +33,7 @@ export interface SocketHub {
   /** The ids of the channels of `kind` that have a subscriber in this process. */
   listChannelIds: (kind: ChannelKind) => string[];
   listSubscribers: (channel: ChannelName) => Connection[];
+  countConnections: () => number;
   listSessionIds: () => string[];
   closeSessions: (sessionIds: ReadonlySet<string>) => void;
   addConnection: (connection: Connection) => void;
@@ -73,6 +74,7 @@ export function createSocketHub(): SocketHub {
         .filter((channel) => channel.kind === kind)
         .map((channel) => channel.id),
     listSubscribers: (channel) => [...(rooms.get(channel)?.cursors.keys() ?? [])],
+    countConnections: () => connections.size,
     listSessionIds: () => [...connections].flatMap(({ session }) => (session ? [session.id] : [])),
     closeSessions(sessionIds) {
       for (const connection of connections) {

@@ -12,7 +12,8 @@ function addViewers(room, viewerCount) {
   });
 }
 
-const readEvents = (viewer) => viewer.frames.flatMap((frame) => JSON.parse(frame.toString()));
+const readEvents = (viewer) =>
+  viewer.frames.flatMap((frame) => JSON.parse(frame.subarray(frame.lastIndexOf('[')).toString()));
 const appendEvent = (room, event, isDroppable = false) =>
   room.appendEvent({ json: JSON.stringify(event), isDroppable });
 

@@ -1,4 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { encodeTextFrame } from './text-frame';
 
 const VIEWERS_PER_YIELD = 128;
 /** In a flood, a frame keeps only this many of its newest droppable events. */
@@ -29,7 +30,7 @@ function encodeFrame(entries: LogEntry[]): Buffer {
     if (entry.isDroppable && excessCount > 0) excessCount--;
     else encodedEvents.push(entry.json);
   }
-  return Buffer.from(`[${encodedEvents.join(',')}]`);
+  return encodeTextFrame(`[${encodedEvents.join(',')}]`);
 }
 
 export function createRoom<V extends Viewer>(): Room<V> {

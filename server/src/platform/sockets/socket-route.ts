@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { WebSocket } from '@fastify/websocket';
 import { ApiError } from '@lca/contract/errors';
 import { CLOSE_CODES, clientMessageSchema, SOCKET_PATH, type ClientMessage } from '@lca/contract/socket';
@@ -8,6 +9,7 @@ import { assertStorableInput } from '../http/storable-input';
 import type { Logger } from '../logger';
 import type { Authenticate } from '../session';
 import type { Connection, SocketHub } from './hub';
+import { encodeTextFrame } from './text-frame';
 
 /** A viewer with more unsent bytes than this is disconnected; it reconnects and refetches. */
 const MAX_BUFFERED_BYTES = 256 * 1024;
@@ -23,16 +25,18 @@ interface SocketDependencies {
   logger: Logger;
 }
 
-function createConnection(socket: WebSocket): Connection {
-  function sendFrame(frame: Buffer | string): void {
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-    else socket.send(frame, { binary: false });
+/** Frames go straight to `tcpSocket`. Without compression `ws` writes its own frames whole, so they cannot interleave. */
+function createConnection(socket: WebSocket, tcpSocket: Socket): Connection {
+  function sendFrame(frame: Buffer): void {
+    if (socket.readyState !== socket.OPEN) return;
+    if (tcpSocket.writableLength > MAX_BUFFERED_BYTES) socket.terminate();
+    else tcpSocket.write(frame);
   }
   return {
     session: null,
     channels: new Set(),
     sendFrame,
-    sendControlEvent: (event) => sendFrame(JSON.stringify([event])),
+    sendControlEvent: (event) => sendFrame(encodeTextFrame(JSON.stringify([event]))),
     close: (code) => socket.close(code),
   };
 }
@@ -97,7 +101,7 @@ async function handleMessage(
 export function registerSocketRoute(http: FastifyInstance, dependencies: SocketDependencies): void {
   http.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket, request) => {
     request.socket.setKeepAlive(true, TCP_KEEP_ALIVE_DELAY_MS);
-    const connection = createConnection(socket);
+    const connection = createConnection(socket, request.socket);
     dependencies.sockets.addConnection(connection);
     socket.on('close', () => dependencies.sockets.removeConnection(connection));
 

@@ -1,1 +1,5 @@
-export const registerPriceGuide: (dependencies: object) => void = () => undefined;
+export { rebuildCardStats } from './card-stats';
+export { findCards } from './cards';
+export { addInternalSale, removeInternalSale } from './internal-sales';
+export { registerPriceGuide } from './register';
+export { estimateValues, valueHoldings } from './valuation';

@@ -1,4 +1,4 @@
 export type { ShowHooks } from './lifecycle';
 export { describeLotForSale } from './lots';
 export { registerShows } from './register';
-export { getShowRow, type ShowRow } from './show-state';
+export { getShowRow, lockHostedShow, type ShowRow } from './show-state';

@@ -1,1 +1,2 @@
+export { assertVip, isVip } from './gate';
 export const registerVip: (dependencies: object) => void = () => undefined;

@@ -151,7 +151,7 @@ export const priceGuideEndpoints = defineEndpoints({
     summary: 'Search cards by player, set, year and number, each valued in its most traded grade',
     access: 'public',
     query: pageQuerySchema.extend({
-      q: z.string().max(200, 'Use at most 200 characters.').default(''),
+      q: z.string().max(100, 'Use at most 100 characters.').default(''),
       category: categorySchema.optional(),
     }),
     response: createPageSchema(valuedCardSchema),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { UNGRADED_KEY, type Card } from '@lca/contract/price-guide';
-import { rebuildCardStats } from '@lca/server/features/price-guide/index';
+import { rebuildCardStats, saveCards } from '@lca/server/features/price-guide/index';
 import { addSecondsToNow } from '@lca/server/platform/database/database';
 import type { Environment } from '../environment';
 
@@ -40,7 +40,7 @@ export async function addCatalogCard(
     soldAt: addSecondsToNow(-daysAgo * DAY_SEC),
   }));
   await server.db.transact(async (tx) => {
-    await tx.insertInto('cards').values(card).execute();
+    await saveCards(tx, [card]);
     if (saleRows.length > 0) await tx.insertInto('cardSales').values(saleRows).execute();
     await rebuildCardStats(tx, [card.id]);
   });

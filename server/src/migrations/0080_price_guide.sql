@@ -10,11 +10,14 @@ create table cards (
   number text not null default '',
   variant text,
   image_url text,
+  search_vector tsvector not null,
   -- Derived from card_sales. They order search results and choose the grade that a result shows.
   sale_count integer not null default 0,
   top_grade_key text
 );
-create index on cards (sale_count desc, id);
+create index on cards ((-sale_count), id);
+create index on cards (year, set);
+create index on cards using gin (search_vector);
 
 create table card_sales (
   id bigint generated always as identity primary key,

@@ -1,7 +1,9 @@
-import type { Card } from '@lca/contract/price-guide';
+import { formatCardTitle, type Card } from '@lca/contract/price-guide';
 import { sql } from 'kysely';
-import type { Queryable } from '../../platform/database/database';
+import type { Queryable, Transaction } from '../../platform/database/database';
+import { addSearchWords, buildSearchVector } from '../../platform/search/indexing';
 
+export const CARD_SEARCH_SCOPE = 'cards';
 export const CARD_COLUMNS = [
   'cards.id',
   'cards.category',
@@ -22,4 +24,32 @@ export async function findCards(db: Queryable, cardIds: readonly string[]): Prom
     .where('id', '=', sql<string>`any(${cardIds})`)
     .execute();
   return new Map(cards.map((card) => [card.id, card]));
+}
+
+function buildSearchText(card: Card): string {
+  return `${formatCardTitle(card)} ${card.sport ?? ''}`;
+}
+
+/** Adds or updates `cards`, whose ids must be distinct. Returns how many were new or different. */
+export async function saveCards(tx: Transaction, cards: Card[]): Promise<number> {
+  const records = cards.map((card) => ({
+    ...card,
+    image_url: card.imageUrl,
+    search_vector: buildSearchVector(buildSearchText(card)),
+  }));
+  const { numAffectedRows } = await sql`
+    insert into cards (id, category, sport, name, set, year, number, variant, image_url, search_vector)
+    select id, category, sport, name, set, year, number, variant, image_url, search_vector
+    from json_populate_recordset(null::cards, ${JSON.stringify(records)})
+    except
+    select id, category, sport, name, set, year, number, variant, image_url, search_vector
+    from cards where id = any(${cards.map((card) => card.id)})
+    order by id
+    on conflict (id) do update set
+      category = excluded.category, sport = excluded.sport, name = excluded.name, set = excluded.set,
+      year = excluded.year, number = excluded.number, variant = excluded.variant,
+      image_url = excluded.image_url, search_vector = excluded.search_vector
+  `.execute(tx);
+  await addSearchWords(tx, CARD_SEARCH_SCOPE, cards.map(buildSearchText));
+  return Number(numAffectedRows);
 }

@@ -1,5 +1,6 @@
 export { rebuildCardStats } from './card-stats';
-export { findCards } from './cards';
+export { findCards, saveCards } from './cards';
 export { addInternalSale, removeInternalSale } from './internal-sales';
 export { registerPriceGuide } from './register';
 export { estimateValues, valueHoldings } from './valuation';
+export { assertRangeAllowed } from './vip-access';

@@ -1,9 +1,11 @@
 import { priceGuideEndpoints } from '@lca/contract/price-guide';
 import type { Platform } from '../../platform/platform';
+import { searchCards } from './card-search';
 import { refreshCard, refreshCardJob } from './internal-sales';
-import { getCard, getCardProfile } from './profile';
+import { compareGrades, getCard, getCardChart, getCardProfile } from './profile';
 import { getMarketTrends } from './trends';
 import { estimateValues } from './valuation';
+import { assertRangeAllowed, assertVip } from './vip-access';
 
 export function registerPriceGuide(
   dependencies: Pick<Platform, 'db' | 'router' | 'jobs' | 'sockets' | 'scheduler' | 'settings' | 'logger'>,
@@ -12,6 +14,7 @@ export function registerPriceGuide(
   sockets.defineChannel('card', {});
   jobs.handle(refreshCardJob, ({ cardId }) => db.transact((tx) => refreshCard(tx, cardId)));
 
+  router.handle(priceGuideEndpoints.searchCards, ({ query }) => searchCards(db, query));
   router.handle(priceGuideEndpoints.getTrends, ({ query }) => getMarketTrends(db, query.category));
   router.handle(priceGuideEndpoints.getCard, async ({ params, query }) =>
     getCardProfile(db, await getCard(db, params.id), query.grade),
@@ -20,5 +23,13 @@ export function registerPriceGuide(
     const card = await getCard(db, params.id);
     const [estimate = null] = await estimateValues(db, [{ cardId: card.id, grade }]);
     return { grade, estimate };
+  });
+  router.handle(priceGuideEndpoints.getChart, async ({ params, query, session }) => {
+    await assertRangeAllowed(db, session?.userId, query.range);
+    return getCardChart(db, await getCard(db, params.id), query.grade, query.range);
+  });
+  router.handle(priceGuideEndpoints.compareGrades, async ({ params, query, session }) => {
+    await assertVip(db, session.userId, 'Comparing grades is for VIP members.');
+    return { series: await compareGrades(db, await getCard(db, params.id), query.range) };
   });
 }

@@ -12,3 +12,5 @@ export {
   updateAuctionTerms,
 } from './opening';
 export { markAuctionSold, markAuctionUnsold, markQueuedAuctionsUnsold, passOverBidder } from './transitions';
+export { listBidderPositions, listPublicBids } from './bid-history';
+export { createTimedAuction } from './timed-auction';

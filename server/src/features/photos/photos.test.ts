@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { getGridPhotoUrl, MAX_PHOTO_BYTES } from '@lca/contract/photos';
 import { signUp, startShow, uploadPhoto } from '@lca/dev/api-actions';
 import { startTestEnvironment } from '@lca/dev/testing/test-environment';
@@ -23,6 +24,16 @@ test('a photo is turned upright by its EXIF orientation', async () => {
     await createImage(400, 300).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
   );
   expect(await fetchMetadata(photoUrl)).toMatchObject({ width: 300, height: 400 });
+});
+
+test('a HEIC is stored as a JPEG with the same picture', async () => {
+  const photoUrl = await uploadPhoto(seller, await readFile(new URL('red-above-blue.heic', import.meta.url)));
+  expect(await fetchMetadata(photoUrl)).toMatchObject({ format: 'jpeg', width: 128, height: 192 });
+  const pixels = await sharp(await (await fetch(url + photoUrl)).arrayBuffer())
+    .threshold(128, { greyscale: false })
+    .raw()
+    .toBuffer();
+  expect([...pixels.subarray(0, 3), ...pixels.subarray(-3)]).toEqual([255, 0, 0, 0, 0, 255]);
 });
 
 test('a stored photo has no EXIF data', async () => {

@@ -1,0 +1,3 @@
+export { removeListing, type OnListingPublished } from './lifecycle';
+export { getVisibleListingRow, lockListing, updateListing, type ListingRow } from './listing-state';
+export { registerListings, type ListingDependencies } from './register';

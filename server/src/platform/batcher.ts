@@ -42,3 +42,16 @@ export function createBatcher<Item, Result>(
       else reject(createUnavailableError());
     });
 }
+
+const MAX_WAITING_READERS = 50_000;
+
+/**
+ * Lets simultaneous callers with one key share one `read`, as when a crowd opens the same room. Unlike a cache it is
+ * never stale: each caller gets the result of a read that started after its call.
+ */
+export function createReadCoalescer<Result>(): (key: string, read: () => Promise<Result>) => Promise<Result> {
+  return createBatcher(MAX_WAITING_READERS, async (_key, reads) => {
+    const sharedResult = reads.at(-1)?.();
+    return sharedResult ? new Array<Result>(reads.length).fill(await sharedResult) : [];
+  });
+}

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { BidReceipt } from '@lca/contract/auctions';
 import { getMinimumBidCents } from '@lca/contract/increments';
-import { sql, type Insertable } from 'kysely';
-import { NOW, readDatabaseTime, type Queryable, type Transaction } from '../../platform/database/database';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { NOW, type Queryable, type Transaction } from '../../platform/database/database';
 import type { AuctionKind, Bids } from '../../platform/database/schema.generated';
 import { createNotFoundError } from '../../platform/http/errors';
-import { findLeaderHandle, lockAuction, publishAuctionEvent, saveAuction, type Auction } from './auction';
+import { lockAuction, publishAuctionEvent, saveAuction, type Auction } from './auction';
 import {
   createBidRefusal,
   decideBid,
@@ -37,20 +37,18 @@ export interface AuctionKey {
   id: string;
 }
 
-type ReceiptsById = Map<string, { bidderId: string; receipt: BidReceipt | null }>;
+type ReceiptsById = Partial<Record<string, { bidderId: string; receipt: BidReceipt | null }>>;
 
-async function findReceipts(db: Queryable, auctionId: string, requests: BidRequest[]): Promise<ReceiptsById> {
-  const rows = await db
-    .selectFrom('bids')
-    .select(['id', 'bidderId', sql<BidReceipt | null>`receipt`.as('receipt')])
-    .where('auctionId', '=', auctionId)
-    .where('id', '=', sql<string>`any(${requests.map((request) => request.id)})`)
-    .execute();
-  return new Map(rows.map((row) => [row.id, row]));
+/** The stored bids that have the id of one of `requests`. */
+function selectReceipts(auctionId: string, requests: BidRequest[]): RawBuilder<ReceiptsById> {
+  return sql`(
+    select coalesce(json_object_agg(id, json_build_object('bidderId', bidder_id, 'receipt', receipt)), '{}')
+    from bids where auction_id = ${auctionId} and id = any(${requests.map((request) => request.id)})
+  )`;
 }
 
 function findRepeatOutcome(receipts: ReceiptsById, request: BidRequest): BidOutcome | null {
-  const first = receipts.get(request.id);
+  const first = receipts[request.id];
   if (!first) return null;
   if (first.bidderId === request.bidderId && first.receipt) return { receipt: first.receipt };
   return { refusal: createBidRefusal('id_in_use', "That bid didn't go through. Please try again.") };
@@ -88,8 +86,18 @@ export async function placeBids(
 ): Promise<BidOutcome[]> {
   const lockedAuction = await lockAuction(tx, key.id);
   if (lockedAuction?.kind !== key.kind) throw createNotFoundError(key.kind);
-  const now = await readDatabaseTime(tx);
-  const receipts = await findReceipts(tx, key.id, requests);
+  // A second statement: one that waited for the lock would report the time and the bids from before the wait.
+  const { now, receipts, initialLeaderHandle } = await tx
+    .selectNoFrom([
+      NOW.as('now'),
+      selectReceipts(key.id, requests).as('receipts'),
+      tx
+        .selectFrom('users')
+        .select('handle')
+        .where('id', '=', lockedAuction.leaderId)
+        .as('initialLeaderHandle'),
+    ])
+    .executeTakeFirstOrThrow();
   const checkBidder = await hooks.loadBidderCheck(
     tx,
     lockedAuction,
@@ -97,7 +105,7 @@ export async function placeBids(
   );
 
   let auction = lockedAuction;
-  let leaderHandle = await findLeaderHandle(tx, auction);
+  let leaderHandle = initialLeaderHandle;
   const rows: Insertable<Bids>[] = [];
   const formerLeaderIds = new Set<string>();
 
@@ -114,7 +122,7 @@ export async function placeBids(
     if (decision.bid.kind === 'pre_bid') publishAuctionEvent(tx, 'lot_updated', auction, null);
 
     const receipt = buildReceipt(request.id, decision, now);
-    receipts.set(request.id, { bidderId: request.bidderId, receipt });
+    receipts[request.id] = { bidderId: request.bidderId, receipt };
     rows.push(...buildRows(decision, receipt));
     return { receipt };
   }
@@ -140,19 +148,17 @@ export async function refuseLowBidsWithoutLock(
   key: AuctionKey,
   requests: BidRequest[],
 ): Promise<BidOutcome[] | null> {
-  // The auction is read first: a bid that raised the price seen here is then certain to have its receipt.
   const auction = await db
     .selectFrom('auctions')
     .selectAll()
-    .select(NOW.as('now'))
+    .select([NOW.as('now'), selectReceipts(key.id, requests).as('receipts')])
     .where((eb) => eb.and(key))
     .executeTakeFirst();
   if (!auction) return null;
-  const receipts = await findReceipts(db, key.id, requests);
 
   const outcomes: BidOutcome[] = [];
   for (const request of requests) {
-    const outcome = findRepeatOutcome(receipts, request) ?? decideBid(auction, request, auction.now);
+    const outcome = findRepeatOutcome(auction.receipts, request) ?? decideBid(auction, request, auction.now);
     if ('auction' in outcome || ('refusal' in outcome && outcome.refusal.body.code !== 'bid_too_low'))
       return null;
     outcomes.push(outcome);

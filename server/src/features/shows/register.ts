@@ -1,12 +1,13 @@
 import { auctionEndpoints } from '@lca/contract/auctions';
-import { showEndpoints } from '@lca/contract/shows';
+import { showEndpoints, type Show } from '@lca/contract/shows';
 import type { StreamProvider } from '../../outside/stream-provider';
+import { createReadCoalescer } from '../../platform/batcher';
 import type { Platform } from '../../platform/platform';
 import type { BidHooks, PlaceBid } from '../auctions';
 import { registerShowChannel } from './heartbeat';
 import { createShow, endShow, registerShowEnder, startShow, type ShowHooks } from './lifecycle';
 import { appendLots, moveLot, openNextLot, removeLot, updateLot } from './lot-queue';
-import { getShow, listShows } from './show-queries';
+import { getHostShow, listShows, redactShow } from './show-queries';
 import { assertHost, lockHostedShow, lockShow, updateShow } from './show-state';
 import { registerStreams } from './streams';
 
@@ -24,16 +25,17 @@ function registerShowRoutes(dependencies: ShowDependencies): void {
   const { db, router, showHooks } = dependencies;
 
   router.handle(showEndpoints.listShows, ({ query, session }) => listShows(db, session?.userId, query));
-  router.handle(showEndpoints.getShow, ({ params, query, session }) =>
-    getShow(db, params.id, session?.userId, query.lots),
+  const coalesceShowReads = createReadCoalescer<Show>();
+  router.handle(showEndpoints.getShow, async ({ params: { id }, query: { lots }, session }) =>
+    redactShow(await coalesceShowReads(`${id}:${lots}`, () => getHostShow(db, id, lots)), session?.userId),
   );
   router.handle(showEndpoints.createShow, async ({ body, session }) => {
     const showId = await createShow(dependencies, session.userId, body);
-    return getShow(db, showId, session.userId);
+    return getHostShow(db, showId);
   });
   router.handle(showEndpoints.startShow, async ({ params, session }) => {
     await db.transact((tx) => startShow(tx, showHooks, params.id, session.userId));
-    return getShow(db, params.id, session.userId);
+    return getHostShow(db, params.id);
   });
   router.handle(showEndpoints.endShow, async ({ params, session }) => {
     await db.transact(async (tx) => {
@@ -41,7 +43,7 @@ function registerShowRoutes(dependencies: ShowDependencies): void {
       assertHost(show, session.userId);
       await endShow(tx, showHooks, show);
     });
-    return getShow(db, params.id, session.userId);
+    return getHostShow(db, params.id);
   });
   router.handle(showEndpoints.pinMessage, async ({ params, body, session }) => {
     await db.transact(async (tx) => {
@@ -56,7 +58,7 @@ function registerLotRoutes({ db, router, placeBid, bidHooks }: ShowDependencies)
   router.handle(auctionEndpoints.bidOnLot, ({ params, body, session }) =>
     placeBid(
       { kind: 'lot', id: params.id },
-      { ...body, bidderId: session.userId, bidderHandle: session.handle },
+      { bidderId: session.userId, bidderHandle: session.handle, ...body },
     ),
   );
   router.handle(showEndpoints.openNextLot, ({ params, session }) =>
@@ -66,7 +68,7 @@ function registerLotRoutes({ db, router, placeBid, bidHooks }: ShowDependencies)
     await db.transact(async (tx) =>
       appendLots(tx, await lockHostedShow(tx, params.id, session.userId), body.lots),
     );
-    return getShow(db, params.id, session.userId);
+    return getHostShow(db, params.id);
   });
   router.handle(showEndpoints.updateLot, async ({ params, body, session }) => {
     await db.transact((tx) => updateLot(tx, params.id, session.userId, body));

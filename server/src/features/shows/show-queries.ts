@@ -24,10 +24,10 @@ const SORT_KEYS = {
   ended: sql<number>`(extract(epoch from ended_at) * -1000)::bigint`,
 };
 
-export async function getShow(
+/** Includes the secret `ingestUrl`. Pass the result through `redactShow` unless the caller is the host. */
+export async function getHostShow(
   db: Queryable,
   showId: string,
-  viewerId: string | undefined,
   lotScope: 'all' | 'current' = 'all',
 ): Promise<Show> {
   const row = await db
@@ -41,8 +41,12 @@ export async function getShow(
     viewerCount: row.viewerCount,
     host: await getPublicUser(db, row.hostId),
     lots: await listLots(db, row, lotScope),
-    ingestUrl: viewerId === row.hostId && row.ingestKey ? row.ingestUrl : undefined,
+    ingestUrl: row.ingestKey ? row.ingestUrl : undefined,
   };
+}
+
+export function redactShow(show: Show, viewerId: string | undefined): Show {
+  return viewerId === show.hostId ? show : { ...show, ingestUrl: undefined };
 }
 
 export async function listShows(

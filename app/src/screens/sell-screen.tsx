@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import LayoutList from 'lucide-react-native/icons/layout-list';
 import Radio from 'lucide-react-native/icons/radio';
 import Receipt from 'lucide-react-native/icons/receipt';
+import Tag from 'lucide-react-native/icons/tag';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useUser } from '../api/runtime';
 import { ShowRow } from '../features/shows/show-tiles';
@@ -38,13 +42,22 @@ export function SellScreen(): ReactNode {
   return (
     <Screen isTab title="Sell">
       <Button icon={Radio} label="Go live" onPress={() => navigation.navigate('GoLive')} />
+      <Button
+        variant="secondary"
+        icon={Tag}
+        label="List an item"
+        onPress={() => navigation.navigate('CreateListing')}
+      />
       <HostedShows hostId={user.id} />
       <Column>
+        <ListRow icon={LayoutList} title="My listings" onPress={() => navigation.navigate('MyListings')} />
         <ListRow
           icon={Receipt}
           title="Sales"
           onPress={() => navigation.navigate('Orders', { side: 'sales' })}
         />
+        <ListRow icon={Truck} title="To ship" onPress={() => navigation.navigate('ToShip', {})} />
+        <ListRow icon={FileText} title="Statement" onPress={() => navigation.navigate('Statement')} />
       </Column>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryPlaceholder, SkeletonRows } from './states';
 import { EDGE } from './theme';
@@ -34,6 +34,12 @@ export function PagedList<Item extends { id: string }>({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const columnCount = minColumnWidth ? Math.max(2, Math.floor(width / minColumnWidth)) : 1;
 
+  // An item whose sort key changed between two requests can be on both pages.
+  const items = useMemo(
+    () => [...new Map(query.data?.map((item) => [item.id, item])).values()],
+    [query.data],
+  );
+
   function refreshList(): void {
     setIsRefreshing(true);
     void query.refetch().finally(() => setIsRefreshing(false));
@@ -47,7 +53,7 @@ export function PagedList<Item extends { id: string }>({
     // A hidden screen reports a width of 0, which would reset the columns and the scroll position.
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <LegendList
-        data={query.data ?? []}
+        data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => renderItem(item)}
         extraData={renderItem}

@@ -9,6 +9,8 @@ const PICKER_OPTIONS = {
   compressImageMaxHeight: 3000,
   compressImageQuality: 0.9,
 } as const;
+/** The frame starts in a card's proportions. The result is scaled to fit this size, which on iOS defaults to 200. */
+const CROP_OPTIONS = { width: 1430, height: 2000, freeStyleCropEnabled: true };
 
 function toPickedPhoto({ path, mime }: Image): PickedPhoto {
   // React Native's FormData takes a file as `{ uri, type, name }` in place of a Blob.
@@ -21,12 +23,26 @@ async function openPicker(source: PhotoSource, maxFiles: number): Promise<Image[
   return ImagePicker.openPicker({ ...PICKER_OPTIONS, multiple: true, maxFiles });
 }
 
+function getPickerErrorCode(error: unknown): string {
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
+async function openCropScreen(uri: string): Promise<PickedPhoto | null> {
+  try {
+    return toPickedPhoto(await ImagePicker.openCropper({ ...PICKER_OPTIONS, ...CROP_OPTIONS, path: uri }));
+  } catch (error) {
+    if (getPickerErrorCode(error) === 'E_PICKER_CANCELLED') return null;
+    throw error;
+  }
+}
+
 export const phonePhotoPicker: PhotoPicker = {
+  cropper: { openScreen: openCropScreen },
   async pick(source, maxCount) {
     try {
       return (await openPicker(source, maxCount)).map(toPickedPhoto);
     } catch (error) {
-      const code = error instanceof Error && 'code' in error ? String(error.code) : '';
+      const code = getPickerErrorCode(error);
       if (code === 'E_PICKER_CANCELLED') return [];
       if (PERMISSION_ERROR_CODES.includes(code)) return 'denied';
       throw error;

@@ -2,11 +2,11 @@ import { getMinimumBidCents, isUnusuallyHighBid } from '@lca/contract/increments
 import { createTypedAmountSchema, formatCents, priceCentsSchema } from '@lca/contract/money';
 import type { Lot } from '@lca/contract/shows';
 import { useState, type ReactNode } from 'react';
+import { BidTerms } from '../../ui/bid-terms';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
-import { BidTerms } from './first-bid-sheet';
 import type { LotBid } from './use-place-bid';
 
 const typedPriceSchema = createTypedAmountSchema(priceCentsSchema);

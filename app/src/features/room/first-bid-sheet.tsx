@@ -1,19 +1,9 @@
 import { formatCents } from '@lca/contract/money';
 import type { ReactNode } from 'react';
+import { BidTerms } from '../../ui/bid-terms';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
 import type { LotBid } from './use-place-bid';
-
-export function BidTerms(): ReactNode {
-  return (
-    <Text variant="caption" color="muted">
-      {
-        "Bids are final. If you win, we charge your card for your bid plus shipping and tax. If the winner's payment fails, a runner-up can win at their own highest bid."
-      }
-    </Text>
-  );
-}
 
 interface FirstBidSheetProps {
   bid: LotBid;

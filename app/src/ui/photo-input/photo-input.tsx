@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../api/runtime';
 import { Badge } from '../badge';
@@ -11,29 +11,39 @@ import { Photo } from '../photo';
 import { Text } from '../text';
 import { Field, type FieldProps } from '../text-field';
 import { colors, RADIUS } from '../theme';
+import { Touchable } from '../touchable';
+import { PhotoTools } from './photo-tools';
 import type { PhotoUpload, PhotoUploads } from './use-photo-uploads';
 
-function UploadTile({
-  upload,
-  index,
-  photos,
-}: {
+interface UploadTileProps {
   upload: PhotoUpload;
   index: number;
   photos: PhotoUploads;
-}): ReactNode {
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+function UploadTile({ upload, index, photos, isSelected, onSelect }: UploadTileProps): ReactNode {
   const { url, picked, progress, error } = upload;
   return (
-    <View style={[styles.tile, error ? styles.failedTile : null]}>
-      {url ? (
-        <Photo url={url} name="Photo" style={StyleSheet.absoluteFill} />
-      ) : (
-        <Image
-          source={{ uri: picked?.previewUri }}
-          resizeMode="contain"
-          style={[StyleSheet.absoluteFill, styles.preview]}
-        />
-      )}
+    <View style={[styles.tile, isSelected && styles.selectedTile, error ? styles.failedTile : null]}>
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={`Photo ${index + 1}`}
+        onPress={onSelect}
+        style={StyleSheet.absoluteFill}
+      >
+        {url ? (
+          <Photo url={url} name="Photo" style={StyleSheet.absoluteFill} />
+        ) : (
+          <Image
+            source={{ uri: picked?.previewUri }}
+            resizeMode="contain"
+            style={[StyleSheet.absoluteFill, styles.preview]}
+          />
+        )}
+      </Touchable>
       {progress !== undefined && <Badge label={`Uploading ${Math.round(progress * 100)}%`} />}
       {error ? (
         <Button isCompact variant="light" label="Retry" onPress={() => photos.retryUpload(upload)} />
@@ -93,13 +103,32 @@ export function PhotoInput({
   error,
   ...fieldProps
 }: FieldProps & { photos: PhotoUploads }): ReactNode {
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const selected = photos.uploads.find(({ key }) => key === selectedKey) ?? photos.uploads.at(-1);
   return (
     <Field {...fieldProps} error={photos.uploads.find((upload) => upload.error)?.error ?? error}>
       <Row gap={8} wrap>
         {photos.uploads.map((upload, index) => (
-          <UploadTile key={upload.key} upload={upload} index={index} photos={photos} />
+          <UploadTile
+            key={upload.key}
+            upload={upload}
+            index={index}
+            photos={photos}
+            isSelected={upload === selected}
+            onSelect={() => setSelectedKey(upload.key)}
+          />
         ))}
       </Row>
+      {selected && (
+        <PhotoTools
+          upload={selected}
+          photos={photos}
+          onMove={(toIndex) => {
+            setSelectedKey(selected.key);
+            photos.moveUpload(selected, toIndex);
+          }}
+        />
+      )}
       {photos.uploads.length < photos.maxCount && <PhotoSourceButtons photos={photos} />}
     </Field>
   );
@@ -113,10 +142,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: colors.raised,
     overflow: 'hidden',
     backgroundColor: colors.raised,
   },
-  failedTile: { borderWidth: 1, borderColor: colors.red },
+  selectedTile: { borderColor: colors.text },
+  failedTile: { borderColor: colors.red },
   preview: { opacity: 0.4 },
   remove: {
     position: 'absolute',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useRuntime } from '../../api/runtime';
 import { uploadPhoto } from '../../api/upload-photo';
 import type { PhotoSource, PickedPhoto } from '../../device/photos/types';
@@ -24,6 +24,13 @@ export interface PhotoUploads {
   addPhotos: (source: PhotoSource) => void;
   retryUpload: (upload: PhotoUpload) => void;
   removeUpload: (upload: PhotoUpload) => void;
+  moveUpload: (upload: PhotoUpload, toIndex: number) => void;
+  /** Uploads `edited` in place of `upload`. Nothing changes if it resolves to null. */
+  replacePhoto: (upload: PhotoUpload, edited: Promise<PickedPhoto | null>) => void;
+}
+
+function showOpenFailure(): void {
+  showToast({ title: "We couldn't open that photo.", color: 'red' });
 }
 
 export function usePhotoUploads(maxCount: number, initialUrls: string[] = []): PhotoUploads {
@@ -57,17 +64,30 @@ export function usePhotoUploads(maxCount: number, initialUrls: string[] = []): P
     added.forEach(startUpload);
   }
 
-  const urls = uploads.flatMap(({ url }) => url ?? []);
+  function moveUpload({ key }: PhotoUpload, toIndex: number): void {
+    setUploads((current) => {
+      const moved = current.filter((upload) => upload.key === key);
+      const others = current.filter((upload) => upload.key !== key);
+      return [...others.slice(0, toIndex), ...moved, ...others.slice(toIndex)];
+    });
+  }
+
+  function replacePhoto({ key }: PhotoUpload, edited: Promise<PickedPhoto | null>): void {
+    edited.then((picked) => {
+      if (picked) startUpload({ key, picked });
+    }, showOpenFailure);
+  }
+
+  const urls = useMemo(() => uploads.flatMap(({ url }) => url ?? []), [uploads]);
   return {
     uploads,
     urls,
     maxCount,
     isComplete: urls.length === uploads.length,
     deniedSources,
-    addPhotos: (source) =>
-      void pickAndUpload(source).catch(() =>
-        showToast({ title: "We couldn't open that photo.", color: 'red' }),
-      ),
+    addPhotos: (source) => void pickAndUpload(source).catch(showOpenFailure),
+    moveUpload,
+    replacePhoto,
     retryUpload: startUpload,
     removeUpload: ({ key }) => setUploads((current) => current.filter((upload) => upload.key !== key)),
   };

@@ -1,0 +1,56 @@
+import { isTransientError } from '@lca/contract/errors';
+import { listingEndpoints, type Quote } from '@lca/contract/listings';
+import { formatExactCents } from '@lca/contract/money';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useIsOnline } from '../../api/connectivity';
+import { invalidateEndpoints } from '../../api/queries';
+import { useRuntime } from '../../api/runtime';
+import { Button } from '../../ui/button';
+import { ErrorText } from '../../ui/text';
+import { PriceSummary } from './checkout-summary';
+
+const MAX_RETRY_COUNT = 3;
+
+interface BuyNowFormProps {
+  listingId: string;
+  quote: Quote;
+  /** The total may be about to change, so it cannot be confirmed yet. */
+  isQuoteLoading: boolean;
+}
+
+export function BuyNowForm({ listingId, quote, isQuoteLoading }: BuyNowFormProps): ReactNode {
+  const { api, device, queryClient } = useRuntime();
+  const isOnline = useIsOnline();
+  // One id until the server has refused it, so that a double tap or a retry charges once.
+  const [purchaseId, setPurchaseId] = useState(device.createId);
+
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (totalCents: number) =>
+      api.call(listingEndpoints.purchaseListing, {
+        params: { id: listingId },
+        body: { id: purchaseId, totalCents },
+      }),
+    retry: (failureCount, failure) => failureCount < MAX_RETRY_COUNT && isTransientError(failure),
+    onSuccess: () => device.playHaptic('success'),
+    onError(failure) {
+      device.playHaptic('warning');
+      if (!isTransientError(failure)) setPurchaseId(device.createId());
+    },
+    onSettled: () =>
+      invalidateEndpoints(queryClient, [listingEndpoints.getListing, listingEndpoints.getQuote]),
+  });
+
+  return (
+    <>
+      <PriceSummary price={quote} />
+      <ErrorText message={error?.message} />
+      <Button
+        label={isPending ? 'Confirming payment' : `Pay ${formatExactCents(quote.totalCents)}`}
+        isBusy={isPending}
+        disabled={!isOnline || isQuoteLoading}
+        onPress={() => mutate(quote.totalCents)}
+      />
+    </>
+  );
+}

@@ -42,12 +42,13 @@ const TOP_LABELS: Record<string, Record<string, string>> = {
 
 /** Words that deny a grade or only hope for one, as in "PSA 10?". */
 const UNGRADED_WORDS = new Set(
-  '? RAW UNGRADED NOT NO NONE READY CANDIDATE WORTHY POTENTIAL POSSIBLE POSSIBLY MAYBE LIKELY CONTENDER'.split(
+  '? RAW UNGRADED NOT NONE READY CANDIDATE WORTHY POTENTIAL POSSIBLE POSSIBLY MAYBE LIKELY CONTENDER'.split(
     ' ',
   ),
 );
+/** Words that mean ungraded only when no grader is named. */
 const CONDITION_WORDS = new Set(
-  'M MT MINT NM LP MP HP SP DMG PLAYED DAMAGED EX EXCELLENT VG GOOD FAIR POOR NEW SEALED'.split(' '),
+  'M MT MINT NM LP MP HP SP DMG PLAYED DAMAGED EX EXCELLENT VG GOOD FAIR POOR NEW SEALED NO NA'.split(' '),
 );
 
 /** `grade` is null for an ungraded card. */
@@ -69,6 +70,7 @@ function parseSlabLabel(grader: string, words: string[]): ParsedGrade {
     return words.length === 1 ? { grade: grader } : { error: INVALID_GRADE };
   }
   const score = grader === 'SGC' ? (LEGACY_SGC_SCORES[writtenScore] ?? writtenScore) : writtenScore;
+  if (Number(score.toFixed(1)) !== score) return { error: INVALID_GRADE };
   const maxScore = HUNDRED_POINT_GRADERS.includes(grader) ? 100 : 10;
   if (score < 1 || score > maxScore) return { error: `${grader} grades run from 1 to ${maxScore}.` };
   return { grade: [grader, score, findQualifier(grader, score, words)].filter(Boolean).join(' ') };
@@ -79,8 +81,9 @@ export function parseGrade(text: string): ParsedGrade {
   const words: string[] =
     text
       .toUpperCase()
+      .replace('N/A', 'NA')
       .replace(/(\d),(\d)/, '$1.$2')
-      .match(/\p{L}+|\d+(?:\.\d)?|\?/gu) ?? [];
+      .match(/\p{L}+|\d+(?:\.\d+)?|\?/gu) ?? [];
   if (words.length === 0 || words.some((word) => UNGRADED_WORDS.has(word))) return { grade: null };
   const grader = words.find((word) => GRADERS.has(word)) ?? (words.includes('BECKETT') ? 'BGS' : undefined);
   if (grader) return parseSlabLabel(grader, words);

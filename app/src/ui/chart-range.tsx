@@ -1,5 +1,5 @@
 import { chartRangeSchema, isVipRange, type ChartRange } from '@lca/contract/price-guide';
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useUser } from '../api/runtime';
 import { ChipGroup } from './chips';
@@ -26,9 +26,7 @@ export function ChartRangeChips({ value, onChange }: ChartRangeChipsProps): Reac
       label="Chart range"
       options={options}
       value={value}
-      onChange={(range) =>
-        isLocked(range) ? navigation.dispatch(CommonActions.navigate('Paywall')) : onChange(range)
-      }
+      onChange={(range) => (isLocked(range) ? navigation.navigate('Paywall') : onChange(range))}
     />
   );
 }

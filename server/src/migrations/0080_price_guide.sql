@@ -60,4 +60,9 @@ create index on card_trends (sale_count);
 create index on card_trends (change_ratio) where change_ratio is not null;
 
 -- The process that inserts a day queues that day's refresh.
-create table market_refresh_days (day date primary key);
+create table market_refresh_days (
+  day date not null,
+  -- MARKET_DATA_DIR or ''. Part of the key, so that a newly configured dataset loads at once.
+  directory text not null,
+  primary key (day, directory)
+);

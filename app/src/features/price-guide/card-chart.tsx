@@ -1,5 +1,5 @@
 import { priceGuideEndpoints, type CardProfile, type ChartRange } from '@lca/contract/price-guide';
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useUser } from '../../api/runtime';
@@ -53,9 +53,7 @@ export function CardChartSection({ profile }: { profile: CardProfile }): ReactNo
         <Chip
           label={isVip ? 'Compare grades' : 'Compare grades · VIP'}
           isSelected={isComparing && isVip}
-          onPress={() =>
-            isVip ? setIsComparing(!isComparing) : navigation.dispatch(CommonActions.navigate('Paywall'))
-          }
+          onPress={() => (isVip ? setIsComparing(!isComparing) : navigation.navigate('Paywall'))}
         />
       </HorizontalScroller>
     </Column>

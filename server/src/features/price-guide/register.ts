@@ -2,15 +2,17 @@ import { priceGuideEndpoints } from '@lca/contract/price-guide';
 import type { Platform } from '../../platform/platform';
 import { searchCards } from './card-search';
 import { refreshCard, refreshCardJob } from './internal-sales';
+import { registerNightlyRefresh, type NightlyRefreshDependencies } from './nightly-refresh';
 import { compareGrades, getCard, getCardChart, getCardProfile } from './profile';
 import { getMarketTrends } from './trends';
 import { estimateValues } from './valuation';
 import { assertRangeAllowed, assertVip } from './vip-access';
 
 export function registerPriceGuide(
-  dependencies: Pick<Platform, 'db' | 'router' | 'jobs' | 'sockets' | 'scheduler' | 'settings' | 'logger'>,
+  dependencies: NightlyRefreshDependencies & Pick<Platform, 'router' | 'sockets'>,
 ): void {
   const { db, router, jobs, sockets } = dependencies;
+  registerNightlyRefresh(dependencies);
   sockets.defineChannel('card', {});
   jobs.handle(refreshCardJob, ({ cardId }) => db.transact((tx) => refreshCard(tx, cardId)));
 

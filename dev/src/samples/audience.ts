@@ -2,9 +2,11 @@ import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { chatEndpoints } from '@lca/contract/chat';
 import { ApiError } from '@lca/contract/errors';
+import { giveawayEndpoints } from '@lca/contract/giveaways';
 import { getMinimumBidCents } from '@lca/contract/increments';
 import { showEndpoints } from '@lca/contract/shows';
 import { bidOnLot, type Account } from '../api-actions';
+import { enterGiveaway } from '../giveaway-actions';
 
 const TURN_INTERVAL_MS = 1500;
 /** The sample bidders bid only in a lot's first turns, so a person who keeps bidding always wins. */
@@ -27,7 +29,16 @@ function ignoreRefusal(error: unknown): void {
   if (!(error instanceof ApiError)) throw error;
 }
 
-/** Bids and chats through the public API until the show's current lot is no longer open. */
+async function enterOpenGiveaway(account: Account, showId: string): Promise<void> {
+  const { items } = await account.call(giveawayEndpoints.listGiveaways, {
+    params: { id: showId },
+    query: { limit: 1 },
+  });
+  const [giveaway] = items;
+  if (giveaway?.status === 'open' && !giveaway.hasEntered) await enterGiveaway(account, giveaway.id);
+}
+
+/** Bids, chats and enters giveaways through the public API until the show's current lot is no longer open. */
 export async function playAudience(audience: Account[], showId: string, signal: AbortSignal): Promise<void> {
   const params = { id: showId };
   const offset = randomInt(100);
@@ -40,6 +51,7 @@ export async function playAudience(audience: Account[], showId: string, signal: 
 
     if (turn < BIDDING_TURN_COUNT)
       await bidOnLot(account, lot.id, getMinimumBidCents(lot)).catch(ignoreRefusal);
+    else await enterOpenGiveaway(account, showId).catch(ignoreRefusal);
     const text = CHAT_LINES[(lot.order * 4 + turn / 3) % CHAT_LINES.length];
     if (turn % 3 === 0 && text)
       await account.call(chatEndpoints.sendMessage, { params, body: { text } }).catch(ignoreRefusal);

@@ -2,12 +2,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { showEndpoints, type Show } from '@lca/contract/shows';
 import { startShow, uploadPhoto, type Account } from '../api-actions';
 import type { Environment } from '../environment';
+import { drawGiveaway, openGiveaway } from '../giveaway-actions';
 import { connectSocket } from '../socket-client';
 import { playAudience } from './audience';
 import { playClip } from './clip';
 import { renderSlabPhoto } from './slab-art';
 
 const LOT_COUNT = 240;
+/** Divides `LOT_COUNT`. */
+const LOTS_PER_GIVEAWAY = 4;
 const PAUSE_BETWEEN_LOTS_MS = 3000;
 const LOT_TITLES = [
   '1989 Upper Deck Griffey #1',
@@ -55,11 +58,22 @@ async function runShow(
     audience.map(({ token }) => connectSocket(url, { token, channel: `show:${show.id}` })),
   );
   const stopClip = playClip(relay.startBroadcast(show.id));
-  try {
-    for (let openedCount = 0; openedCount < show.lotCount; openedCount++) {
+
+  async function sellLots(lotCount: number): Promise<void> {
+    for (let soldCount = 0; soldCount < lotCount; soldCount++) {
       await host.call(showEndpoints.openNextLot, { params: { id: show.id } });
       await playAudience(audience, show.id, signal);
       await sleep(PAUSE_BETWEEN_LOTS_MS, undefined, { signal });
+    }
+  }
+
+  try {
+    for (let openedCount = 0; openedCount < show.lotCount; openedCount += LOTS_PER_GIVEAWAY) {
+      const giveaway = await openGiveaway(host, show.id);
+      await sellLots(LOTS_PER_GIVEAWAY - 1);
+      await drawGiveaway(host, giveaway.id);
+      // The result stays on screen for one lot.
+      await sellLots(1);
     }
   } finally {
     stopClip();

@@ -1,7 +1,14 @@
+import { GiveawayScreen } from '../../screens/shows/giveaway-screen';
 import { GoLiveScreen } from '../../screens/shows/go-live-screen';
 import { ShowScreen } from '../../screens/shows/show-screen';
+import { createSheetOptions } from '../sheet-options';
 
 export const showRoutes = {
   GoLive: { screen: GoLiveScreen, linking: 'go-live', options: { title: 'Go live' } },
   Show: { screen: ShowScreen, linking: 'shows/:showId', options: { title: 'Live room' } },
+  Giveaway: {
+    screen: GiveawayScreen,
+    linking: 'giveaways/:giveawayId',
+    options: createSheetOptions('Giveaway'),
+  },
 };

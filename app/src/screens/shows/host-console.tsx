@@ -9,6 +9,8 @@ import { useApiMutation } from '../../api/queries';
 import { ChatFeed } from '../../features/chat/chat-feed';
 import { ChatInput } from '../../features/chat/chat-input';
 import { PinSheet } from '../../features/chat/pin-sheet';
+import { GiveawayOverlay } from '../../features/giveaways/giveaway-card';
+import { HostGiveawayButton, StartGiveawaySheet } from '../../features/giveaways/start-giveaway';
 import { EndShowButton, NextLotButton } from '../../features/room/host-controls';
 import { LotPanel } from '../../features/room/lot-panel';
 import { RoomLayout } from '../../features/room/room-layout';
@@ -77,7 +79,7 @@ export function HostConsole(): ReactNode {
   const isOpen = show.status !== 'ended';
   const isCamera = isOpen && cameraShowId === show.id;
   const camera = useCamera(isCamera);
-  const [sheet, setSheet] = useState<'lots' | 'add-lot' | 'pin' | null>(null);
+  const [sheet, setSheet] = useState<'lots' | 'add-lot' | 'giveaway' | 'pin' | null>(null);
   const closeSheet = (): void => setSheet(null);
 
   const header = (
@@ -99,6 +101,9 @@ export function HostConsole(): ReactNode {
         {!isWide && (
           <Button isCompact variant="secondary" icon={List} label="Lots" onPress={() => setSheet('lots')} />
         )}
+        {show.status === 'live' && (
+          <HostGiveawayButton showId={show.id} onStart={() => setSheet('giveaway')} />
+        )}
         <Button isCompact variant="secondary" icon={Pin} label="Pin" onPress={() => setSheet('pin')} />
         <Button
           isCompact
@@ -116,6 +121,7 @@ export function HostConsole(): ReactNode {
       <RoomLayout
         header={header}
         video={isCamera ? <Broadcast camera={camera} /> : <ShowVideo isMuted />}
+        overlay={<GiveawayOverlay showId={show.id} />}
         lots={<HostLots />}
         chat={<ChatFeed showId={show.id} pinnedMessage={show.pinnedMessage} />}
         toolbar={toolbar}
@@ -131,6 +137,7 @@ export function HostConsole(): ReactNode {
         </Sheet>
       )}
       {sheet === 'add-lot' && <AddLotToShowSheet onClose={closeSheet} />}
+      {sheet === 'giveaway' && <StartGiveawaySheet showId={show.id} onClose={closeSheet} />}
       {sheet === 'pin' && (
         <PinSheet showId={show.id} pinnedMessage={show.pinnedMessage} onClose={closeSheet} />
       )}

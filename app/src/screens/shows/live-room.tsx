@@ -1,17 +1,21 @@
 import { isCheckoutSetupComplete } from '@lca/contract/checkout-setup';
+import { useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ChatFeed } from '../../features/chat/chat-feed';
 import { ChatInput } from '../../features/chat/chat-input';
 import { useCheckoutSetup } from '../../features/checkout-setup/use-checkout-setup';
+import { GiveawayOverlay } from '../../features/giveaways/giveaway-card';
 import { BidControls } from '../../features/room/bid-controls';
 import { LotList } from '../../features/room/lot-list';
 import { LotPanel } from '../../features/room/lot-panel';
 import { RoomLayout } from '../../features/room/room-layout';
 import { useRoomShow } from '../../features/room/room-store';
 import { ShowStatusBadge } from '../../features/room/show-status-badge';
+import { FollowButton } from '../../features/social/follow-button';
 import { Button, IconButton } from '../../ui/button';
 import { formatRating } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
@@ -19,21 +23,32 @@ import { Avatar } from '../../ui/photo';
 import { BackButton, useGoBack } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useIsWide } from '../../ui/theme';
+import { TOUCH_TARGET, useIsWide } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 import { ShowVideo } from './show-video';
 
 function RoomHeader(): ReactNode {
   const { host } = useRoomShow();
+  const navigation = useNavigation();
   return (
     <>
       <BackButton />
-      <Avatar handle={host.handle} url={host.avatarUrl} />
-      <Column grow>
-        <Text variant="label" numberOfLines={1}>
-          {host.handle}
-        </Text>
-        <Text variant="caption">{formatRating(host)}</Text>
-      </Column>
+      <Touchable
+        role="link"
+        onPress={() => navigation.navigate('User', { handle: host.handle })}
+        style={styles.host}
+      >
+        <Avatar handle={host.handle} url={host.avatarUrl} />
+        <Column grow>
+          <Text variant="label" numberOfLines={1}>
+            {host.handle}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {formatRating(host)}
+          </Text>
+        </Column>
+      </Touchable>
+      <FollowButton userId={host.id} />
       <ShowStatusBadge />
     </>
   );
@@ -52,6 +67,7 @@ export function LiveRoom(): ReactNode {
       <RoomLayout
         header={<RoomHeader />}
         video={<ShowVideo isMuted={isMuted} />}
+        overlay={<GiveawayOverlay showId={show.id} needsAddress={setup?.address === null} />}
         lots={<LotList />}
         chat={<ChatFeed showId={show.id} pinnedMessage={show.pinnedMessage} />}
         toolbar={
@@ -83,3 +99,15 @@ export function LiveRoom(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margin cancels the header's gap: the Back button's own padding already separates them.
+  host: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    marginLeft: -8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+});

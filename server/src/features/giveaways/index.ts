@@ -1,1 +1,2 @@
-export const registerGiveaways: (dependencies: object) => void = () => undefined;
+export { drawOpenGiveaway } from './lifecycle';
+export { registerGiveaways } from './register';

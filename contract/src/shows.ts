@@ -13,8 +13,10 @@ import {
   timestampSchema,
 } from './common';
 import { defineEndpoints } from './endpoint';
+import { gradeSchema } from './grades';
 import { priceCentsSchema, shippingCentsSchema } from './money';
 import { photoUrlSchema } from './photos';
+import { cardIdSchema } from './price-guide';
 
 export const MAX_LOTS_PER_SHOW = 1000;
 const DURATION_MESSAGE = 'Choose 10 to 120 seconds.';
@@ -25,6 +27,8 @@ export const lotInputSchema = z.object({
   durationSec: z.int(DURATION_MESSAGE).min(10, DURATION_MESSAGE).max(120, DURATION_MESSAGE),
   photoUrl: photoUrlSchema.nullable().default(null),
   suddenDeath: z.boolean().default(false).describe('Late bids do not extend the lot.'),
+  cardId: cardIdSchema.nullable().default(null),
+  grade: gradeSchema,
 });
 export type LotInput = z.output<typeof lotInputSchema>;
 
@@ -48,6 +52,9 @@ const lotSchema = auctionStateSchema.extend({
   photoUrl: z.string().nullable(),
   durationSec: z.int(),
   suddenDeath: z.boolean(),
+  cardId: z.string().nullable(),
+  grade: z.string().nullable(),
+  isSpot: z.boolean().describe('A spot of a break. It cannot be edited, removed, run again or carried.'),
   order: z.int().describe('The 1-based position in the show.'),
   winnerId: idSchema.nullable(),
 });

@@ -24,7 +24,7 @@ const lotFormSchema = lotInputSchema.omit({ photoUrl: true }).extend({
 /** A new lot starts with the price and timing of the previous one. */
 export function createBlankLot(previousLot?: LotInput): LotInput {
   const { startCents = 100, durationSec = 30, suddenDeath = false } = previousLot ?? {};
-  return { title: '', photoUrl: null, startCents, durationSec, suddenDeath };
+  return { title: '', photoUrl: null, cardId: null, grade: null, startCents, durationSec, suddenDeath };
 }
 
 interface LotSheetProps {

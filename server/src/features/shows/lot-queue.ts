@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_LOTS_PER_SHOW, type Lot, type LotInput, type ShowEvent } from '@lca/contract/shows';
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/database/database';
-import { createConflictError } from '../../platform/http/errors';
+import { createConflictError, createFieldError } from '../../platform/http/errors';
 import {
   createQueuedAuctions,
   deleteAuction,
@@ -12,6 +12,7 @@ import {
   type BidHooks,
 } from '../auctions';
 import { assertPhotosOwned } from '../photos';
+import { findCards } from '../price-guide';
 import { getLot } from './lots';
 import { lockHostedShow, updateShow, type ShowRow } from './show-state';
 
@@ -28,21 +29,31 @@ async function countLots(
     .executeTakeFirstOrThrow();
 }
 
+async function assertReferencesValid(tx: Transaction, hostId: string, inputs: LotInput[]): Promise<void> {
+  await assertPhotosOwned(
+    tx,
+    hostId,
+    inputs.map((input) => input.photoUrl),
+  );
+  const cardIds = inputs.flatMap((input) => input.cardId ?? []);
+  const cards = await findCards(tx, cardIds);
+  if (!cardIds.every((cardId) => cards.has(cardId)))
+    throw createFieldError('cardId', "That card isn't in the price guide.");
+}
+
+type NewLot = LotInput & Partial<Pick<Lot, 'id' | 'isSpot'>>;
+
 /** Appends lots to a locked show, and returns their ids. */
-export async function appendLots(tx: Transaction, show: ShowRow, inputs: LotInput[]): Promise<string[]> {
+export async function appendLots(tx: Transaction, show: ShowRow, inputs: NewLot[]): Promise<string[]> {
   if (inputs.length === 0) return [];
   const { lotCount } = await countLots(tx, show.id);
   if (lotCount + inputs.length > MAX_LOTS_PER_SHOW)
     throw createConflictError('too_many_lots', 'A show holds at most 1,000 lots.');
-  await assertPhotosOwned(
-    tx,
-    show.hostId,
-    inputs.map((input) => input.photoUrl),
-  );
+  await assertReferencesValid(tx, show.hostId, inputs);
 
   const lots = inputs.map((input, index) => ({
     ...input,
-    id: randomUUID(),
+    id: input.id ?? randomUUID(),
     showId: show.id,
     position: lotCount + index + 1,
   }));
@@ -73,14 +84,20 @@ async function lockQueuedLot(tx: Transaction, lotId: string, userId: string): Pr
   return lot;
 }
 
+function assertNotSpot(lot: Lot): void {
+  if (lot.isSpot) throw createConflictError('lot_is_spot', 'That lot is a spot. Manage it from its break.');
+}
+
 export async function updateLot(
   tx: Transaction,
   lotId: string,
   userId: string,
-  { startCents, suddenDeath, ...details }: LotInput,
+  input: LotInput,
 ): Promise<void> {
   const lot = await lockQueuedLot(tx, lotId, userId);
-  await assertPhotosOwned(tx, userId, [details.photoUrl]);
+  assertNotSpot(lot);
+  await assertReferencesValid(tx, userId, [input]);
+  const { startCents, suddenDeath, ...details } = input;
   await updateAuctionTerms(tx, await lockAuctionWithoutBids(tx, lotId), {
     startCents,
     hasAntiSnipe: !suddenDeath,
@@ -114,7 +131,13 @@ export async function moveLot(
 }
 
 export async function removeLot(tx: Transaction, lotId: string, userId: string): Promise<void> {
-  const lot = await lockQueuedLot(tx, lotId, userId);
+  assertNotSpot(await lockQueuedLot(tx, lotId, userId));
+  await deleteQueuedLot(tx, lotId);
+}
+
+/** Deletes a queued lot of a locked show. Refuses a lot that has pre-bids. */
+export async function deleteQueuedLot(tx: Transaction, lotId: string): Promise<void> {
+  const lot = await getLot(tx, lotId);
   const auction = await lockAuctionWithoutBids(tx, lotId);
   await repositionLot(tx, lot, (await countLots(tx, lot.showId)).lotCount);
   await tx.deleteFrom('lots').where('id', '=', lotId).execute();

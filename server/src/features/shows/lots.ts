@@ -42,6 +42,9 @@ async function selectLots(db: Queryable, condition: Expression<SqlBool>): Promis
     photoUrl: row.photoUrl,
     durationSec: row.durationSec,
     suddenDeath: !row.hasAntiSnipe,
+    cardId: row.cardId,
+    grade: row.grade,
+    isSpot: row.isSpot,
     order: row.position,
     winnerId: row.status === 'sold' ? row.leaderId : null,
   }));
@@ -69,6 +72,8 @@ export async function describeLotForSale(db: Queryable, lotId: string): Promise<
     .select([
       'lots.title',
       'photoUrl',
+      'cardId',
+      'grade',
       'showId',
       'hostId as sellerId',
       'firstItemShippingCents',

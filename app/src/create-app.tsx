@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createRuntime, RuntimeContext, type Runtime } from './api/runtime';
 import type { Device } from './device/device';
+import { OutboxProvider } from './features/collection/outbox-provider';
 import { Navigation } from './navigation/navigation';
 import { ConfirmProvider } from './ui/confirm';
 import { ToastHost } from './ui/toast';
@@ -34,7 +35,9 @@ export function createApp(device: Device): ComponentType {
           <SafeAreaProvider>
             <StatusBar style="light" />
             <ConfirmProvider>
-              <Navigation />
+              <OutboxProvider>
+                <Navigation />
+              </OutboxProvider>
             </ConfirmProvider>
             <ToastHost />
           </SafeAreaProvider>

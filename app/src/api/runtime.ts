@@ -6,6 +6,7 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { Device } from '../device/device';
 import { trackConnectivity } from './connectivity';
+import { startOfflineCache } from './offline-cache';
 import { createServerClock, type ServerClock } from './server-clock';
 import { loadSessionStore, type SessionStore } from './session';
 import { createSocket, type AppSocket } from './socket';
@@ -50,6 +51,7 @@ export async function createRuntime(device: Device): Promise<Runtime> {
   const session = await loadSessionStore(device.secureStorage);
   const checkConnectivity = trackConnectivity(device);
   const queryClient = createQueryClient();
+  await startOfflineCache(queryClient, session, device);
   const clock = createServerClock();
   const socket = createSocket({
     serverUrl: device.serverUrl,
@@ -66,7 +68,6 @@ export async function createRuntime(device: Device): Promise<Runtime> {
 
   session.subscribe(({ credentials }, previous) => {
     if (credentials?.token !== previous.credentials?.token) socket.reconnect();
-    if (credentials?.user.id !== previous.credentials?.user.id) void queryClient.resetQueries();
   });
 
   return {

@@ -1,7 +1,9 @@
 import { v4 as createUuid } from 'uuid';
-import type { KeyValueStorage, System } from './types';
+import { createIndexedDbStorage } from './indexed-db-storage';
+import type { ListableStorage, System } from './types';
 
-const storage: KeyValueStorage = {
+const storage: ListableStorage = {
+  getAllKeys: () => Promise.resolve().then(() => Object.keys(localStorage)),
   getItem: (key) => Promise.resolve().then(() => localStorage.getItem(key)),
   setItem: (key, value) => Promise.resolve().then(() => localStorage.setItem(key, value)),
   removeItem: (key) => Promise.resolve().then(() => localStorage.removeItem(key)),
@@ -30,6 +32,8 @@ function keepAwake(): () => void {
 export const browserSystem: System = {
   serverUrl: location.origin,
   storage,
+  // localStorage holds about 5 MB, which a large cache would take from the credentials and unsent edits.
+  cacheStorage: createIndexedDbStorage('cache'),
   secureStorage: storage,
   subscribeToNetwork: (listener) =>
     subscribeToEvents(window, ['online', 'offline'], () => listener(navigator.onLine)),

@@ -26,6 +26,7 @@ export function createPhoneSystem(): System {
   return {
     serverUrl,
     storage: AsyncStorage,
+    cacheStorage: AsyncStorage,
     secureStorage: {
       getItem: SecureStore.getItemAsync,
       setItem: SecureStore.setItemAsync,

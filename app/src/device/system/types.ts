@@ -4,12 +4,18 @@ export interface KeyValueStorage {
   removeItem: (key: string) => Promise<void>;
 }
 
+export interface ListableStorage extends KeyValueStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+}
+
 /** Calls `listener` on each change, and returns a function that unsubscribes. */
 type SubscribeToFlag = (listener: (value: boolean) => void) => () => void;
 
 export interface System {
   serverUrl: string;
-  storage: KeyValueStorage;
+  storage: ListableStorage;
+  /** For large data that can be fetched again. */
+  cacheStorage: ListableStorage;
   /** The keychain on a phone. Keys may hold only letters, digits, ".", "-" and "_". */
   secureStorage: KeyValueStorage;
   subscribeToNetwork: SubscribeToFlag;

@@ -1,1 +1,1 @@
-export const registerCollection: (dependencies: object) => void = () => undefined;
+export { registerCollection } from './register';

@@ -1,0 +1,66 @@
+import { getItemIdentity, type CollectionItem } from '@lca/contract/collection';
+import { UNGRADED_KEY } from '@lca/contract/price-guide';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../api/connectivity';
+import { Button } from '../../ui/button';
+import { useConfirm } from '../../ui/confirm';
+import { Row } from '../../ui/layout';
+import { showToast } from '../../ui/toast';
+import { STORAGE_FULL_MESSAGE } from './item-sheet';
+import { formatItemName } from './item-view';
+import { useOutbox } from './outbox-provider';
+import { SignedAmount } from './signed-amount';
+
+/** Sell, look up or delete an item. `onDone` closes the sheet that holds these. */
+export function ItemActions({ item, onDone }: { item: CollectionItem; onDone: () => void }): ReactNode {
+  const navigation = useNavigation();
+  const outbox = useOutbox();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const { cardId, grade } = item;
+
+  function createListing(): void {
+    const { year, set, finish } = getItemIdentity(item);
+    const title = [year, set, formatItemName(item), finish].filter(Boolean).join(' ');
+    onDone();
+    navigation.dispatch(
+      CommonActions.navigate('CreateListing', {
+        cardId: cardId ?? undefined,
+        grade: grade ?? undefined,
+        title,
+      }),
+    );
+  }
+
+  function openCard(id: string): void {
+    onDone();
+    navigation.navigate('Card', { cardId: id, grade: grade ?? UNGRADED_KEY });
+  }
+
+  function confirmDeletion(): void {
+    confirm({
+      title: 'Delete this item?',
+      message: `${formatItemName(item)} will be removed from your collection.`,
+      confirmLabel: 'Delete item',
+      isDestructive: true,
+      onConfirm: () =>
+        void outbox
+          .addEdit('delete', item)
+          .then(onDone, () => showToast({ title: STORAGE_FULL_MESSAGE, color: 'red' })),
+    });
+  }
+
+  return (
+    <>
+      {item.gainCents !== null && <SignedAmount cents={item.gainCents} suffix="against what you paid" />}
+      <Row wrap gap={8}>
+        <Button isCompact variant="light" label="Sell this" disabled={!isOnline} onPress={createListing} />
+        {cardId ? (
+          <Button isCompact variant="secondary" label="See prices" onPress={() => openCard(cardId)} />
+        ) : null}
+        <Button isCompact variant="danger" label="Delete" onPress={confirmDeletion} />
+      </Row>
+    </>
+  );
+}

@@ -16,16 +16,25 @@ export async function createStandInTables(pool: pg.Pool, statements: string): Pr
   );
 }
 
-/** Random for each database, and stable across restarts, so that a restart signs nobody out. */
-export async function loadJwtSecret(pool: pg.Pool): Promise<string> {
+/** Returns the stored secret called `name`. Of the servers that create it at once, the first one's value wins. */
+export async function loadSecret(
+  pool: pg.Pool,
+  name: string,
+  createValue: () => string | Promise<string>,
+): Promise<string> {
   await createStandInTables(
     pool,
     'create table if not exists dev.secrets (name text primary key, value text not null)',
   );
-  const newSecret = randomBytes(32).toString('hex');
+  const newValue = await createValue();
   const { rows } = await pool.query<{ value: string }>(
-    `insert into dev.secrets values ('jwt', $1) on conflict (name) do update set name = 'jwt' returning value`,
-    [newSecret],
+    'insert into dev.secrets values ($1, $2) on conflict (name) do update set name = $1 returning value',
+    [name, newValue],
   );
-  return rows[0]?.value ?? newSecret;
+  return rows[0]?.value ?? newValue;
+}
+
+/** Random for each database, and stable across restarts, so that a restart signs nobody out. */
+export function loadJwtSecret(pool: pg.Pool): Promise<string> {
+  return loadSecret(pool, 'jwt', () => randomBytes(32).toString('hex'));
 }

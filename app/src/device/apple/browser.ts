@@ -1,1 +1,3 @@
-export const browserApple = {};
+import type { Apple } from './types';
+
+export const browserApple: Apple = { SignInButton: null, store: null };

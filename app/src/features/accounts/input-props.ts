@@ -7,6 +7,13 @@ export const EMAIL_INPUT: TextFieldProps = {
   autoCapitalize: 'none',
   autoCorrect: false,
 };
+export const HANDLE_INPUT: TextFieldProps = {
+  label: 'Handle',
+  hint: 'Your name in chat and on bids.',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'nickname',
+};
 export const CODE_INPUT: TextFieldProps = {
   label: '6-digit code',
   inputMode: 'numeric',

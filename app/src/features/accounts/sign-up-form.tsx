@@ -6,7 +6,7 @@ import { useRuntime } from '../../api/runtime';
 import { createSubmitHandler, FormTextField, SubmitButton } from '../../ui/form';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './input-props';
+import { EMAIL_INPUT, HANDLE_INPUT, NEW_PASSWORD_INPUT } from './input-props';
 import { useStartSession } from './use-authentication';
 
 export function SignUpForm(): ReactNode {
@@ -22,15 +22,7 @@ export function SignUpForm(): ReactNode {
 
   return (
     <Column gap={16}>
-      <FormTextField
-        control={form.control}
-        name="handle"
-        label="Handle"
-        hint="Your name in chat and on bids."
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="nickname"
-      />
+      <FormTextField control={form.control} name="handle" {...HANDLE_INPUT} />
       <FormTextField control={form.control} name="email" {...EMAIL_INPUT} />
       <FormTextField
         control={form.control}

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useUser } from '../../api/runtime';
+import { AppleSignInSteps } from '../../features/accounts/apple-sign-in';
 import { EmailCodeSteps } from '../../features/accounts/code-forms';
 import { SignInForm } from '../../features/accounts/sign-in-form';
 import { SignUpForm } from '../../features/accounts/sign-up-form';
@@ -40,17 +41,24 @@ export function SignInScreen(): ReactNode {
   const switchSheet = useSwitchSheet();
   return (
     <AuthenticationSheet title="Sign in" isDone={useUser() !== null}>
-      <SignInForm />
-      <Row justify="space-between" wrap>
-        <Button isCompact variant="plain" label="Email me a code" onPress={() => switchSheet('CodeSignIn')} />
-        <Button
-          isCompact
-          variant="plain"
-          label="Forgot password?"
-          onPress={() => switchSheet('ResetPassword')}
-        />
-      </Row>
-      <Button variant="secondary" label="New here? Sign up" onPress={() => switchSheet('SignUp')} />
+      <AppleSignInSteps>
+        <SignInForm />
+        <Row justify="space-between" wrap>
+          <Button
+            isCompact
+            variant="plain"
+            label="Email me a code"
+            onPress={() => switchSheet('CodeSignIn')}
+          />
+          <Button
+            isCompact
+            variant="plain"
+            label="Forgot password?"
+            onPress={() => switchSheet('ResetPassword')}
+          />
+        </Row>
+        <Button variant="secondary" label="New here? Sign up" onPress={() => switchSheet('SignUp')} />
+      </AppleSignInSteps>
     </AuthenticationSheet>
   );
 }
@@ -59,8 +67,10 @@ export function SignUpScreen(): ReactNode {
   const switchSheet = useSwitchSheet();
   return (
     <AuthenticationSheet title="Create your account" isDone={useUser() !== null}>
-      <SignUpForm />
-      <Button variant="plain" label="I already have an account" onPress={() => switchSheet('SignIn')} />
+      <AppleSignInSteps>
+        <SignUpForm />
+        <Button variant="plain" label="I already have an account" onPress={() => switchSheet('SignIn')} />
+      </AppleSignInSteps>
     </AuthenticationSheet>
   );
 }

@@ -1,9 +1,11 @@
 import { accountEndpoints } from '@lca/contract/accounts';
-import type { AppleServices } from '../../outside/apple';
+import { appleSignInEndpoints } from '@lca/contract/apple-sign-in';
 import type { Mailer } from '../../outside/mailer';
 import { createForbiddenError, createSignInRequiredError } from '../../platform/http/errors';
 import type { Platform } from '../../platform/platform';
 import { consumeRateLimit } from '../../platform/rate-limit';
+import { revokeAppleTokenJob } from './apple-identities';
+import { signInWithApple, signUpWithApple, type AppleSignInDependencies } from './apple-sign-in';
 import { requestCode, sendCode, sendCodeJob } from './codes';
 import { CODE_REQUESTS_PER_IP, SIGN_INS_PER_IP, SIGN_UPS_PER_IP } from './limits';
 import {
@@ -23,8 +25,8 @@ import {
 import { getUser } from './users';
 
 type AccountDependencies = SignInDependencies &
+  AppleSignInDependencies &
   Pick<Platform, 'router' | 'jobs' | 'bus' | 'sockets' | 'scheduler'> & {
-    apple: AppleServices | null;
     mailer: Mailer;
   };
 
@@ -62,9 +64,25 @@ function registerRoutes(dependencies: AccountDependencies): void {
   );
 }
 
+function registerAppleSignIn(dependencies: AccountDependencies): void {
+  const { router, db, jobs, apple } = dependencies;
+
+  router.handle(appleSignInEndpoints.getAvailability, () => Promise.resolve({ isAvailable: apple !== null }));
+  router.handle(appleSignInEndpoints.signIn, async ({ body, request }) => {
+    await consumeRateLimit(db, SIGN_INS_PER_IP, request.ip);
+    return signInWithApple(dependencies, body);
+  });
+  router.handle(appleSignInEndpoints.signUp, async ({ body, request }) => {
+    await consumeRateLimit(db, SIGN_UPS_PER_IP, request.ip);
+    return signUpWithApple(dependencies, body);
+  });
+  if (apple) jobs.handle(revokeAppleTokenJob, ({ refreshToken }) => apple.signIn.revokeToken(refreshToken));
+}
+
 export function registerAccounts(dependencies: AccountDependencies): void {
   const { db, bus, jobs, sockets, scheduler } = dependencies;
   registerRoutes(dependencies);
+  registerAppleSignIn(dependencies);
   jobs.handle(sendCodeJob, ({ userId, purpose }) => sendCode(dependencies, userId, purpose));
 
   sockets.defineChannel('user', {

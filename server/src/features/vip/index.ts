@@ -1,2 +1,3 @@
 export { assertVip, isVip } from './gate';
-export const registerVip: (dependencies: object) => void = () => undefined;
+export { registerVip } from './register';
+export { removeVipRecords } from './subscriptions';

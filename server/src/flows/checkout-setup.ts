@@ -1,6 +1,7 @@
 import { checkoutSetupEndpoints } from '@lca/contract/checkout-setup';
 import { findAddress, removeAddress, saveAddress } from '../features/accounts';
 import { hasChargeableBid } from '../features/auctions';
+import { fillMissingParcelAddresses } from '../features/orders';
 import {
   findPaymentMethod,
   removePaymentMethod,
@@ -31,7 +32,10 @@ export function registerCheckoutSetup(
     cardFormUrl: settings.CARD_FORM_URL,
   }));
   router.handle(checkoutSetupEndpoints.saveAddress, async ({ session, body }) => {
-    await saveAddress(db, session.userId, body);
+    await db.transact(async (tx) => {
+      await saveAddress(tx, session.userId, body);
+      await fillMissingParcelAddresses(tx, session.userId, body);
+    });
     return body;
   });
   router.handle(checkoutSetupEndpoints.removeAddress, async ({ session }) => {

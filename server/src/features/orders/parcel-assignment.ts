@@ -16,6 +16,11 @@ export async function lockBuyerInShow(tx: Transaction, buyerId: string, showId: 
   await sql`select pg_advisory_xact_lock(hashtextextended(${`${buyerId}:${showId}`}, 0))`.execute(tx);
 }
 
+/** Serializes saving a buyer's address with creating an order that has none, until the transaction ends. */
+export async function lockBuyerAddress(tx: Transaction, buyerId: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`${buyerId}:address`}, 0))`.execute(tx);
+}
+
 function selectUnshippedParcel(
   db: Queryable,
   { buyerId, showId, address }: ParcelKey,

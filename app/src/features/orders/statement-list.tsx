@@ -1,0 +1,70 @@
+import { formatExactCents } from '@lca/contract/money';
+import {
+  STATEMENT_AMOUNTS,
+  type Statement,
+  type StatementRow,
+  type StatementTotals,
+} from '@lca/contract/statement';
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AmountRow } from '../../ui/amount-row';
+import { formatCount, formatDate } from '../../ui/format';
+import { Column, Panel } from '../../ui/layout';
+import { Heading, Text } from '../../ui/text';
+import { EDGE } from '../../ui/theme';
+
+function StatementTotal({ total }: { total: StatementTotals }): ReactNode {
+  return (
+    <Column style={styles.block}>
+      <Text variant="display" isNumeric numberOfLines={1} adjustsFontSizeToFit>
+        {formatExactCents(total.owedCents)}
+      </Text>
+      <Text
+        variant="caption"
+        color="muted"
+      >{`Owed on ${formatCount(total.orderCount, 'order')} in all, before any payouts`}</Text>
+    </Column>
+  );
+}
+
+function StatementPanel({ row }: { row: StatementRow }): ReactNode {
+  const orderCountText = formatCount(row.orderCount, 'order');
+  return (
+    <Panel gap={8} style={styles.block}>
+      <Column>
+        <Heading>{row.label}</Heading>
+        <Text variant="caption" color="muted">
+          {row.showStartedAt ? `${formatDate(row.showStartedAt)} · ${orderCountText}` : orderCountText}
+        </Text>
+      </Column>
+      {STATEMENT_AMOUNTS.map(({ field, label, sign }) => (
+        <AmountRow
+          key={field}
+          label={label}
+          cents={sign * row[field]}
+          isTotal={field === 'netCents' || field === 'owedCents'}
+        />
+      ))}
+    </Panel>
+  );
+}
+
+export function StatementList({ statement }: { statement: Statement }): ReactNode {
+  return (
+    <LegendList
+      data={statement.rows}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item }) => <StatementPanel row={item} />}
+      recycleItems={false}
+      estimatedItemSize={286}
+      ListHeaderComponent={<StatementTotal total={statement.total} />}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  block: { marginHorizontal: EDGE, marginBottom: EDGE },
+});

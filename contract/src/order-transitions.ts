@@ -1,0 +1,74 @@
+import * as z from 'zod';
+
+export const orderStateSchema = z.object({
+  status: z.enum(['paid', 'shipped', 'delivered', 'cancelled', 'refunded']),
+  cancellation: z
+    .enum(['requested', 'declined'])
+    .nullable()
+    .describe("The buyer's request to cancel a paid order."),
+  rating: z.int().nullable(),
+});
+type OrderState = z.infer<typeof orderStateSchema>;
+
+export const orderActorSchema = z.enum(['buyer', 'seller', 'moderator', 'system']);
+export type OrderActor = z.infer<typeof orderActorSchema>;
+
+export const orderActionSchema = z.enum([
+  'ship',
+  'correct_tracking',
+  'deliver',
+  'rate',
+  'request_cancellation',
+  'accept_cancellation',
+  'decline_cancellation',
+  'refund',
+]);
+export type OrderAction = z.infer<typeof orderActionSchema>;
+
+interface OrderTransition {
+  actors: OrderActor[];
+  /** The order must match every field. */
+  from: Pick<OrderState, 'status'> & Partial<OrderState>;
+  to: Pick<OrderState, 'status'> & Partial<OrderState>;
+  refundsCharge?: true;
+}
+
+/** Everything that can happen to an order. The server enforces this table, and the app derives its buttons from it. */
+export const ORDER_TRANSITIONS: Record<OrderAction, OrderTransition> = {
+  ship: { actors: ['seller'], from: { status: 'paid' }, to: { status: 'shipped', cancellation: null } },
+  correct_tracking: { actors: ['seller'], from: { status: 'shipped' }, to: { status: 'shipped' } },
+  deliver: { actors: ['buyer', 'system'], from: { status: 'shipped' }, to: { status: 'delivered' } },
+  rate: { actors: ['buyer'], from: { status: 'delivered', rating: null }, to: { status: 'delivered' } },
+  request_cancellation: {
+    actors: ['buyer'],
+    from: { status: 'paid', cancellation: null },
+    to: { status: 'paid', cancellation: 'requested' },
+  },
+  accept_cancellation: {
+    actors: ['seller'],
+    from: { status: 'paid', cancellation: 'requested' },
+    to: { status: 'cancelled', cancellation: null },
+    refundsCharge: true,
+  },
+  decline_cancellation: {
+    actors: ['seller'],
+    from: { status: 'paid', cancellation: 'requested' },
+    to: { status: 'paid', cancellation: 'declined' },
+  },
+  refund: {
+    actors: ['seller', 'moderator', 'system'],
+    from: { status: 'paid' },
+    to: { status: 'refunded', cancellation: null },
+    refundsCharge: true,
+  },
+};
+
+export const AUTOMATIC_DELIVERY_DAYS = 21;
+
+export function canApplyAction(order: OrderState, action: OrderAction, actor: OrderActor): boolean {
+  const { actors, from } = ORDER_TRANSITIONS[action];
+  return (
+    actors.includes(actor) &&
+    Object.entries(from).every(([field, value]) => order[field as keyof OrderState] === value)
+  );
+}

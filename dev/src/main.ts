@@ -6,6 +6,7 @@ import { ensureDevDatabase, getDatabaseUrl } from './databases';
 import { startEnvironment } from './environment';
 import { startMetro } from './expo';
 import { startSamples } from './samples/start-samples';
+import { APPLE_PATH } from './stand-ins/apple/constants';
 import { TEST_CARD_DESCRIPTIONS } from './stand-ins/gateway/test-cards';
 import { INBOX_PATH } from './stand-ins/inbox';
 
@@ -18,6 +19,7 @@ Live Card Auction is running.
 
   ${isApiOnly ? `API    ${url}/api/openapi.json` : `App    ${url}`}
   Inbox  ${url}${INBOX_PATH}
+  Apple  ${url}${APPLE_PATH}
 
   Test cards
 ${testCards.join('\n')}

@@ -7,6 +7,7 @@ import {
   getAvailablePurchases,
   getPendingTransactionsIOS,
   initConnection,
+  purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
   restorePurchases,
@@ -34,6 +35,25 @@ function convertPurchases(purchases: Purchase[]): StoreTransaction[] {
   );
 }
 
+/** expo-iap reports the outcome of `requestPurchase` through its listeners, not through the return value. */
+function requestSubscription(sku: string, appAccountToken: string): Promise<StoreTransaction> {
+  const listeners: { remove: () => void }[] = [];
+  return new Promise<StoreTransaction>((resolve, reject) => {
+    function handlePurchase(purchase: Purchase): void {
+      const [transaction] = convertPurchases([purchase]);
+      if (transaction && purchase.productId === sku) resolve(transaction);
+    }
+    listeners.push(
+      // Buying a plan that the Apple ID already has delivers its existing transaction again.
+      purchaseUpdatedListener(handlePurchase, { dedupeTransactionIOS: false }),
+      purchaseErrorListener(reject),
+    );
+    requestPurchase({ type: 'subs', request: { apple: { sku, appAccountToken } } }).catch(reject);
+  }).finally(() => {
+    for (const listener of listeners) listener.remove();
+  });
+}
+
 export const storeKit: Store = {
   async listPlans() {
     await ensureConnection();
@@ -47,11 +67,7 @@ export const storeKit: Store = {
   async purchasePlan(productId, userId) {
     await ensureConnection();
     try {
-      const result = await requestPurchase({
-        type: 'subs',
-        request: { apple: { sku: productId, appAccountToken: userId } },
-      });
-      return convertPurchases([result ?? []].flat())[0] ?? 'pending';
+      return await requestSubscription(productId, userId);
     } catch (error) {
       if (hasErrorCode(error, ErrorCode.UserCancelled)) return 'cancelled';
       if (hasErrorCode(error, ErrorCode.DeferredPayment)) return 'pending';

@@ -80,7 +80,6 @@ export function PurchaseForm({ store, onActivated }: { store: Store; onActivated
         automatically unless you cancel in your App Store settings at least 24 hours before the period ends.
       </Text>
       <Button
-        isCompact
         variant="secondary"
         label="Restore"
         isBusy={restore.isPending}

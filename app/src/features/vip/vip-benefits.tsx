@@ -18,7 +18,7 @@ const BENEFITS = [
 
 export function VipBenefits(): ReactNode {
   return (
-    <Column gap={12} role="list">
+    <Column gap={12} padding={8} role="list">
       {BENEFITS.map(({ icon: Icon, text }) => (
         <Row key={text} gap={12} role="listitem">
           <Icon size={20} color={colors.gold} />

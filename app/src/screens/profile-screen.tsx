@@ -1,17 +1,37 @@
-import { useNavigation } from '@react-navigation/native';
+import { socialEndpoints } from '@lca/contract/social';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Gavel from 'lucide-react-native/icons/gavel';
+import Heart from 'lucide-react-native/icons/heart';
 import Mail from 'lucide-react-native/icons/mail';
 import Package from 'lucide-react-native/icons/package';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
+import { useApiQuery } from '../api/queries';
 import { useUser } from '../api/runtime';
 import { useSignOut } from '../features/accounts/use-authentication';
+import { AvatarButton } from '../features/social/avatar-button';
+import { FollowCounts, ProfileHeader } from '../features/social/profile-header';
+import { VipStatusRow } from '../features/vip/vip-status-row';
 import { Button } from '../ui/button';
-import { Column, Row } from '../ui/layout';
+import { Column } from '../ui/layout';
 import { ListRow } from '../ui/list-row';
-import { Avatar } from '../ui/photo';
 import { Screen } from '../ui/screen';
-import { SignInPrompt } from '../ui/states';
-import { Heading, Text } from '../ui/text';
+import { SignInPrompt, Skeleton } from '../ui/states';
+import { Text } from '../ui/text';
+import { TOUCH_TARGET } from '../ui/theme';
+
+function OwnFollowCounts({ handle }: { handle: string }): ReactNode {
+  // A tab stays mounted, so the counts are refetched each time it comes to the front.
+  const { data: profile } = useApiQuery(
+    socialEndpoints.getProfile,
+    { params: { handle } },
+    { enabled: useIsFocused() },
+  );
+  return profile ? <FollowCounts profile={profile} /> : <Skeleton width={180} height={TOUCH_TARGET} />;
+}
 
 export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();
@@ -27,14 +47,9 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <Screen isTab title="Profile">
-      <Row gap={16}>
-        <Avatar handle={user.handle} url={user.avatarUrl} size={64} />
-        <Column grow>
-          <Heading>{user.handle}</Heading>
-          <Text color="muted">{user.email}</Text>
-        </Column>
-      </Row>
+      <ProfileHeader user={user} avatar={<AvatarButton user={user} />} />
       <Column>
+        <OwnFollowCounts handle={user.handle} />
         {user.email !== null && !user.emailConfirmed && (
           <ListRow
             icon={Mail}
@@ -48,13 +63,26 @@ export function ProfileScreen(): ReactNode {
           title="Purchases"
           onPress={() => navigation.navigate('Orders', { side: 'purchases' })}
         />
+        <ListRow icon={Gavel} title="My bids" onPress={() => navigation.navigate('MyBids')} />
+        <ListRow icon={Heart} title="Watch list" onPress={() => navigation.navigate('WatchList')} />
+        <VipStatusRow />
         <ListRow
           icon={CreditCard}
           title="Shipping and payment"
           onPress={() => navigation.navigate('CheckoutSetup')}
         />
+        <ListRow icon={Bell} title="Alert settings" onPress={() => navigation.navigate('AlertSettings')} />
+        <ListRow
+          icon={Store}
+          title="Your public profile"
+          onPress={() => navigation.navigate('User', { handle: user.handle })}
+        />
+        <ListRow icon={Ban} title="Blocked" onPress={() => navigation.navigate('BlockedUsers')} />
       </Column>
       <Button variant="secondary" label="Sign out" onPress={signOut} />
+      <Text variant="caption" color="muted" align="center">
+        {user.email}
+      </Text>
     </Screen>
   );
 }

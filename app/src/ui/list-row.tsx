@@ -63,24 +63,30 @@ export function ListRow({
   );
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
+/** react-native-web reads `activeThumbColor` while a switch is on. */
+const THUMB_COLORS = { thumbColor: colors.text, activeThumbColor: colors.text };
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'trailing'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+export function SwitchRow({ value, onChange, trailing, ...rowProps }: SwitchRowProps): ReactNode {
   const trackColor = { false: colors.line, true: colors.green };
   return (
     <ListRow
       {...rowProps}
       trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          trackColor={trackColor}
-          thumbColor={colors.text}
-        />
+        <>
+          <Switch
+            aria-label={rowProps.title}
+            value={value}
+            onValueChange={onChange}
+            trackColor={trackColor}
+            {...THUMB_COLORS}
+          />
+          {trailing}
+        </>
       }
     />
   );

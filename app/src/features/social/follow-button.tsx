@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { useApiMutation } from '../../api/queries';
 import { useUser } from '../../api/runtime';
+import { useRequestNotificationPermission } from '../../api/use-notification-permission';
 import { Button } from '../../ui/button';
 import { showErrorToast } from '../../ui/toast';
 import { RELATION_ENDPOINTS, useBlockedUserIds, useFollowingIds } from './use-relations';
@@ -15,6 +16,7 @@ export function FollowButton({ userId }: { userId: string }): ReactNode {
   const navigation = useNavigation();
   const user = useUser();
   const isOnline = useIsOnline();
+  const requestPermission = useRequestNotificationPermission();
   const isBlocked = useBlockedUserIds().has(userId);
   const isFollowSaved = useFollowingIds().has(userId);
   const follow = useApiMutation(socialEndpoints.followUser, MUTATION_OPTIONS);
@@ -25,8 +27,15 @@ export function FollowButton({ userId }: { userId: string }): ReactNode {
   const isFollowing = isPending ? follow.isPending : isFollowSaved;
 
   function toggleFollow(): void {
-    if (!user) navigation.navigate('SignIn');
-    else if (!isPending) (isFollowing ? unfollow : follow).mutate({ params: { id: userId } });
+    if (isPending) return;
+    if (!user) {
+      navigation.navigate('SignIn');
+    } else if (isFollowing) {
+      unfollow.mutate({ params: { id: userId } });
+    } else {
+      follow.mutate({ params: { id: userId } });
+      requestPermission();
+    }
   }
 
   return (

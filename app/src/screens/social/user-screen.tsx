@@ -4,6 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useUser } from '../../api/runtime';
+import { ListingStrip } from '../../features/listings/listing-strip';
 import { ShowRow } from '../../features/shows/show-tiles';
 import { useShows } from '../../features/shows/use-shows';
 import { BlockButton, UnblockButton } from '../../features/social/block-buttons';
@@ -48,6 +49,7 @@ function ProfileActivity({ profile }: { profile: Profile }): ReactNode {
         <Heading>Shows</Heading>
         <HostedShows hostId={profile.id} />
       </Column>
+      <ListingStrip sellerId={profile.id} />
     </>
   );
 }

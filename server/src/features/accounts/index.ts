@@ -4,3 +4,4 @@ export { registerAccounts } from './register';
 export { endSessions, startSession } from './sessions';
 export { getPublicUser, getUser, loadPublicUsers, promoteToModerator } from './users';
 export { getActiveUserId, setAvatar } from './profile';
+export { removeAppleIdentities } from './apple-identities';

@@ -10,7 +10,7 @@ import {
 import { createBidQueue, registerAuctionCloser, type BidHooks } from './features/auctions';
 import { registerChat } from './features/chat';
 import { registerCollection } from './features/collection';
-import { registerGiveaways } from './features/giveaways';
+import { drawOpenGiveaway, registerGiveaways } from './features/giveaways';
 import { registerOrders, type OnOrderStatusChanged } from './features/orders';
 import { registerRefunds, removePaymentMethod } from './features/payments';
 import { registerPhotos } from './features/photos';
@@ -77,11 +77,11 @@ function wireFeatures(platform: Platform, outside: Outside): void {
     onAuctionEnded: combineCallbacks([endAuctionListing]),
     onWinDeclined: combineCallbacks([alertWinDeclined]),
   };
+  const onOrderStatusChanged: OnOrderStatusChanged = combineCallbacks([recordCardSale, alertOrderUpdate]);
   const showHooks: ShowHooks = {
     onShowStarted: combineCallbacks([alertShowStarted]),
-    onShowEnded: combineCallbacks([]),
+    onShowEnded: combineCallbacks([(tx, show) => drawOpenGiveaway(tx, onOrderStatusChanged, show)]),
   };
-  const onOrderStatusChanged: OnOrderStatusChanged = combineCallbacks([recordCardSale, alertOrderUpdate]);
 
   const placeBid = createBidQueue(platform.db, bidHooks);
   const settlement = createSettlement({
@@ -111,7 +111,6 @@ function wireFeatures(platform: Platform, outside: Outside): void {
     settlement,
     taxService,
     placeBid,
-    bidHooks,
     onListingPublished: alertListingPublished,
   });
   registerOrders({ ...platform, onOrderStatusChanged });

@@ -42,8 +42,8 @@ function createDialect({ url, poolSize, logger }: DatabaseOptions): PostgresDial
     idleTimeoutMillis: 60_000,
     statement_timeout: 15_000,
     idle_in_transaction_session_timeout: 30_000,
-    // JIT compilation costs more than these short queries take.
-    options: '-c TimeZone=UTC -c jit=off',
+    // JIT compilation costs more than these short queries take, and the default page cost assumes spinning disks.
+    options: '-c TimeZone=UTC -c jit=off -c random_page_cost=1.1',
   });
   // Without listeners, a lost connection (idle or checked out) terminates the process.
   const logLostConnection = (error: Error): void => logger.warn({ err: error }, 'database connection lost');

@@ -9,16 +9,18 @@ import {
 import { createTypedAmountSchema, formatCents } from '@lca/contract/money';
 import { formatCardDetails, type Card } from '@lca/contract/price-guide';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { useRuntime, useUser } from '../../api/runtime';
 import { Button } from '../../ui/button';
+import { useConfirm } from '../../ui/confirm';
 import { createSubmitHandler, FormAmountField, FormTextField, SubmitButton } from '../../ui/form';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Thumbnail } from '../../ui/photo';
 import { Sheet } from '../../ui/sheet';
+import { DISCARD_CONFIRMATION } from '../../ui/use-discard-guard';
 import { findCachedEstimate } from './item-cache';
 import { useOutbox } from './outbox-provider';
 
@@ -45,6 +47,13 @@ export function createBlankItem(
 ): CollectionItem {
   const input = itemInputSchema.parse({ cardId: card?.id });
   return { ...input, id, card, grade, addedAt: new Date().toISOString(), estimate: null, gainCents: null };
+}
+
+/** Calling `ref` asks. It is a child of the sheet because only the sheet's own dialog can show above it on iOS. */
+function DiscardPrompt({ ref, onDiscard }: { ref: Ref<() => void>; onDiscard: () => void }): null {
+  const confirm = useConfirm();
+  useImperativeHandle(ref, () => () => confirm({ ...DISCARD_CONFIRMATION, onConfirm: onDiscard }));
+  return null;
 }
 
 interface ItemSheetProps {
@@ -80,7 +89,11 @@ export function ItemSheet({
       costCents: item.costCents === null ? '' : formatCents(item.costCents),
     },
   });
-  const { control } = form;
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const discardPrompt = useRef<() => void>(null);
 
   function linkCard(pickedCard: Card): void {
     form.setValue('cardId', pickedCard.id);
@@ -110,12 +123,17 @@ export function ItemSheet({
     onClose();
     onSaved?.();
   });
+
+  function requestClose(): void {
+    if (isDirty || card !== item.card) discardPrompt.current?.();
+    else onClose();
+  }
   const openPicker = (): void => setIsPickingCard(true);
 
   return (
     <Sheet
       title={title}
-      onClose={onClose}
+      onClose={requestClose}
       footer={<SubmitButton worksOffline control={control} label="Save" onPress={submit} />}
     >
       {card ? (
@@ -188,6 +206,7 @@ export function ItemSheet({
       {CardPicker && isPickingCard && (
         <CardPicker onPick={linkCard} onClose={() => setIsPickingCard(false)} />
       )}
+      <DiscardPrompt ref={discardPrompt} onDiscard={onClose} />
     </Sheet>
   );
 }

@@ -113,8 +113,11 @@ export function createOutbox({ userId, storage, createId, sendEdit, onRefused }:
     reloadEdits,
     addEdit: (action, item) =>
       updateStorage(async () => {
-        const sequence = ((await readEdits()).at(-1)?.sequence ?? 0) + 1;
+        const edits = await readEdits();
+        const sequence = (edits.at(-1)?.sequence ?? 0) + 1;
         await writeEdit({ id: createId(), sequence, action, item, refusal: null });
+        const supersededRefusals = edits.filter((edit) => !isPending(edit) && edit.item.id === item.id);
+        for (const edit of supersededRefusals) await storage.removeItem(getKey(edit));
       }),
     sendEdits() {
       sending ??= sendPendingEdits().finally(() => (sending = undefined));

@@ -6,6 +6,7 @@ import { listCollectionItems, saveCollectionItem } from '@lca/dev/testing/collec
 import { openLiveLot } from '@lca/dev/testing/live-lot';
 import { addCatalogCard } from '@lca/dev/testing/market-data';
 import { setAuctionTimeLeft, startTestEnvironment } from '@lca/dev/testing/test-environment';
+import { grantVip } from '@lca/dev/testing/vip';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 const environment = await startTestEnvironment();
@@ -21,11 +22,6 @@ beforeEach(async () => {
 });
 
 const getSummary = (range) => account.call(collectionEndpoints.getSummary, { query: { range } });
-const grantVip = ({ server }, { id }) =>
-  server.db
-    .insertInto('vipMemberships')
-    .values({ userId: id, expiresAt: new Date(Date.now() + 3_600_000) })
-    .execute();
 const deleteItem = (owner, id) => owner.call(collectionEndpoints.deleteItem, { params: { id }, query: {} });
 
 test('an empty collection is worth $0 and has no change', async () => {

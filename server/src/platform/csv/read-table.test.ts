@@ -23,6 +23,7 @@ test.each([
   ['tabs and an empty first column', '\tName\tQty\n\tFlabébé, the Pokémon\t2\n\tMew\t1'],
   ['a separator hint', `"sep=,"\n${CLEAN_TEXT}`],
   ['title rows', `My cards\nExported,today\n\n${CLEAN_TEXT}`],
+  ['a code fence', ['```csv', CLEAN_TEXT, '```'].join('\n')],
   ['empty rows', `\n,\n${CLEAN_TEXT},\n\n`],
   ['other header spellings', CLEAN_TEXT.replace('Name,Qty', ' CARD_NAME , Quantity')],
   ['a repeated header', CLEAN_TEXT.replace('Mew', 'Name,Qty\nMew')],

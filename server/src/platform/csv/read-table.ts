@@ -15,6 +15,8 @@ import {
 
 const CHUNK_BYTES = 16 * 1024;
 const MAX_ROW_BYTES = 64 * 1024;
+/** Surrounds a table that was copied from a chat or a forum. */
+const CODE_FENCE_PATTERN = /^```\w*$/gm;
 const NOT_TEXT_MESSAGE =
   "We can't read that file. Save it from your spreadsheet as CSV (UTF-8) and try again.";
 
@@ -77,6 +79,7 @@ export async function readTable<Field extends string>(
   const text = decodedText
     .replace(/^\uFEFF/, '')
     .replace(SEPARATOR_HINT_PATTERN, '')
+    .replace(CODE_FENCE_PATTERN, '')
     .normalize();
   const { separator, headers, headerRowNumber } = detectLayout(text, columnNames);
   return {

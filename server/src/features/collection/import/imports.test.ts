@@ -44,6 +44,7 @@ test.each([
   ['ken griffey jr,1989 Upper Deck,#1,,', 'griffey'],
   ['Charizard,Base Set,004/102,Holofoil,English', 'charizard'],
   ['Charizard,Base Set,4,,', 'charizard'],
+  ['Charizard,Base\u00A0Set,4,,', 'charizard'],
   ['Pikachu,Base Set,58,Normal,', 'pikachu'],
   ['Pikachu,Base Set,58,Reverse Holo,', 'pikachu-reverse'],
   ['Pikachu,Base Set,,,', null],

@@ -5,6 +5,8 @@ import { findCards } from '../../price-guide';
 import { NO_CARD_ID } from './columns';
 import type { ParsedRow } from './parse-row';
 
+const IGNORED_CHARACTERS = " \u00A0.,:-'’";
+
 type Item = ParsedRow['item'];
 type Candidate = Pick<Card, 'id' | 'variant'>;
 
@@ -15,7 +17,7 @@ export interface MatchedRow extends ParsedRow {
 
 /** Ignores letter case, spaces, common punctuation and common accents. */
 function buildTextKey(text: RawBuilder<unknown>): RawBuilder<string> {
-  return sql`translate(lower(${text}), 'áéíóúñ .,:-''’', 'aeioun')`;
+  return sql`translate(lower(${text}), 'áéíóúñ' || ${IGNORED_CHARACTERS}, 'aeioun')`;
 }
 
 /** "#004", "4" and "4/102" are the same number. */

@@ -16,9 +16,12 @@ import { registerRefunds, removePaymentMethod } from './features/payments';
 import { registerPhotos } from './features/photos';
 import { registerPriceGuide } from './features/price-guide';
 import { describeLotForSale, registerShows, type ShowHooks } from './features/shows';
+import { endSharingAndOffers, registerTrades } from './features/trades';
 import { registerVip } from './features/vip';
+import { registerAccountDeletion } from './flows/account-deletion';
 import { combineBidderChecks, loadCheckoutSetupCheck } from './flows/check-bidders';
 import { registerCheckoutSetup } from './flows/checkout-setup';
+import { registerEncoderSettings } from './flows/encoder-settings';
 import {
   buyNowSaleHandler,
   describeListingForSale,
@@ -26,6 +29,7 @@ import {
   registerMarketplace,
   syncListingPrice,
 } from './flows/marketplace';
+import { loadModerationCheck, registerModeration } from './flows/moderation';
 import { registerProfiles } from './flows/profiles';
 import { recordCardSale } from './flows/record-card-sale';
 import {
@@ -34,6 +38,8 @@ import {
   type AuctionSaleHooks,
 } from './flows/settlement/auction-sales';
 import { createSettlement } from './flows/settlement/settlement';
+import { findSpendingLimitRefusal, loadSpendingLimitCheck, registerShowBuying } from './flows/show-buying';
+import { registerWebPages } from './flows/web-pages';
 import type { AppleServices } from './outside/apple';
 import type { Mailer } from './outside/mailer';
 import type { Notifier } from './outside/notifier';
@@ -42,7 +48,6 @@ import type { PhotoStore } from './outside/photo-store';
 import type { StreamProvider } from './outside/stream-provider';
 import type { TaxService } from './outside/tax-service';
 import { combineCallbacks } from './platform/callbacks';
-import { serveWebApp } from './platform/http/web-app';
 import { serveMetrics } from './platform/metrics';
 import { closeStorage, createPlatform, openStorage, type Platform } from './platform/platform';
 import type { Settings } from './platform/settings';
@@ -68,7 +73,11 @@ function wireFeatures(platform: Platform, outside: Outside): void {
 
   // What must follow from one feature's work in another. Each callback runs in the caller's transaction.
   const bidHooks: BidHooks = {
-    loadBidderCheck: combineBidderChecks([loadCheckoutSetupCheck]),
+    loadBidderCheck: combineBidderChecks([
+      loadCheckoutSetupCheck,
+      loadModerationCheck,
+      loadSpendingLimitCheck,
+    ]),
     onPriceChanged: combineCallbacks([syncListingPrice, alertOutbid]),
   };
   const auctionSaleHooks: AuctionSaleHooks = {
@@ -89,7 +98,7 @@ function wireFeatures(platform: Platform, outside: Outside): void {
     gateway,
     taxService,
     saleHandlers: { auction: createAuctionSaleHandler(auctionSaleHooks), buy_now: buyNowSaleHandler },
-    findChargeRefusal: () => Promise.resolve(null),
+    findChargeRefusal: findSpendingLimitRefusal,
     onOrderStatusChanged,
   });
   registerAuctionCloser({
@@ -100,11 +109,13 @@ function wireFeatures(platform: Platform, outside: Outside): void {
     },
   });
 
+  registerAccountDeletion({ ...platform, photoStore, showHooks });
   registerAccounts({ ...platform, apple, mailer, onAccountClaimed: removePaymentMethod });
   registerAlerts({ ...platform, notifier });
   registerChat(platform);
   registerCheckoutSetup({ ...platform, gateway });
   registerCollection(platform);
+  registerEncoderSettings({ ...platform, streamProvider });
   registerGiveaways({ ...platform, onOrderStatusChanged });
   registerMarketplace({
     ...platform,
@@ -113,13 +124,23 @@ function wireFeatures(platform: Platform, outside: Outside): void {
     placeBid,
     onListingPublished: alertListingPublished,
   });
+  registerModeration({
+    ...platform,
+    settlement,
+    bidHooks,
+    auctionSaleHooks,
+    showHooks,
+    onOrderStatusChanged,
+  });
   registerOrders({ ...platform, onOrderStatusChanged });
   registerPhotos({ ...platform, photoStore });
   registerPriceGuide(platform);
   registerProfiles(platform);
   registerRefunds({ ...platform, gateway });
+  registerShowBuying({ ...platform, taxService });
   registerShows({ ...platform, streamProvider, placeBid, bidHooks, showHooks });
-  registerVip({ ...platform, apple, onVipExpired: combineCallbacks([]) });
+  registerTrades(platform);
+  registerVip({ ...platform, apple, onVipExpired: combineCallbacks([endSharingAndOffers]) });
 }
 
 /** Migrates the database, wires every feature and starts the background work. The caller makes `http` listen. */
@@ -129,7 +150,7 @@ export async function createServer(settings: Settings, outside: Outside): Promis
   const platform = await createPlatform(settings, storage, authenticate, outside.streamProvider.origins);
   await serveMetrics(platform);
   wireFeatures(platform, outside);
-  await serveWebApp(platform.http, settings.WEB_DIR);
+  await registerWebPages(platform);
   await platform.http.ready();
   platform.scheduler.start();
 

@@ -12,6 +12,8 @@ import { priceGuideRoutes } from './routes/price-guide';
 import { collectionRoutes } from './routes/collection';
 import { socialRoutes } from './routes/social';
 import { vipRoutes } from './routes/vip';
+import { moderationRoutes } from './routes/moderation';
+import { tradeRoutes } from './routes/trades';
 import { Tabs } from './tabs';
 
 const RootStack = createNativeStackNavigator({
@@ -28,6 +30,8 @@ const RootStack = createNativeStackNavigator({
     ...collectionRoutes,
     ...socialRoutes,
     ...vipRoutes,
+    ...moderationRoutes,
+    ...tradeRoutes,
     NotFound: { screen: NotFoundScreen, linking: '*', options: { title: 'Not found' } },
   },
 });

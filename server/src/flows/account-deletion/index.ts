@@ -1,0 +1,1 @@
+export const registerAccountDeletion: (dependencies: object) => void = () => undefined;

@@ -1,0 +1,1 @@
+export const registerEncoderSettings: (dependencies: object) => void = () => undefined;

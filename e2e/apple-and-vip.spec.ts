@@ -57,3 +57,13 @@ test('Restore recovers a purchase that the server never received', async ({ envi
   await getButton(page, 'Restore').click();
   await expect(getVisibleText(page, 'VIP restored')).toBeVisible();
 });
+
+test('an unfinished purchase is submitted at the next start', async ({ environment, openApp }) => {
+  const page = await openApp('/vip', await signUp(environment.url));
+  await page.route('**/api/vip/transactions', (route) => route.abort());
+  await getButton(page, 'Subscribe').click();
+  await expect(getVisibleText(page, 'Your purchase is safe')).toBeVisible();
+  await page.unrouteAll();
+  await page.goto('/profile');
+  await expect(getVisibleText(page, 'VIP member')).toBeVisible();
+});

@@ -44,5 +44,5 @@ export function RecentSales({ sales }: { sales: SaleRecord[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 12, borderBottomWidth: 1, borderBottomColor: colors.line },
-  date: { minWidth: 52 },
+  date: { minWidth: 100 },
 });

@@ -2,6 +2,9 @@ import { priceGuideEndpoints } from '@lca/contract/price-guide';
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
+import { CardAlertButton } from '../../features/alerts/card-alert-button';
+import { AddToCollectionButton } from '../../features/collection/add-buttons';
+import { ListingStrip } from '../../features/listings/listing-strip';
 import { CardChartSection } from '../../features/price-guide/card-chart';
 import { CardAverages, CardProfileSkeleton, CardSummary } from '../../features/price-guide/card-summary';
 import { RecentSales } from '../../features/price-guide/recent-sales';
@@ -23,7 +26,11 @@ export function CardScreen({ route }: StaticScreenProps<{ cardId: string; grade?
   useLiveCard(cardId);
 
   return (
-    <Screen title="">
+    <Screen
+      title=""
+      actions={query.data && <CardAlertButton cardId={cardId} />}
+      footer={query.data && <AddToCollectionButton card={query.data} grade={query.data.gradeKey} />}
+    >
       <QueryView query={query} skeleton={<CardProfileSkeleton />}>
         {(profile) => (
           <>
@@ -42,6 +49,7 @@ export function CardScreen({ route }: StaticScreenProps<{ cardId: string; grade?
                 </>
               )}
             </Column>
+            <ListingStrip cardId={cardId} />
             <RecentSales sales={profile.recentSales} />
           </>
         )}

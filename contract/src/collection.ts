@@ -25,6 +25,8 @@ export const MAX_ITEM_QUANTITY = 999;
 export const MAX_ITEMS_PER_PAGE = 1000;
 /** Above the highest price, because a purchase's cost includes shipping and tax. */
 export const MAX_COST_CENTS = 10 * MAX_PRICE_CENTS;
+/** The catalogue's own limit, so that the export of any linked card can be imported. */
+const MAX_CARD_TEXT_LENGTH = 1000;
 const INVALID_QUANTITY = `Enter a whole number from 1 to ${MAX_ITEM_QUANTITY}.`;
 
 function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string | null | undefined> {
@@ -38,11 +40,11 @@ function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, s
 }
 
 export const itemTextSchema = z.object({
-  customTitle: createOptionalTextSchema(200),
-  set: createOptionalTextSchema(200),
+  customTitle: createOptionalTextSchema(MAX_CARD_TEXT_LENGTH),
+  set: createOptionalTextSchema(MAX_CARD_TEXT_LENGTH),
   year: createOptionalTextSchema(40),
-  number: createOptionalTextSchema(200),
-  finish: createOptionalTextSchema(200),
+  number: createOptionalTextSchema(MAX_CARD_TEXT_LENGTH),
+  finish: createOptionalTextSchema(MAX_CARD_TEXT_LENGTH),
   condition: createOptionalTextSchema(100),
   language: createOptionalTextSchema(100),
   notes: createOptionalTextSchema(2000),

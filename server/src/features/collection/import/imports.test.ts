@@ -150,7 +150,9 @@ test('an exported cell cannot run as a formula', async () => {
 test('an export imports as the same collection', async () => {
   const text = fc.string({ unit: fc.constantFrom(...`'=+-@",;|\t\n\raé1 `), maxLength: 6 });
   const title = text.filter((value) => value.trim() !== '');
+  const teamCard = await addCatalogCard(environment, { name: 'Player/'.repeat(100) });
   const inputs = [
+    { cardId: teamCard.id },
     { cardId: griffey.id, quantity: 3, grade: 'BGS 10 Black Label', costCents: 125_050 },
     { cardId: 'charizard', customTitle: 'My first card', finish: 'Misprint', costCents: 0 },
     { customTitle: griffey.name, set: griffey.set, number: griffey.number },

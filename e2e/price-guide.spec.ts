@@ -1,6 +1,7 @@
 import { signUp } from '@lca/dev/api-actions';
 import { loadSampleMarket } from '@lca/dev/samples/market/index';
 import { addCatalogCard } from '@lca/dev/testing/market-data';
+import { grantVip } from '@lca/dev/testing/vip';
 import { captureScreen, getButton, getVisibleText } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -64,10 +65,7 @@ test('a range past 90 days sends a collector without VIP to the paywall', async 
 test('a VIP member compares grades on one chart', async ({ environment, openApp }) => {
   const card = await addCatalogCard(environment, {}, SALES);
   const member = await signUp(environment.url);
-  await environment.server.db
-    .insertInto('vipMemberships')
-    .values({ userId: member.id, expiresAt: '2999-01-01' })
-    .execute();
+  await grantVip(environment, member);
   const page = await openApp(`/cards/${card.id}`, { ...member, vip: true });
   await page.getByRole('checkbox', { name: 'Compare grades', exact: true }).click();
   await expect(getVisibleText(page, 'PSA 9 $182')).toBeVisible();

@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { ApiError } from '@lca/contract/errors';
 import { Command } from 'commander';
+import { CsvError } from 'csv-parse';
 import { importDataset, openDataset, type ImportProgress, type OnLineSkipped } from '../features/price-guide';
 import type { Database } from '../platform/database/database';
 import { StartupError } from '../platform/startup-error';
@@ -42,8 +42,7 @@ async function importDirectory(db: Database, directory: string): Promise<void> {
     });
     console.log(`Done. ${formatProgress(progress)} Lines skipped: ${countFormat.format(skippedLineCount)}.`);
   } catch (error) {
-    // The table reader refuses a malformed file as it would an upload.
-    throw error instanceof ApiError ? new StartupError(`cards.csv: ${error.message}`) : error;
+    throw error instanceof CsvError ? new StartupError(`cards.csv: ${error.message}`) : error;
   }
 }
 

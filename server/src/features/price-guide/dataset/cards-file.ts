@@ -1,13 +1,12 @@
-import { readFile, stat } from 'node:fs/promises';
 import { CATEGORY_OPTIONS, categorySchema } from '@lca/contract/categories';
 import { cardIdSchema, type Card } from '@lca/contract/price-guide';
 import * as z from 'zod';
-import { getCell, readTable } from '../../../platform/csv/read-table';
+import { getCell } from '../../../platform/csv/read-table';
+import { streamTable } from '../../../platform/csv/stream-table';
+import { isStorableText } from '../../../platform/http/storable-input';
 import { StartupError } from '../../../platform/startup-error';
 import { CARDS_FILE_NAME, type OnLineSkipped } from './dataset';
 
-/** About a million cards. The table reader holds the file's text while it parses the rows. */
-const MAX_FILE_MEGABYTES = 128;
 const COLUMN_NAMES: Record<keyof Card, string[]> = {
   id: ['id', 'card id'],
   category: ['category'],
@@ -49,10 +48,7 @@ const cardRowSchema = z.object({
 });
 
 export async function* readCardsFile(filePath: string, onLineSkipped: OnLineSkipped): AsyncGenerator<Card> {
-  if ((await stat(filePath)).size > MAX_FILE_MEGABYTES * 2 ** 20) {
-    throw new StartupError(`${filePath} exceeds ${MAX_FILE_MEGABYTES} MB. Split it and import each part.`);
-  }
-  const { columns, rows } = await readTable(await readFile(filePath), COLUMN_NAMES);
+  const { columns, rows } = await streamTable(filePath, COLUMN_NAMES);
   if (columns.id === undefined || columns.name === undefined) {
     throw new StartupError(`${filePath} needs a header row with the columns "id" and "name".`);
   }
@@ -63,7 +59,9 @@ export async function* readCardsFile(filePath: string, onLineSkipped: OnLineSkip
       onLineSkipped({ fileName: CARDS_FILE_NAME, lineNumber: row.rowNumber, reason });
     const cells = Object.fromEntries(FIELDS.map((field) => [field, getCell(row, columns[field])]));
     const { data: card, error } = cardRowSchema.safeParse(cells);
-    if (error) {
+    if (row.cells.some((cell) => cell.includes('\uFFFD') || !isStorableText(cell))) {
+      skipRow('contains bytes that are not text; save the file as UTF-8');
+    } else if (error) {
       skipRow(error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '));
     } else if (lineNumbersById.has(card.id)) {
       skipRow(`id: already used on line ${lineNumbersById.get(card.id)}`);

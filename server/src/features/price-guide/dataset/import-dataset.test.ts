@@ -125,6 +125,12 @@ test('a catalogue saved with a title row, semicolons and capitals gives the same
   expect(result).toMatchObject({ readCardCount: 1, changedCardCount: 0, skippedLines: [] });
 });
 
+test('an accented name far into a catalogue is read as UTF-8', async () => {
+  const asciiRows = Array.from({ length: 100 }, (_, index) => `ascii-${index},${'Mew '.repeat(200)}\n`);
+  await importFiles(`id,name\n${asciiRows.join('')}accented,Flabébé`);
+  expect((await findCards(db, ['accented'])).get('accented').name).toBe('Flabébé');
+});
+
 test('a catalogue without an id column is refused with the cause', async () => {
   await expect(importFiles('name,set\nMew,Promo')).rejects.toThrow('columns "id" and "name"');
 });

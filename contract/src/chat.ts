@@ -1,10 +1,19 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
-import { createPageSchema, idParamsSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
+import {
+  createPageSchema,
+  emptySchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from './common';
 import { defineEndpoints } from './endpoint';
 
 const MAX_CHAT_CHARACTERS = 200;
 const MAX_CHAT_BYTES = 2000;
+/** A room shows only this many of the latest messages. */
+export const MAX_VISIBLE_MESSAGES = 100;
 
 export const chatTextSchema = z
   .string('Type a message.')
@@ -25,7 +34,7 @@ const chatMessageSchema = z.object({
 });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
-export type ChatEvent = { type: 'chat' } & ChatMessage;
+export type ChatEvent = ({ type: 'chat' } & ChatMessage) | { type: 'chat_hidden'; messageId: string };
 
 export const chatEndpoints = defineEndpoints({
   listMessages: {
@@ -45,5 +54,13 @@ export const chatEndpoints = defineEndpoints({
     params: idParamsSchema,
     body: z.object({ text: chatTextSchema }),
     response: chatMessageSchema,
+  },
+  hideMessage: {
+    method: 'POST',
+    path: '/api/chat-messages/:id/hide',
+    summary: "As the show's host or moderator, hide a message from everyone",
+    access: 'user',
+    params: idParamsSchema,
+    response: emptySchema,
   },
 });

@@ -5,3 +5,11 @@ export { endSessions, startSession } from './sessions';
 export { getPublicUser, getUser, loadPublicUsers, promoteToModerator } from './users';
 export { getActiveUserId, setAvatar } from './profile';
 export { removeAppleIdentities } from './apple-identities';
+export {
+  anonymizeAccount,
+  isSuspended,
+  listPersonalTerms,
+  lockAccount,
+  restoreAccount,
+  suspendAccount,
+} from './account-status';

@@ -5,6 +5,7 @@ import { NOW, type Queryable, type Transaction } from '../../platform/database/d
 import { isUniqueViolation } from '../../platform/database/errors';
 import type { Users } from '../../platform/database/schema.generated';
 import { createNotFoundError } from '../../platform/http/errors';
+import { assertNoBlockedWord } from '../moderation';
 
 async function selectUsers(db: Queryable, userIds: string[]): Promise<User[]> {
   const rows = await db
@@ -75,6 +76,7 @@ function createTakenError(field: 'email' | 'handle', message: string): ApiError 
 }
 
 export async function insertUser(tx: Transaction, user: Insertable<Users>): Promise<string> {
+  assertNoBlockedWord('handle', user.handle);
   try {
     const { id } = await tx.insertInto('users').values(user).returning('id').executeTakeFirstOrThrow();
     return id;

@@ -2,3 +2,4 @@ export { alertCardLots, alertListingPublished, alertShowStarted } from './broadc
 export { alertOrderUpdate, alertWinDeclined } from './order-alerts';
 export { alertOutbid } from './outbid';
 export { registerAlerts } from './register';
+export { removeAlertRecords } from './user-records';

@@ -1,1 +1,3 @@
+export { hideMessage } from './hiding';
+export { removeMessages } from './messages';
 export { registerChat } from './register';

@@ -5,6 +5,7 @@ import { fetchNewestFirstPage } from '../../platform/database/pagination';
 import { createConflictError } from '../../platform/http/errors';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import type { Session } from '../../platform/session';
+import { assertCanChat, assertNoBlockedWord } from '../moderation';
 import { getShowRow } from '../shows';
 
 const MESSAGES_PER_USER: RateLimit = {
@@ -22,6 +23,8 @@ export async function sendMessage(
 ): Promise<ChatMessage> {
   const show = await getShowRow(tx, showId);
   if (show.status === 'ended') throw createConflictError('show_ended', 'This show has ended.');
+  await assertCanChat(tx, showId, userId);
+  assertNoBlockedWord('text', text);
   await consumeRateLimit(tx, MESSAGES_PER_USER, userId);
 
   const { id, createdAt } = await tx
@@ -48,4 +51,9 @@ export async function listMessages(
     .where('hidden', '=', false);
   const page = await fetchNewestFirstPage(query, 'chatMessages', pageQuery);
   return { ...page, items: page.items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })) };
+}
+
+/** For account deletion. */
+export async function removeMessages(tx: Transaction, userId: string): Promise<void> {
+  await tx.deleteFrom('chatMessages').where('userId', '=', userId).execute();
 }

@@ -1,2 +1,3 @@
 export { assertPhotosOwned } from './photos';
 export { registerPhotos } from './register';
+export { removePhotos } from './removal';

@@ -25,6 +25,7 @@ test('a price edited during checkout is shown before it is charged', async ({ en
   await expect(getVisibleText(page, 'The total is now $44.99')).toBeVisible();
   await captureScreen(page, 'checkout');
   await getButton(page, 'Pay $44.99').click();
+  await getButton(page, 'Yes, pay').click();
   await expect(getVisibleText(page, "It's yours")).toBeVisible();
   await captureScreen(page, 'checkout-done');
   expect(await environment.gateway.listSuccessfulPayments()).toMatchObject([{ amountCents: 4499 }]);

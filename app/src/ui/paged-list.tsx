@@ -1,11 +1,13 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { QueryPlaceholder, SkeletonRows } from './states';
 import { EDGE } from './theme';
 
 const GRID_GAP = 12;
+/** In a browser, Legend List would pass these to the DOM. */
+const PHONE_PROPS = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' as const } }) ?? {};
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -64,7 +66,7 @@ export function PagedList<Item extends { id: string }>({
         onEndReached={loadNextPage}
         onRefresh={refreshList}
         refreshing={isRefreshing}
-        keyboardShouldPersistTaps="handled"
+        {...PHONE_PROPS}
         style={styles.fill}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}

@@ -7,6 +7,7 @@ import { useIsOnline } from '../../api/connectivity';
 import { invalidateEndpoints } from '../../api/queries';
 import { useRuntime } from '../../api/runtime';
 import { Button } from '../../ui/button';
+import { useConfirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/text';
 import { PriceSummary } from './checkout-summary';
 
@@ -21,7 +22,9 @@ interface BuyNowFormProps {
 
 export function BuyNowForm({ listingId, quote, isQuoteLoading }: BuyNowFormProps): ReactNode {
   const { api, device, queryClient } = useRuntime();
+  const confirm = useConfirm();
   const isOnline = useIsOnline();
+  const [initialTotalCents] = useState(quote.totalCents);
   // One id until the server has refused it, so that a double tap or a retry charges once.
   const [purchaseId, setPurchaseId] = useState(device.createId);
 
@@ -41,6 +44,15 @@ export function BuyNowForm({ listingId, quote, isQuoteLoading }: BuyNowFormProps
       invalidateEndpoints(queryClient, [listingEndpoints.getListing, listingEndpoints.getQuote]),
   });
 
+  /** A changed total needs its own confirmation: the second tap of a double tap must not accept it. */
+  function submitPurchase(): void {
+    const onConfirm = (): void => mutate(quote.totalCents);
+    const title = `Pay ${formatExactCents(quote.totalCents)}?`;
+    const message = `The total was ${formatExactCents(initialTotalCents)} before.`;
+    if (quote.totalCents === initialTotalCents) onConfirm();
+    else confirm({ title, message, confirmLabel: 'Yes, pay', onConfirm });
+  }
+
   return (
     <>
       <PriceSummary price={quote} />
@@ -49,7 +61,7 @@ export function BuyNowForm({ listingId, quote, isQuoteLoading }: BuyNowFormProps
         label={isPending ? 'Confirming payment' : `Pay ${formatExactCents(quote.totalCents)}`}
         isBusy={isPending}
         disabled={!isOnline || isQuoteLoading}
-        onPress={() => mutate(quote.totalCents)}
+        onPress={submitPurchase}
       />
     </>
   );

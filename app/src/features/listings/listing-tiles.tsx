@@ -35,6 +35,11 @@ export function ListingTile({ listing }: { listing: ListingSummary }): ReactNode
     >
       <View style={styles.cover}>
         <Photo url={listing.photos[0] ?? null} name={listing.title} style={styles.photo} />
+        {listing.grade ? (
+          <View style={styles.gradeBadge}>
+            <Badge label={listing.grade} background="page" />
+          </View>
+        ) : null}
       </View>
       <Text numberOfLines={2} style={styles.title}>
         {listing.title}
@@ -50,11 +55,6 @@ export function ListingTile({ listing }: { listing: ListingSummary }): ReactNode
           <Badge label="Only sold here" color="gold" background="page" />
         </View>
       )}
-      {listing.grade ? (
-        <View style={styles.gradeBadge}>
-          <Badge label={listing.grade} background="page" />
-        </View>
-      ) : null}
     </Touchable>
   );
 }
@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
   title: { minHeight: 2 * textVariants.body.lineHeight },
   priceLine: { columnGap: 8 },
   exclusiveBadge: { position: 'absolute', top: 8, left: 8 },
-  gradeBadge: { position: 'absolute', top: 8, right: 8 },
+  gradeBadge: { position: 'absolute', bottom: 8, left: 8 },
 });

@@ -13,7 +13,6 @@ const TAX_TIMEOUT_MS = 5000;
 interface MarketplaceDependencies extends ListingDependencies {
   settlement: Settlement;
   taxService: TaxService;
-  bidHooks?: unknown;
 }
 
 export function registerMarketplace(dependencies: MarketplaceDependencies): void {

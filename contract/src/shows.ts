@@ -19,10 +19,12 @@ import { photoUrlSchema } from './photos';
 import { cardIdSchema } from './price-guide';
 
 export const MAX_LOTS_PER_SHOW = 1000;
+export const TOO_MANY_LOTS_MESSAGE = 'A show holds at most 1,000 lots.';
+export const MAX_LOT_TITLE_LENGTH = 80;
 const DURATION_MESSAGE = 'Choose 10 to 120 seconds.';
 
 export const lotInputSchema = z.object({
-  title: createTextSchema(80, 'Say what the lot is.'),
+  title: createTextSchema(MAX_LOT_TITLE_LENGTH, 'Say what the lot is.'),
   startCents: priceCentsSchema,
   durationSec: z.int(DURATION_MESSAGE).min(10, DURATION_MESSAGE).max(120, DURATION_MESSAGE),
   photoUrl: photoUrlSchema.nullable().default(null),
@@ -32,7 +34,15 @@ export const lotInputSchema = z.object({
 });
 export type LotInput = z.output<typeof lotInputSchema>;
 
-const lotInputsSchema = z.array(lotInputSchema).max(MAX_LOTS_PER_SHOW, 'A show holds at most 1,000 lots.');
+const newLotSchema = lotInputSchema.extend({
+  sourceLotId: idSchema.optional().describe('The unsold lot that this one carries. A lot is carried once.'),
+});
+export type NewLot = z.output<typeof newLotSchema>;
+
+const newLotsSchema = z.array(newLotSchema).max(MAX_LOTS_PER_SHOW, TOO_MANY_LOTS_MESSAGE);
+const requestIdSchema = idSchema.optional().describe('Made by the client. A repeat adds nothing.');
+const addLotsInputSchema = z.object({ requestId: requestIdSchema, lots: newLotsSchema });
+export type AddLotsInput = z.output<typeof addLotsInputSchema>;
 
 export const showInputSchema = z.object({
   title: createTextSchema(80, 'Give your show a title.'),
@@ -41,11 +51,21 @@ export const showInputSchema = z.object({
   thumbnailUrl: photoUrlSchema.nullable().default(null),
   firstItemShippingCents: shippingCentsSchema.default(0),
   furtherItemShippingCents: shippingCentsSchema.default(0),
-  lots: lotInputsSchema.default([]),
+  lots: newLotsSchema.default([]),
 });
 export type ShowInput = z.output<typeof showInputSchema>;
 
-const lotSchema = auctionStateSchema.extend({
+const showChangesSchema = showInputSchema
+  .pick({ title: true, category: true })
+  .extend({
+    scheduledAt: timestampSchema,
+    firstItemShippingCents: shippingCentsSchema,
+    furtherItemShippingCents: shippingCentsSchema,
+  })
+  .partial();
+export type ShowChanges = z.output<typeof showChangesSchema>;
+
+export const lotSchema = auctionStateSchema.extend({
   id: idSchema,
   showId: idSchema,
   title: z.string(),
@@ -137,6 +157,14 @@ export const showEndpoints = defineEndpoints({
     body: showInputSchema,
     response: showSchema,
   },
+  editShow: {
+    ...hostAction,
+    method: 'PATCH',
+    path: '/api/shows/:id',
+    summary: 'Edit a scheduled show. Its shipping prices are fixed by the first bid or sale',
+    body: showChangesSchema,
+    response: showSchema,
+  },
   startShow: { ...hostAction, path: '/api/shows/:id/start', summary: 'Go live', response: showSchema },
   endShow: {
     ...hostAction,
@@ -161,8 +189,28 @@ export const showEndpoints = defineEndpoints({
     ...hostAction,
     path: '/api/shows/:id/lots',
     summary: 'Add lots to the end of the queue',
-    body: z.object({ lots: lotInputsSchema }),
+    body: addLotsInputSchema,
     response: showSchema,
+  },
+  addQuickLot: {
+    ...hostAction,
+    path: '/api/shows/:id/quick-lot',
+    summary: 'Add a lot and open it now, or next if one is running',
+    body: lotInputSchema.extend({ requestId: requestIdSchema }),
+    response: lotSchema,
+  },
+  runLotAgain: {
+    ...hostAction,
+    path: '/api/lots/:id/run-again',
+    summary: 'Open a copy of a lot now, or next if one is running. A repeat returns the same copy',
+    response: lotSchema,
+  },
+  clearQueue: {
+    ...hostAction,
+    method: 'DELETE',
+    path: '/api/shows/:id/lots',
+    summary: 'Remove the queued lots, except spots and lots with pre-bids',
+    response: emptySchema,
   },
   moveLot: {
     ...hostAction,

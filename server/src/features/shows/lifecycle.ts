@@ -1,13 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { ShowInput } from '@lca/contract/shows';
+import type { ShowChanges, ShowInput } from '@lca/contract/shows';
 import type { StreamProvider } from '../../outside/stream-provider';
 import { addSecondsToNow, NOW, type Transaction } from '../../platform/database/database';
-import { createFieldError } from '../../platform/http/errors';
+import { createConflictError, createFieldError } from '../../platform/http/errors';
 import { enqueueJob } from '../../platform/jobs/job';
 import type { Platform } from '../../platform/platform';
 import { lockAuction, markAuctionUnsold, markQueuedAuctionsUnsold } from '../auctions';
 import { assertPhotosOwned } from '../photos';
-import { appendLots } from './lot-queue';
+import { addLots, type OnCardsOffered } from './add-lots';
 import { lockHostedShow, lockShow, updateShow, type ShowRow } from './show-state';
 import { endStreamJob } from './streams';
 
@@ -17,6 +17,8 @@ const SCHEDULE_TOLERANCE_MS = 5 * 60_000;
 const MAX_SCHEDULE_AHEAD_MS = 366 * 24 * 3_600_000;
 
 export interface ShowHooks {
+  /** Lots were added or edited. `cardIds` may be empty. */
+  onCardsOffered?: OnCardsOffered;
   onShowStarted: (tx: Transaction, show: ShowRow) => Promise<void>;
   onShowEnded: (tx: Transaction, show: ShowRow) => Promise<void>;
 }
@@ -30,7 +32,12 @@ function assertSchedulable(scheduledAt: string, nowMs: number): void {
 }
 
 export async function createShow(
-  { db, clock, streamProvider }: Pick<Platform, 'db' | 'clock'> & { streamProvider: StreamProvider },
+  {
+    db,
+    clock,
+    streamProvider,
+    showHooks,
+  }: Pick<Platform, 'db' | 'clock'> & { streamProvider: StreamProvider; showHooks: ShowHooks },
   hostId: string,
   { lots, scheduledAt, ...details }: ShowInput,
 ): Promise<string> {
@@ -53,9 +60,48 @@ export async function createShow(
       })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await appendLots(tx, show, lots);
+    await addLots(tx, showHooks.onCardsOffered, show, { lots });
   });
   return id;
+}
+
+/** A buyer who has bid or bought did so at the shipping prices of that moment. */
+async function assertShippingEditable(tx: Transaction, showId: string): Promise<void> {
+  // The locks make a concurrent pre-bid either visible here, or later than the change.
+  const auctions = await tx
+    .selectFrom('auctions')
+    .select('bidCount')
+    .where('showId', '=', showId)
+    .forShare()
+    .execute();
+  const sale = await tx
+    .selectFrom('sales')
+    .select('id')
+    .where('showId', '=', showId)
+    .where('status', '<>', 'failed')
+    .limit(1)
+    .executeTakeFirst();
+  if (sale || auctions.some((auction) => auction.bidCount > 0))
+    throw createConflictError('shipping_locked', "Shipping can't change once the show has a bid or a sale.");
+}
+
+export async function editShow(
+  tx: Transaction,
+  show: ShowRow,
+  { scheduledAt, ...details }: ShowChanges,
+  nowMs: number,
+): Promise<void> {
+  if (show.status !== 'scheduled')
+    throw createConflictError('show_started', 'This show has already started.');
+  const startTime = scheduledAt ? new Date(scheduledAt) : show.scheduledAt;
+  if (startTime.getTime() !== show.scheduledAt.getTime()) assertSchedulable(startTime.toISOString(), nowMs);
+  const editedShow = { ...show, ...details };
+  if (
+    editedShow.firstItemShippingCents !== show.firstItemShippingCents ||
+    editedShow.furtherItemShippingCents !== show.furtherItemShippingCents
+  )
+    await assertShippingEditable(tx, show.id);
+  await updateShow(tx, show.id, { ...details, scheduledAt: startTime });
 }
 
 export async function startShow(

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_LOTS_PER_SHOW, type Lot, type LotInput, type ShowEvent } from '@lca/contract/shows';
+import {
+  MAX_LOTS_PER_SHOW,
+  TOO_MANY_LOTS_MESSAGE,
+  type Lot,
+  type LotInput,
+  type NewLot,
+  type ShowEvent,
+} from '@lca/contract/shows';
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/database/database';
 import { createConflictError, createFieldError } from '../../platform/http/errors';
@@ -41,14 +48,14 @@ async function assertReferencesValid(tx: Transaction, hostId: string, inputs: Lo
     throw createFieldError('cardId', "That card isn't in the price guide.");
 }
 
-type NewLot = LotInput & Partial<Pick<Lot, 'id' | 'isSpot'>>;
+type AppendedLot = NewLot & { id?: string; isSpot?: boolean; requestId?: string };
 
 /** Appends lots to a locked show, and returns their ids. */
-export async function appendLots(tx: Transaction, show: ShowRow, inputs: NewLot[]): Promise<string[]> {
+export async function appendLots(tx: Transaction, show: ShowRow, inputs: AppendedLot[]): Promise<string[]> {
   if (inputs.length === 0) return [];
   const { lotCount } = await countLots(tx, show.id);
   if (lotCount + inputs.length > MAX_LOTS_PER_SHOW)
-    throw createConflictError('too_many_lots', 'A show holds at most 1,000 lots.');
+    throw createConflictError('too_many_lots', TOO_MANY_LOTS_MESSAGE);
   await assertReferencesValid(tx, show.hostId, inputs);
 
   const lots = inputs.map((input, index) => ({
@@ -84,16 +91,17 @@ async function lockQueuedLot(tx: Transaction, lotId: string, userId: string): Pr
   return lot;
 }
 
-function assertNotSpot(lot: Lot): void {
+export function assertNotSpot(lot: Lot): void {
   if (lot.isSpot) throw createConflictError('lot_is_spot', 'That lot is a spot. Manage it from its break.');
 }
 
+/** Returns the id of the lot's show. */
 export async function updateLot(
   tx: Transaction,
   lotId: string,
   userId: string,
   input: LotInput,
-): Promise<void> {
+): Promise<string> {
   const lot = await lockQueuedLot(tx, lotId, userId);
   assertNotSpot(lot);
   await assertReferencesValid(tx, userId, [input]);
@@ -104,6 +112,7 @@ export async function updateLot(
   });
   await tx.updateTable('lots').set(details).where('id', '=', lotId).execute();
   await updateShow(tx, lot.showId);
+  return lot.showId;
 }
 
 /** Moves `lot` to `position`, and shifts the lots in between by one. */
@@ -143,6 +152,29 @@ export async function deleteQueuedLot(tx: Transaction, lotId: string): Promise<v
   await tx.deleteFrom('lots').where('id', '=', lotId).execute();
   await deleteAuction(tx, auction);
   await updateShow(tx, lot.showId);
+}
+
+export async function clearQueue(tx: Transaction, showId: string, userId: string): Promise<void> {
+  await lockHostedShow(tx, showId, userId);
+  const auctions = await tx
+    .selectFrom('auctions')
+    .innerJoin('lots', 'lots.id', 'auctions.id')
+    .selectAll('auctions')
+    .where((eb) => eb.and({ 'lots.showId': showId, status: 'queued', bidCount: 0, isSpot: false }))
+    .forUpdate('auctions')
+    .execute();
+  const lotIds = auctions.map((auction) => auction.id);
+  await tx
+    .deleteFrom('lots')
+    .where('id', '=', sql<string>`any(${lotIds})`)
+    .execute();
+  for (const auction of auctions) await deleteAuction(tx, auction);
+  await sql`
+    update lots set position = renumbered.position
+    from (select id, row_number() over (order by position) as position from lots where show_id = ${showId}) renumbered
+    where lots.id = renumbered.id and lots.position <> renumbered.position
+  `.execute(tx);
+  await updateShow(tx, showId);
 }
 
 export async function openNextLot(

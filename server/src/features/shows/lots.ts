@@ -14,7 +14,7 @@ export function selectCurrentLotIds(
   return sql`(select ${currentLotId}::uuid union select id from auctions where show_id = ${showId} and status = 'settling')`;
 }
 
-async function selectLots(db: Queryable, condition: Expression<SqlBool>): Promise<Lot[]> {
+export async function selectLots(db: Queryable, condition: Expression<SqlBool>): Promise<Lot[]> {
   const rows = await db
     .selectFrom('lots')
     .innerJoin('auctions', 'auctions.id', 'lots.id')

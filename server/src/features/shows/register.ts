@@ -4,9 +4,12 @@ import type { StreamProvider } from '../../outside/stream-provider';
 import { createReadCoalescer } from '../../platform/batcher';
 import type { Platform } from '../../platform/platform';
 import type { BidHooks, PlaceBid } from '../auctions';
+import { addLots, addQuickLot, runLotAgain } from './add-lots';
 import { registerShowChannel } from './heartbeat';
-import { createShow, endShow, registerShowEnder, startShow, type ShowHooks } from './lifecycle';
-import { appendLots, moveLot, openNextLot, removeLot, updateLot } from './lot-queue';
+import { registerLotImports } from './import/register';
+import { createShow, editShow, endShow, registerShowEnder, startShow, type ShowHooks } from './lifecycle';
+import { clearQueue, moveLot, openNextLot, removeLot, updateLot } from './lot-queue';
+import { registerShowResults } from './results';
 import { getHostShow, listShows, redactShow } from './show-queries';
 import { assertHost, lockHostedShow, lockShow, updateShow } from './show-state';
 import { registerStreams } from './streams';
@@ -22,7 +25,7 @@ interface ShowDependencies extends Pick<
 }
 
 function registerShowRoutes(dependencies: ShowDependencies): void {
-  const { db, router, showHooks } = dependencies;
+  const { db, router, clock, showHooks } = dependencies;
 
   router.handle(showEndpoints.listShows, ({ query, session }) => listShows(db, session?.userId, query));
   const coalesceShowReads = createReadCoalescer<Show>();
@@ -33,10 +36,19 @@ function registerShowRoutes(dependencies: ShowDependencies): void {
     const showId = await createShow(dependencies, session.userId, body);
     return getHostShow(db, showId);
   });
-  router.handle(showEndpoints.startShow, async ({ params, session }) => {
-    await db.transact((tx) => startShow(tx, showHooks, params.id, session.userId));
+  router.handle(showEndpoints.editShow, async ({ params, body, session }) => {
+    await db.transact(async (tx) =>
+      editShow(tx, await lockHostedShow(tx, params.id, session.userId), body, clock.getTimeMs()),
+    );
     return getHostShow(db, params.id);
   });
+  router.handle(showEndpoints.startShow, ({ params, session }) =>
+    db.transact(async (tx) => {
+      await startShow(tx, showHooks, params.id, session.userId);
+      // Read before the commit, which starts the fan-out to followers.
+      return getHostShow(tx, params.id);
+    }),
+  );
   router.handle(showEndpoints.endShow, async ({ params, session }) => {
     await db.transact(async (tx) => {
       const show = await lockShow(tx, params.id);
@@ -54,7 +66,9 @@ function registerShowRoutes(dependencies: ShowDependencies): void {
   });
 }
 
-function registerLotRoutes({ db, router, placeBid, bidHooks }: ShowDependencies): void {
+function registerLotRoutes({ db, router, placeBid, bidHooks, showHooks }: ShowDependencies): void {
+  const { onCardsOffered } = showHooks;
+
   router.handle(auctionEndpoints.bidOnLot, ({ params, body, session }) =>
     placeBid(
       { kind: 'lot', id: params.id },
@@ -66,12 +80,32 @@ function registerLotRoutes({ db, router, placeBid, bidHooks }: ShowDependencies)
   );
   router.handle(showEndpoints.addLots, async ({ params, body, session }) => {
     await db.transact(async (tx) =>
-      appendLots(tx, await lockHostedShow(tx, params.id, session.userId), body.lots),
+      addLots(tx, onCardsOffered, await lockHostedShow(tx, params.id, session.userId), body),
     );
     return getHostShow(db, params.id);
   });
+  router.handle(showEndpoints.addQuickLot, ({ params, body, session }) =>
+    db.transact(async (tx) =>
+      addQuickLot(
+        tx,
+        { bidHooks, onCardsOffered },
+        await lockHostedShow(tx, params.id, session.userId),
+        body,
+      ),
+    ),
+  );
+  router.handle(showEndpoints.runLotAgain, ({ params, session }) =>
+    db.transact((tx) => runLotAgain(tx, bidHooks, params.id, session.userId)),
+  );
+  router.handle(showEndpoints.clearQueue, async ({ params, session }) => {
+    await db.transact((tx) => clearQueue(tx, params.id, session.userId));
+    return {};
+  });
   router.handle(showEndpoints.updateLot, async ({ params, body, session }) => {
-    await db.transact((tx) => updateLot(tx, params.id, session.userId, body));
+    await db.transact(async (tx) => {
+      const showId = await updateLot(tx, params.id, session.userId, body);
+      if (body.cardId) await onCardsOffered?.(tx, { showId, hostId: session.userId, cardIds: [body.cardId] });
+    });
     return {};
   });
   router.handle(showEndpoints.moveLot, async ({ params, body, session }) => {
@@ -87,6 +121,8 @@ function registerLotRoutes({ db, router, placeBid, bidHooks }: ShowDependencies)
 export function registerShows(dependencies: ShowDependencies): void {
   registerShowRoutes(dependencies);
   registerLotRoutes(dependencies);
+  registerLotImports(dependencies);
+  registerShowResults(dependencies);
   registerShowChannel(dependencies);
   registerStreams(dependencies);
   registerShowEnder(dependencies, dependencies.showHooks);

@@ -3,3 +3,4 @@ export { appendLots, deleteQueuedLot } from './lot-queue';
 export { describeLotForSale } from './lots';
 export { registerShows } from './register';
 export { getShowRow, lockHostedShow, type ShowRow } from './show-state';
+export { anonymizeShows, endHostedShows } from './host-records';

@@ -4,8 +4,8 @@ import { saveCards } from '../cards';
 import { SALES_FILE_NAME, type MarketDataset, type OnLineSkipped } from './dataset';
 import { createStagingTable, dropStagingTable, mergeStagedSales, stageSales } from './staged-sales';
 
-/** Small enough that building a batch never delays a bid noticeably. */
-const BATCH_SIZE = 1000;
+/** Small batches do not delay bids, and are garbage-collected before they can grow the old generation. */
+const BATCH_SIZE = 200;
 
 export interface ImportProgress {
   readCardCount: number;

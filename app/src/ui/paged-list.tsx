@@ -5,7 +5,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { QueryPlaceholder, SkeletonRows } from './states';
 import { EDGE } from './theme';
 
-const GRID_GAP = 12;
+/** Cells pad themselves: Legend List's own column gap shifts the grid differently on phones and in browsers. */
+const CELL_PADDING = 6;
 /** In a browser, Legend List would pass these to the DOM. */
 const PHONE_PROPS = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' as const } }) ?? {};
 
@@ -51,35 +52,40 @@ export function PagedList<Item extends { id: string }>({
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
+  const nextPagePlaceholder = (
+    <QueryPlaceholder
+      query={{ ...query, refetch: query.fetchNextPage }}
+      skeleton={<SkeletonRows count={1} />}
+    />
+  );
+
   return (
     // A hidden screen reports a width of 0, which would reset the columns and the scroll position.
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <LegendList
         data={items}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => renderItem(item)}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, columnCount > 1 && styles.gridCell]}>{renderItem(item)}</View>
+        )}
         extraData={renderItem}
         recycleItems={false}
         estimatedItemSize={estimatedItemSize}
         numColumns={columnCount}
-        columnWrapperStyle={columnCount > 1 ? { columnGap: GRID_GAP, rowGap: EDGE } : undefined}
         onEndReached={loadNextPage}
         onRefresh={refreshList}
         refreshing={isRefreshing}
         {...PHONE_PROPS}
         style={styles.fill}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
-        ListEmptyComponent={query.data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
+        ListHeaderComponent={<View style={styles.cell}>{header}</View>}
+        ListEmptyComponent={
+          <View style={styles.cell}>
+            {query.data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
+          </View>
+        }
         ListFooterComponent={
-          query.hasNextPage ? (
-            <QueryPlaceholder
-              query={{ ...query, refetch: query.fetchNextPage }}
-              skeleton={<SkeletonRows count={1} />}
-            />
-          ) : (
-            footer
-          )
+          <View style={styles.cell}>{query.hasNextPage ? nextPagePlaceholder : footer}</View>
         }
       />
     </View>
@@ -89,5 +95,7 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // In a browser, Legend List passes this style to the DOM, which has no `paddingHorizontal`.
-  content: { paddingLeft: EDGE, paddingRight: EDGE, paddingBottom: EDGE },
+  content: { paddingLeft: EDGE - CELL_PADDING, paddingRight: EDGE - CELL_PADDING, paddingBottom: EDGE },
+  cell: { paddingHorizontal: CELL_PADDING },
+  gridCell: { paddingBottom: EDGE },
 });

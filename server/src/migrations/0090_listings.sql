@@ -36,8 +36,11 @@ create index on listings (coalesce(ends_at, '9000-01-01Z'), id, format, exclusiv
 create index on listings (category, coalesce(ends_at, '9000-01-01Z'), id, format, exclusive, price_cents)
   where status = 'active';
 
+-- The filter columns let a filtered search intersect inside the index.
+create extension if not exists btree_gin;
 -- Every search reads the whole pending list, so it is kept at 256 kB.
-create index on listings using gin (search_vector) with (gin_pending_list_limit = 256) where status = 'active';
+create index on listings using gin (search_vector, category, format, exclusive)
+  with (gin_pending_list_limit = 256) where status = 'active';
 create index on listings (seller_id, status, created_at, id);
 create index on listings (card_id, price_cents, id) where status = 'active' and card_id is not null;
 create index users_suspended_ids on users (id) where suspended_at is not null;

@@ -1,11 +1,18 @@
+import path from 'node:path';
 import { collectionEndpoints } from '@lca/contract/collection';
-import { collectionImportEndpoints, MAX_IMPORT_BYTES } from '@lca/contract/collection-imports';
+import {
+  collectionImportEndpoints,
+  MAX_IMPORT_BYTES,
+  type ImportReport,
+} from '@lca/contract/collection-imports';
 import { readUpload } from '../../platform/http/upload';
 import type { Platform } from '../../platform/platform';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
+import { createWorkerProcess } from '../../platform/worker-process';
 import { addPurchase, deleteExpiredEdits, deleteItem, recordEdit, saveItem } from './edits';
 import { exportCollection } from './export';
-import { importCollection, listImports, undoImport } from './import/imports';
+import type { ImportCall } from './import/import-worker';
+import { listImports, undoImport } from './import/imports';
 import { getItem, getSummary, listItems } from './queries';
 
 const IMPORTS_PER_USER: RateLimit = {
@@ -19,7 +26,13 @@ export function registerCollection({
   db,
   router,
   scheduler,
-}: Pick<Platform, 'db' | 'router' | 'scheduler'>): void {
+  settings,
+}: Pick<Platform, 'db' | 'router' | 'scheduler' | 'settings'>): void {
+  const importWorker = createWorkerProcess<ImportCall, ImportReport>(
+    path.join(import.meta.dirname, 'import/import-worker.ts'),
+  );
+  scheduler.stopSignal.addEventListener('abort', importWorker.stop);
+
   router.handle(collectionEndpoints.getSummary, ({ session, query }) =>
     getSummary(db, session.userId, query.range),
   );
@@ -52,7 +65,7 @@ export function registerCollection({
   router.handle(collectionImportEndpoints.importCsv, async ({ session, request }) => {
     await consumeRateLimit(db, IMPORTS_PER_USER, session.userId);
     const { bytes, fields } = await readUpload(request, MAX_IMPORT_BYTES);
-    return importCollection(db, session.userId, bytes, fields);
+    return importWorker.call({ settings, userId: session.userId, bytes, fields });
   });
   router.handle(collectionImportEndpoints.listImports, ({ session, query }) =>
     listImports(db, session.userId, query),

@@ -4,5 +4,3 @@ export const MAX_INPUT_PIXELS = 210_000_000;
 export const MAX_HEIC_PIXELS = 70_000_000;
 export const FULL_SIZE_PIXELS = 2000;
 export const GRID_SIZE_PIXELS = 560;
-/** The exit code of the HEIC decoder for an image above `MAX_HEIC_PIXELS`. */
-export const TOO_MANY_PIXELS_EXIT_CODE = 3;

@@ -13,6 +13,8 @@ test.each([
   'Bruce Van Dyke',
   'Negro Leagues',
   'Gamecocks',
+  'Pete LaCock',
+  '71T',
   'Y.A. Tittle',
   'Cofagrigus',
   'what an assist',

@@ -15,7 +15,7 @@ const UNAMBIGUOUS_PATTERN = /fuck|bitch|whore|\bnigger|faggot|asshole|cocksuck/i
 const COMPOUND_PREFIX_PATTERN = /^(\d*|bull|dip|dog|dumb|horse|jack|mother)$/i;
 const SUFFIX_PATTERN = /^(|e?s|e?d|e?rs?|ing?|y|ists?|holes?|heads?|bags?|face|show)$/i;
 /** Prices and card numbers that would be read as words: $455, AS5, FU-12. */
-const NUMBER_PATTERN = /\b[A-Z\d]{1,4}-[A-Z\d]{1,4}\b|\$?\b[A-Za-z]{0,2}\d+s?\b/g;
+const NUMBER_PATTERN = /\b[A-Z\d]{1,4}-[A-Z\d]{1,4}\b|\$?\b([A-Za-z]{1,2}\d+|\d+[A-Za-z]?)\b/g;
 
 function createMatcher(): RegExpMatcher {
   const { blacklistedTerms, whitelistedTerms = [] } = new DataSet<{ originalWord: EnglishProfaneWord }>()
@@ -39,9 +39,9 @@ function isWholeWord(text: string, startIndex: number, endIndex: number): boolea
   return COMPOUND_PREFIX_PATTERN.test(prefix) && SUFFIX_PATTERN.test(suffix);
 }
 
-/** "BigHit_99" → "Big Hit 99" */
+/** "BigHit_99!" → "Big Hit 99 ". The matcher would read a final "!" as the letter i. */
 function separateWords(text: string): string {
-  return text.replace(/_|(?<=[a-z])(?=[A-Z][a-z]{2})/g, ' ');
+  return text.replace(/_|!+(?!\w)|(?<=[a-z]{2})(?=[A-Z][a-z]{2})/g, ' ');
 }
 
 export function containsBlockedWord(text: string): boolean {

@@ -2,6 +2,7 @@ import './browser.css';
 import { BrowserCardForm } from './card-form/browser';
 import type { Device } from './device';
 import { browserDocuments } from './documents/browser';
+import { browserKeyboard } from './keyboard/browser';
 import { browserMedia } from './media/browser';
 import { browserApple } from './apple/browser';
 import { browserNotifications } from './notifications/browser';
@@ -13,6 +14,7 @@ export function createBrowserDevice(): Device {
     ...browserSystem,
     CardForm: BrowserCardForm,
     documents: browserDocuments,
+    keyboard: browserKeyboard,
     media: browserMedia,
     apple: browserApple,
     notifications: browserNotifications,

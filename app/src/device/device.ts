@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { CardFormProps } from './card-form/types';
 import type { Documents } from './documents/types';
+import type { Keyboard } from './keyboard/types';
 import type { Media } from './media/types';
 import type { Apple } from './apple/types';
 import type { Notifications } from './notifications/types';
@@ -11,6 +12,8 @@ import type { System } from './system/types';
 export interface Device extends System {
   CardForm: ComponentType<CardFormProps>;
   documents: Documents;
+  /** Null on a phone: React Native reports no hardware keys outside a text field. */
+  keyboard: Keyboard | null;
   media: Media;
   apple: Apple;
   notifications: Notifications;

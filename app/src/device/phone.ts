@@ -12,6 +12,7 @@ export function createPhoneDevice(): Device {
     ...createPhoneSystem(),
     CardForm: PhoneCardForm,
     documents: phoneDocuments,
+    keyboard: null,
     media: createPhoneMedia(),
     apple: phoneApple,
     notifications: phoneNotifications,

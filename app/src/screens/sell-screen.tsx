@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import FileText from 'lucide-react-native/icons/file-text';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import Radio from 'lucide-react-native/icons/radio';
@@ -50,6 +51,7 @@ export function SellScreen(): ReactNode {
       />
       <HostedShows hostId={user.id} />
       <Column>
+        <ListRow icon={Clapperboard} title="Past shows" onPress={() => navigation.navigate('PastShows')} />
         <ListRow icon={LayoutList} title="My listings" onPress={() => navigation.navigate('MyListings')} />
         <ListRow
           icon={Receipt}

@@ -4,7 +4,8 @@ import { chatEndpoints } from '@lca/contract/chat';
 import { ApiError } from '@lca/contract/errors';
 import { giveawayEndpoints } from '@lca/contract/giveaways';
 import { getMinimumBidCents } from '@lca/contract/increments';
-import { showEndpoints } from '@lca/contract/shows';
+import { priceGuideEndpoints } from '@lca/contract/price-guide';
+import { showEndpoints, type Lot } from '@lca/contract/shows';
 import { bidOnLot, type Account } from '../api-actions';
 import { enterGiveaway } from '../giveaway-actions';
 
@@ -38,6 +39,19 @@ async function enterOpenGiveaway(account: Account, showId: string): Promise<void
   if (giveaway?.status === 'open' && !giveaway.hasEntered) await enterGiveaway(account, giveaway.id);
 }
 
+/** Climbs to about the guide value by the last turn, because the sale feeds the sample card's averages. */
+async function chooseBidCents(account: Account, lot: Lot, turn: number): Promise<number> {
+  const minimumCents = getMinimumBidCents(lot);
+  if (!lot.cardId) return minimumCents;
+  const { estimate } = await account.call(priceGuideEndpoints.getEstimate, {
+    params: { id: lot.cardId },
+    query: { grade: lot.grade },
+  });
+  const guideFraction = ((turn / (BIDDING_TURN_COUNT - 1)) * randomInt(95, 106)) / 100;
+  const dollars = Math.round(((estimate?.valueCents ?? 0) * guideFraction) / 100);
+  return Math.max(minimumCents, dollars * 100);
+}
+
 /** Bids, chats and enters giveaways through the public API until the show's current lot is no longer open. */
 export async function playAudience(audience: Account[], showId: string, signal: AbortSignal): Promise<void> {
   const params = { id: showId };
@@ -50,7 +64,7 @@ export async function playAudience(audience: Account[], showId: string, signal: 
     if (!account || !lot) return;
 
     if (turn < BIDDING_TURN_COUNT)
-      await bidOnLot(account, lot.id, getMinimumBidCents(lot)).catch(ignoreRefusal);
+      await bidOnLot(account, lot.id, await chooseBidCents(account, lot, turn)).catch(ignoreRefusal);
     else await enterOpenGiveaway(account, showId).catch(ignoreRefusal);
     const text = CHAT_LINES[(lot.order * 4 + turn / 3) % CHAT_LINES.length];
     if (turn % 3 === 0 && text)

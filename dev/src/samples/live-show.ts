@@ -12,13 +12,13 @@ const LOT_COUNT = 240;
 /** Divides `LOT_COUNT`. */
 const LOTS_PER_GIVEAWAY = 4;
 const PAUSE_BETWEEN_LOTS_MS = 3000;
-const LOT_TITLES = [
-  '1989 Upper Deck Griffey #1',
-  '1993 SP Jeter #279',
-  '2018 Topps Update Ohtani #US1',
-  '2003 Topps Chrome Wade #115',
-  '2000 Bowman Brady #236',
-  '2011 Topps Update Trout #US175',
+const SAMPLE_CARDS = [
+  { title: '1989 Upper Deck Griffey #1', cardId: 'sample-1989-upper-deck-1' },
+  { title: '1993 SP Jeter #279', cardId: 'sample-1993-sp-279' },
+  { title: '2018 Topps Update Ohtani #US1', cardId: 'sample-2018-topps-update-us1' },
+  { title: '2003 Topps Chrome Wade #115', cardId: 'sample-2003-topps-chrome-115' },
+  { title: '2000 Bowman Brady #236', cardId: 'sample-2000-bowman-236' },
+  { title: '2011 Topps Update Trout #US175', cardId: 'sample-2011-topps-update-us175' },
 ];
 
 async function startSampleShow(host: Account): Promise<Show> {
@@ -28,9 +28,9 @@ async function startSampleShow(host: Account): Promise<Show> {
   for (const { id } of staleShows) await host.call(showEndpoints.endShow, { params: { id } });
 
   const distinctLots = await Promise.all(
-    LOT_TITLES.map(async (title, index) => {
+    SAMPLE_CARDS.map(async (card, index) => {
       const photoUrl = await uploadPhoto(host, await renderSlabPhoto((205 + index * 55) % 360));
-      return { title, photoUrl, startCents: 100, durationSec: 15 };
+      return { ...card, grade: 'PSA 9', photoUrl, startCents: 100, durationSec: 15 };
     }),
   );
   const lots = Array.from({ length: LOT_COUNT / distinctLots.length }, () => distinctLots).flat();

@@ -2,16 +2,39 @@ import { formatCents } from '@lca/contract/money';
 import { showEndpoints } from '@lca/contract/shows';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
-import { useApiMutation } from '../../api/queries';
+import { useApiMutation, type ApiMutation } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
-import { showErrorToast } from '../../ui/toast';
+import { showErrorToast, showToast } from '../../ui/toast';
+import { useHostShortcut } from './host-shortcuts';
 import { LotActionButton } from './lot-action-button';
 import { useShowWithLots } from './lot-list';
 import { useCurrentLot, useRoomShow, useRoomStore } from './room-store';
 
-export function NextLotButton({ onAddLot }: { onAddLot: () => void }): ReactNode {
+export function useRunLotAgain(): ApiMutation<typeof showEndpoints.runLotAgain> {
+  const { dispatch } = useRoomStore();
+  return useApiMutation(showEndpoints.runLotAgain, {
+    onSuccess(lot) {
+      if (lot.status === 'queued') showToast({ title: 'Runs again next', detail: lot.title });
+      else dispatch({ type: 'lot_open', lotId: lot.id, endsAt: lot.endsAt, lot });
+    },
+    onError: showErrorToast,
+  });
+}
+
+function RunAgainButton({ isReady }: { isReady: boolean }): ReactNode {
+  const lot = useCurrentLot();
+  const runLotAgain = useRunLotAgain();
+  const isEnabled = isReady && lot !== null && !lot.isSpot && !runLotAgain.isPending;
+  function runAgain(): void {
+    if (lot) runLotAgain.mutate({ params: { id: lot.id } });
+  }
+  useHostShortcut('runAgain', runAgain, isEnabled);
+  return <Button variant="secondary" label="Run again" disabled={!isEnabled} onPress={runAgain} />;
+}
+
+export function LotControls({ onAddLot }: { onAddLot: () => void }): ReactNode {
   const { id, isEnding, lotCount } = useRoomShow();
   const { dispatch } = useRoomStore();
   const currentLot = useCurrentLot();
@@ -22,17 +45,21 @@ export function NextLotButton({ onAddLot }: { onAddLot: () => void }): ReactNode
     onError: showErrorToast,
   });
   const isReady = useIsOnline() && !isEnding && !openNextLot.isPending;
+  const canOpen = isReady && openedCount < lotCount && currentLot?.status !== 'open';
+  const openLot = (): void => openNextLot.mutate({ params: { id } });
+  useHostShortcut('nextLot', openLot, canOpen);
 
   return (
-    <Row>
+    <Row gap={8} align="stretch">
+      <RunAgainButton isReady={isReady} />
       {openedCount < lotCount ? (
         <LotActionButton
           label="Next lot"
           detail={
             nextLot && `${nextLot.title} · ${formatCents(nextLot.startCents)} · ${nextLot.durationSec} s`
           }
-          color={isReady && currentLot?.status !== 'open' ? 'gold' : 'raised'}
-          onPress={() => openNextLot.mutate({ params: { id } })}
+          color={canOpen ? 'gold' : 'raised'}
+          onPress={openLot}
         />
       ) : (
         <LotActionButton label="Add a lot" color={isReady ? 'gold' : 'raised'} onPress={onAddLot} />

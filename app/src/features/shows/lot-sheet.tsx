@@ -1,33 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { createTypedAmountSchema, formatCents, priceCentsSchema } from '@lca/contract/money';
 import { lotInputSchema, type LotInput } from '@lca/contract/shows';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import * as z from 'zod';
-import {
-  createSubmitHandler,
-  FormAmountField,
-  FormSwitchField,
-  FormTextField,
-  SubmitButton,
-} from '../../ui/form';
-import { Row } from '../../ui/layout';
+import type { ComponentType, ReactNode } from 'react';
+import { FormProvider, useForm, type UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod';
+import { createSubmitHandler, FormTextField, SubmitButton } from '../../ui/form';
 import { PhotoInput } from '../../ui/photo-input/photo-input';
 import { usePhotoUploads } from '../../ui/photo-input/use-photo-uploads';
 import { Sheet } from '../../ui/sheet';
+import { DEFAULT_LOT_TERMS, LotTermsFields, lotTermsSchema, toTypedTerms, type LotTerms } from './lot-terms';
 
-const lotFormSchema = lotInputSchema.omit({ photoUrl: true }).extend({
-  startCents: createTypedAmountSchema(priceCentsSchema),
-  durationSec: z.string().transform(Number).pipe(lotInputSchema.shape.durationSec),
-});
+const lotFormSchema = lotInputSchema.omit({ photoUrl: true }).extend(lotTermsSchema.shape);
+export type LotForm = UseFormReturn<z.input<typeof lotFormSchema>, unknown, z.output<typeof lotFormSchema>>;
 
 /** A new lot starts with the price and timing of the previous one. */
-export function createBlankLot(previousLot?: LotInput): LotInput {
-  const { startCents = 100, durationSec = 30, suddenDeath = false } = previousLot ?? {};
+export function createBlankLot({
+  startCents,
+  durationSec,
+  suddenDeath,
+}: LotTerms = DEFAULT_LOT_TERMS): LotInput {
   return { title: '', photoUrl: null, cardId: null, grade: null, startCents, durationSec, suddenDeath };
 }
 
-interface LotSheetProps {
+export interface CardFieldsProp {
+  /** Links the lot to a card. The screen supplies it, because it uses the price guide. */
+  CardFields: ComponentType<{ form: LotForm }>;
+}
+
+interface LotSheetProps extends CardFieldsProp {
   title: string;
   lot: LotInput;
   onSave: (lot: LotInput) => unknown;
@@ -36,11 +35,11 @@ interface LotSheetProps {
   children?: ReactNode;
 }
 
-export function LotSheet({ title, lot, onSave, onClose, children }: LotSheetProps): ReactNode {
+export function LotSheet({ title, lot, CardFields, onSave, onClose, children }: LotSheetProps): ReactNode {
   const photos = usePhotoUploads(1, lot.photoUrl ? [lot.photoUrl] : []);
-  const form = useForm({
+  const form: LotForm = useForm({
     resolver: zodResolver(lotFormSchema),
-    defaultValues: { ...lot, startCents: formatCents(lot.startCents), durationSec: String(lot.durationSec) },
+    defaultValues: { ...lot, ...toTypedTerms(lot) },
   });
   const { control } = form;
   const submit = createSubmitHandler(form, async (values) => {
@@ -56,6 +55,7 @@ export function LotSheet({ title, lot, onSave, onClose, children }: LotSheetProp
         <SubmitButton control={control} label="Save lot" disabled={!photos.isComplete} onPress={submit} />
       }
     >
+      {children}
       <FormTextField
         control={control}
         name="title"
@@ -63,25 +63,11 @@ export function LotSheet({ title, lot, onSave, onClose, children }: LotSheetProp
         placeholder="1989 Upper Deck Griffey #1"
         autoFocus={lot.title === ''}
       />
-      <Row gap={8} align="flex-start">
-        <FormAmountField grow control={control} name="startCents" label="Starting price" />
-        <FormTextField
-          grow
-          control={control}
-          name="durationSec"
-          label="Seconds (10–120)"
-          inputMode="numeric"
-          selectTextOnFocus
-        />
-      </Row>
+      <CardFields form={form} />
+      <FormProvider {...form}>
+        <LotTermsFields />
+      </FormProvider>
       <PhotoInput label="Photo (optional)" photos={photos} />
-      <FormSwitchField
-        control={control}
-        name="suddenDeath"
-        label="Sudden death"
-        hint="Late bids don't add time."
-      />
-      {children}
     </Sheet>
   );
 }

@@ -1,29 +1,33 @@
 import { showEndpoints, type Lot, type LotInput } from '@lca/contract/shows';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/queries';
+import { useRuntime } from '../../api/runtime';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
 import { showErrorToast } from '../../ui/toast';
-import { createBlankLot, LotSheet } from './lot-sheet';
+import { createBlankLot, LotSheet, type CardFieldsProp } from './lot-sheet';
 
 // These change the queue of a saved show. The room learns of each change from `show_updated`.
 
 export function AddLotSheet({
   showId,
   previousLot,
+  CardFields,
   onClose,
-}: {
+}: CardFieldsProp & {
   showId: string;
   previousLot?: LotInput;
   onClose: () => void;
 }): ReactNode {
+  const [requestId] = useState(useRuntime().device.createId);
   const addLots = useApiMutation(showEndpoints.addLots);
   return (
     <LotSheet
       title="Add a lot"
       lot={createBlankLot(previousLot)}
-      onSave={(lot) => addLots.mutateAsync({ params: { id: showId }, body: { lots: [lot] } })}
+      CardFields={CardFields}
+      onSave={(lot) => addLots.mutateAsync({ params: { id: showId }, body: { requestId, lots: [lot] } })}
       onClose={onClose}
     />
   );
@@ -55,12 +59,17 @@ function QueuedLotActions({ lot, onDone }: { lot: Lot; onDone: () => void }): Re
   );
 }
 
-export function EditLotSheet({ lot, onClose }: { lot: Lot; onClose: () => void }): ReactNode {
+export function EditLotSheet({
+  lot,
+  CardFields,
+  onClose,
+}: CardFieldsProp & { lot: Lot; onClose: () => void }): ReactNode {
   const updateLot = useApiMutation(showEndpoints.updateLot);
   return (
     <LotSheet
       title={`Lot ${lot.order}`}
       lot={lot}
+      CardFields={CardFields}
       onSave={(body) => updateLot.mutateAsync({ params: { id: lot.id }, body })}
       onClose={onClose}
     >

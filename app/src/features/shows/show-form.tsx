@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CATEGORY_OPTIONS } from '@lca/contract/categories';
-import { createTypedAmountSchema, shippingCentsSchema } from '@lca/contract/money';
-import { showInputSchema, type LotInput, type ShowInput } from '@lca/contract/shows';
+import { createTypedAmountSchema, formatCents, shippingCentsSchema } from '@lca/contract/money';
+import { showInputSchema, type NewLot } from '@lca/contract/shows';
 import type { ReactNode } from 'react';
 import { Controller, useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { FormAmountField, FormChipField, FormTextField } from '../../ui/form';
 import { Row } from '../../ui/layout';
-import { DraftLots } from './draft-lots';
 import { ScheduleField } from './schedule-field';
 
 /** A shipping price left blank is $0. */
@@ -16,30 +15,44 @@ const typedShippingSchema = z
   .transform((text) => text.trim() || '0')
   .pipe(createTypedAmountSchema(shippingCentsSchema));
 
+/** A lot of an unsaved show. Its `id` exists only on this device. */
+export type DraftLot = NewLot & { id: string };
+
 const showFormSchema = showInputSchema.extend({
   firstItemShippingCents: typedShippingSchema,
   furtherItemShippingCents: typedShippingSchema,
   // Each lot has been validated by its own sheet.
-  lots: z.custom<LotInput[]>(),
+  lots: z.custom<DraftLot[]>(),
 });
 
-type ShowForm = UseFormReturn<z.input<typeof showFormSchema>, unknown, ShowInput>;
+type ShowFormOutput = z.output<typeof showFormSchema>;
+type ShowForm = UseFormReturn<z.input<typeof showFormSchema>, unknown, ShowFormOutput>;
 
-export function useShowForm(): ShowForm {
+export function useShowForm({
+  title = '',
+  category = 'sports_cards',
+  scheduledAt = null,
+  firstItemShippingCents,
+  furtherItemShippingCents,
+  lots = [],
+}: Partial<ShowFormOutput>): ShowForm {
   return useForm({
     resolver: zodResolver(showFormSchema),
     defaultValues: {
-      title: '',
-      category: 'sports_cards',
-      scheduledAt: null,
-      firstItemShippingCents: '',
-      furtherItemShippingCents: '',
-      lots: [],
+      title,
+      category,
+      scheduledAt,
+      firstItemShippingCents: firstItemShippingCents ? formatCents(firstItemShippingCents) : '',
+      furtherItemShippingCents: furtherItemShippingCents ? formatCents(furtherItemShippingCents) : '',
+      lots,
     },
   });
 }
 
-export function ShowFields({ control }: Pick<ShowForm, 'control'>): ReactNode {
+export function ShowFields({
+  control,
+  canStartNow,
+}: Pick<ShowForm, 'control'> & { canStartNow: boolean }): ReactNode {
   return (
     <>
       <FormTextField
@@ -56,6 +69,7 @@ export function ShowFields({ control }: Pick<ShowForm, 'control'>): ReactNode {
           <ScheduleField
             value={field.value ?? null}
             error={fieldState.error?.message}
+            canStartNow={canStartNow}
             onChange={field.onChange}
           />
         )}
@@ -64,11 +78,6 @@ export function ShowFields({ control }: Pick<ShowForm, 'control'>): ReactNode {
         <FormAmountField grow control={control} name="firstItemShippingCents" label="Shipping, first item" />
         <FormAmountField grow control={control} name="furtherItemShippingCents" label="Each further item" />
       </Row>
-      <Controller
-        control={control}
-        name="lots"
-        render={({ field }) => <DraftLots lots={field.value} onChange={field.onChange} />}
-      />
     </>
   );
 }

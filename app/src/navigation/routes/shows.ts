@@ -1,11 +1,13 @@
 import { GiveawayScreen } from '../../screens/shows/giveaway-screen';
 import { GoLiveScreen } from '../../screens/shows/go-live-screen';
+import { PastShowsScreen } from '../../screens/shows/past-shows-screen';
 import { ShowScreen } from '../../screens/shows/show-screen';
 import { createSheetOptions } from '../sheet-options';
 
 export const showRoutes = {
   GoLive: { screen: GoLiveScreen, linking: 'go-live', options: { title: 'Go live' } },
   Show: { screen: ShowScreen, linking: 'shows/:showId', options: { title: 'Live room' } },
+  PastShows: { screen: PastShowsScreen, linking: 'past-shows', options: { title: 'Past shows' } },
   Giveaway: {
     screen: GiveawayScreen,
     linking: 'giveaways/:giveawayId',

@@ -1,29 +1,35 @@
+import { copyLot, showResultEndpoints } from '@lca/contract/show-results';
 import { showEndpoints } from '@lca/contract/shows';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useApiQuery } from '../../api/queries';
 import { useRuntime, useUser } from '../../api/runtime';
-import { ShowFields, useShowForm } from '../../features/shows/show-form';
+import { ShowFields, useShowForm, type DraftLot } from '../../features/shows/show-form';
 import { useCameraShowId } from '../../features/video/camera-role';
 import { CameraView } from '../../features/video/camera-view';
 import { useCamera } from '../../features/video/use-camera';
 import { createSubmitHandler, SubmitButton } from '../../ui/form';
+import { SwitchRow } from '../../ui/list-row';
 import { PhotoInput } from '../../ui/photo-input/photo-input';
 import { usePhotoUploads } from '../../ui/photo-input/use-photo-uploads';
 import { Screen } from '../../ui/screen';
-import { SignInPrompt } from '../../ui/states';
+import { QueryPlaceholder, SignInPrompt } from '../../ui/states';
 import { colors, RADIUS } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { DraftLots } from './draft-lots';
 
-function GoLiveForm(): ReactNode {
+function GoLiveForm({ initialLots }: { initialLots?: DraftLot[] }): ReactNode {
   const { api } = useRuntime();
   const navigation = useNavigation();
-  const form = useShowForm();
+  const form = useShowForm({ lots: initialLots });
   const cover = usePhotoUploads(1);
   const startsNow = !useWatch({ control: form.control, name: 'scheduledAt' });
-  const camera = useCamera(startsNow);
+  const [usesOtherCamera, setUsesOtherCamera] = useState(false);
+  const isCamera = startsNow && !usesOtherCamera;
+  const camera = useCamera(isCamera);
   const [, setCameraShowId] = useCameraShowId();
   useDiscardGuard(form.formState.isDirty);
 
@@ -31,8 +37,8 @@ function GoLiveForm(): ReactNode {
     const { id } = await api.call(showEndpoints.createShow, {
       body: { ...values, thumbnailUrl: cover.urls[0] },
     });
+    if (isCamera) setCameraShowId(id);
     if (startsNow) {
-      setCameraShowId(id);
       // The show is saved by now. If starting it fails, its console offers to start it again.
       await api
         .call(showEndpoints.startShow, { params: { id } })
@@ -40,7 +46,7 @@ function GoLiveForm(): ReactNode {
     }
     navigation.dispatch(StackActions.replace('Show', { showId: id }));
   });
-  const isReady = cover.isComplete && (!startsNow || camera.status === 'ready');
+  const isReady = cover.isComplete && (!isCamera || camera.status === 'ready');
 
   return (
     <Screen
@@ -54,12 +60,25 @@ function GoLiveForm(): ReactNode {
         />
       }
     >
-      {startsNow && (
+      {isCamera && (
         <View style={styles.preview}>
           <CameraView camera={camera} />
         </View>
       )}
-      <ShowFields control={form.control} />
+      <ShowFields control={form.control} canStartNow />
+      {startsNow && (
+        <SwitchRow
+          title="Film with another camera"
+          subtitle="This device is only the console. Film with your phone or OBS."
+          value={usesOtherCamera}
+          onChange={setUsesOtherCamera}
+        />
+      )}
+      <Controller
+        control={form.control}
+        name="lots"
+        render={({ field }) => <DraftLots lots={field.value} onChange={field.onChange} />}
+      />
       <PhotoInput
         label="Cover photo (optional)"
         hint="Without one, Home shows your first lot's photo."
@@ -69,14 +88,29 @@ function GoLiveForm(): ReactNode {
   );
 }
 
-export function GoLiveScreen(): ReactNode {
-  return useUser() ? (
-    <GoLiveForm />
-  ) : (
+function GoLiveFormWithUnsoldLots({ showId }: { showId: string }): ReactNode {
+  const query = useApiQuery(showResultEndpoints.listUnsoldLots, { params: { id: showId } }, { staleTime: 0 });
+  // A cached list may hold lots that have been carried since.
+  if (query.isFetchedAfterMount && query.data)
+    return <GoLiveForm initialLots={query.data.items.map((lot) => ({ ...copyLot(lot), id: lot.id }))} />;
+  return (
     <Screen title="Go live">
-      <SignInPrompt title="Sign in to go live." />
+      <QueryPlaceholder query={query} />
     </Screen>
   );
+}
+
+export function GoLiveScreen({
+  route,
+}: StaticScreenProps<{ carryFromShowId?: string } | undefined>): ReactNode {
+  const carryFromShowId = route.params?.carryFromShowId;
+  if (!useUser())
+    return (
+      <Screen title="Go live">
+        <SignInPrompt title="Sign in to go live." />
+      </Screen>
+    );
+  return carryFromShowId ? <GoLiveFormWithUnsoldLots showId={carryFromShowId} /> : <GoLiveForm />;
 }
 
 const styles = StyleSheet.create({

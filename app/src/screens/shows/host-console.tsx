@@ -1,8 +1,10 @@
 import { showEndpoints } from '@lca/contract/shows';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import Video from 'lucide-react-native/icons/video';
+import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { useApiMutation } from '../../api/queries';
@@ -11,11 +13,14 @@ import { ChatInput } from '../../features/chat/chat-input';
 import { PinSheet } from '../../features/chat/pin-sheet';
 import { GiveawayOverlay } from '../../features/giveaways/giveaway-card';
 import { HostGiveawayButton, StartGiveawaySheet } from '../../features/giveaways/start-giveaway';
-import { EndShowButton, NextLotButton } from '../../features/room/host-controls';
+import { EndShowButton, LotControls } from '../../features/room/host-controls';
+import { ShortcutLegend, useHostShortcut } from '../../features/room/host-shortcuts';
 import { LotPanel } from '../../features/room/lot-panel';
 import { RoomLayout } from '../../features/room/room-layout';
 import { useRoomShow } from '../../features/room/room-store';
 import { ShowStatusBadge } from '../../features/room/show-status-badge';
+import { EditShowSheet } from '../../features/shows/edit-show-sheet';
+import { RunningTotals } from '../../features/shows/running-totals';
 import { useCameraShowId } from '../../features/video/camera-role';
 import { CameraControls, CameraView } from '../../features/video/camera-view';
 import { Publisher } from '../../features/video/publisher';
@@ -28,8 +33,12 @@ import { BackButton } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { useIsWide } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
+import { ConsoleQuickLotSheet, SoldSheet } from './console-sheets';
 import { AddLotToShowSheet, HostLots } from './host-lots';
+import { ShowSummary } from './show-summary';
 import { ShowVideo } from './show-video';
+
+type SheetName = 'lots' | 'add-lot' | 'quick-lot' | 'sold' | 'edit-show' | 'giveaway' | 'pin';
 
 function Broadcast({ camera }: { camera: Camera }): ReactNode {
   const { status, ingestUrl } = useRoomShow();
@@ -54,56 +63,98 @@ function Broadcast({ camera }: { camera: Camera }): ReactNode {
   );
 }
 
-function MainAction({ onStart, onAddLot }: { onStart: () => void; onAddLot: () => void }): ReactNode {
-  const { id, status } = useRoomShow();
-  const navigation = useNavigation();
+function GoLiveButtons(): ReactNode {
+  const { id } = useRoomShow();
   const isOnline = useIsOnline();
-  const startShow = useApiMutation(showEndpoints.startShow, { onSuccess: onStart, onError: showErrorToast });
-  if (status === 'live') return <NextLotButton onAddLot={onAddLot} />;
-  if (status === 'ended')
-    return <Button label="See your sales" onPress={() => navigation.navigate('Orders', { side: 'sales' })} />;
+  const [, setCameraShowId] = useCameraShowId();
+  const startShow = useApiMutation(showEndpoints.startShow, { onError: showErrorToast });
+  function goLive(cameraShowId: string | null): void {
+    setCameraShowId(cameraShowId);
+    startShow.mutate({ params: { id } });
+  }
   return (
-    <Button
-      label="Go live now"
-      disabled={!isOnline}
-      isBusy={startShow.isPending}
-      onPress={() => startShow.mutate({ params: { id } })}
-    />
+    <>
+      <Button
+        label="Go live now"
+        disabled={!isOnline}
+        isBusy={startShow.isPending}
+        onPress={() => goLive(id)}
+      />
+      <Button
+        isCompact
+        variant="plain"
+        label="Go live with another camera"
+        disabled={!isOnline || startShow.isPending}
+        onPress={() => goLive(null)}
+      />
+    </>
   );
 }
 
-export function HostConsole(): ReactNode {
+/** A mouse cannot drag a row sideways, so on a wide screen the buttons wrap. */
+function ToolbarButtons({ children }: { children: ReactNode }): ReactNode {
+  return useIsWide() ? (
+    <Row wrap gap={8}>
+      {children}
+    </Row>
+  ) : (
+    <HorizontalScroller>{children}</HorizontalScroller>
+  );
+}
+
+function Console(): ReactNode {
   const show = useRoomShow();
   const isWide = useIsWide();
   const [cameraShowId, setCameraShowId] = useCameraShowId();
-  const isOpen = show.status !== 'ended';
-  const isCamera = isOpen && cameraShowId === show.id;
+  const isLive = show.status === 'live';
+  const isCamera = cameraShowId === show.id;
   const camera = useCamera(isCamera);
-  const [sheet, setSheet] = useState<'lots' | 'add-lot' | 'giveaway' | 'pin' | null>(null);
+  const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheet(null);
+  useHostShortcut('quickLot', () => setSheet('quick-lot'), isLive);
+  useHostShortcut('giveaway', () => setSheet('giveaway'), isLive);
+  useHostShortcut('sold', () => setSheet('sold'));
+  useHostShortcut('pin', () => setSheet('pin'));
 
   const header = (
     <>
       <BackButton />
-      <ShowStatusBadge />
-      <Row grow justify="flex-end">
-        {isCamera && <CameraControls camera={camera} />}
-      </Row>
-      {isOpen && <EndShowButton />}
+      <RunningTotals showId={show.id} badge={<ShowStatusBadge />} onPress={() => setSheet('sold')} />
+      {isCamera && (
+        <Row>
+          <CameraControls camera={camera} />
+        </Row>
+      )}
+      <EndShowButton />
     </>
   );
-  const toolbar = isOpen && (
+  const toolbar = (
     <Column gap={8}>
       <Row>
         <ChatInput showId={show.id} />
       </Row>
-      <HorizontalScroller>
+      <ToolbarButtons>
         {!isWide && (
           <Button isCompact variant="secondary" icon={List} label="Lots" onPress={() => setSheet('lots')} />
         )}
-        {show.status === 'live' && (
-          <HostGiveawayButton showId={show.id} onStart={() => setSheet('giveaway')} />
+        {isLive ? (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Zap}
+            label="Quick lot"
+            onPress={() => setSheet('quick-lot')}
+          />
+        ) : (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Pencil}
+            label="Edit show"
+            onPress={() => setSheet('edit-show')}
+          />
         )}
+        {isLive && <HostGiveawayButton showId={show.id} onStart={() => setSheet('giveaway')} />}
         <Button isCompact variant="secondary" icon={Pin} label="Pin" onPress={() => setSheet('pin')} />
         <Button
           isCompact
@@ -112,7 +163,7 @@ export function HostConsole(): ReactNode {
           label={isCamera ? 'Stop this camera' : 'Use this camera'}
           onPress={() => setCameraShowId(isCamera ? null : show.id)}
         />
-      </HorizontalScroller>
+      </ToolbarButtons>
     </Column>
   );
 
@@ -127,7 +178,8 @@ export function HostConsole(): ReactNode {
         toolbar={toolbar}
         lotPanel={
           <LotPanel>
-            <MainAction onStart={() => setCameraShowId(show.id)} onAddLot={() => setSheet('add-lot')} />
+            {isLive ? <LotControls onAddLot={() => setSheet('add-lot')} /> : <GoLiveButtons />}
+            {isLive && isWide && <ShortcutLegend />}
           </LotPanel>
         }
       />
@@ -137,10 +189,17 @@ export function HostConsole(): ReactNode {
         </Sheet>
       )}
       {sheet === 'add-lot' && <AddLotToShowSheet onClose={closeSheet} />}
+      {sheet === 'quick-lot' && <ConsoleQuickLotSheet onClose={closeSheet} />}
+      {sheet === 'sold' && <SoldSheet onClose={closeSheet} />}
+      {sheet === 'edit-show' && <EditShowSheet show={show} onClose={closeSheet} />}
       {sheet === 'giveaway' && <StartGiveawaySheet showId={show.id} onClose={closeSheet} />}
       {sheet === 'pin' && (
         <PinSheet showId={show.id} pinnedMessage={show.pinnedMessage} onClose={closeSheet} />
       )}
     </>
   );
+}
+
+export function HostConsole(): ReactNode {
+  return useRoomShow().status === 'ended' ? <ShowSummary /> : <Console />;
 }

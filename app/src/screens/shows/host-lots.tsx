@@ -1,17 +1,22 @@
-import type { Lot } from '@lca/contract/shows';
-import Plus from 'lucide-react-native/icons/plus';
+import { showEndpoints, type Lot } from '@lca/contract/shows';
 import { useState, type ReactNode } from 'react';
+import { useApiMutation } from '../../api/queries';
 import { LotList, useShowWithLots } from '../../features/room/lot-list';
 import { useRoomShow } from '../../features/room/room-store';
+import { QueueButtons, type QueueSheetName } from '../../features/shows/queue-buttons';
 import { AddLotSheet, EditLotSheet } from '../../features/shows/queue-sheets';
-import { Button } from '../../ui/button';
+import { ReorderSheet } from '../../features/shows/reorder-sheet';
 import { Column } from '../../ui/layout';
+import { showErrorToast } from '../../ui/toast';
+import { BulkLotsSheet } from './bulk-lots-sheet';
+import { LotCardFields } from './lot-card-fields';
 
 export function AddLotToShowSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <AddLotSheet
       showId={useRoomShow().id}
       previousLot={useShowWithLots().data?.lots.at(-1)}
+      CardFields={LotCardFields}
       onClose={onClose}
     />
   );
@@ -19,19 +24,42 @@ export function AddLotToShowSheet({ onClose }: { onClose: () => void }): ReactNo
 
 /** The lot list, where the host can edit what is still queued. */
 export function HostLots(): ReactNode {
-  const { status } = useRoomShow();
+  const params = { id: useRoomShow().id };
+  const lots = useShowWithLots().data?.lots ?? [];
+  const queuedLots = lots.filter((lot) => lot.status === 'queued');
+  const addLots = useApiMutation(showEndpoints.addLots);
+  const moveLot = useApiMutation(showEndpoints.moveLot, { onError: showErrorToast });
+  const clearQueue = useApiMutation(showEndpoints.clearQueue, { onError: showErrorToast });
   const [editedLot, setEditedLot] = useState<Lot | null>(null);
-  const [isAdding, setIsAdding] = useState(false);
+  const [sheet, setSheet] = useState<QueueSheetName | null>(null);
+  const closeSheet = (): void => setSheet(null);
   return (
     <>
-      <LotList getLotAction={(lot) => (lot.status === 'queued' ? () => setEditedLot(lot) : undefined)} />
-      {status !== 'ended' && (
-        <Column padding={16}>
-          <Button variant="secondary" icon={Plus} label="Add to queue" onPress={() => setIsAdding(true)} />
-        </Column>
+      <LotList
+        getLotAction={(lot) => (lot.status === 'queued' && !lot.isSpot ? () => setEditedLot(lot) : undefined)}
+      />
+      <Column padding={16}>
+        <QueueButtons queuedCount={queuedLots.length} onOpen={setSheet} />
+      </Column>
+      {editedLot && (
+        <EditLotSheet lot={editedLot} CardFields={LotCardFields} onClose={() => setEditedLot(null)} />
       )}
-      {editedLot && <EditLotSheet lot={editedLot} onClose={() => setEditedLot(null)} />}
-      {isAdding && <AddLotToShowSheet onClose={() => setIsAdding(false)} />}
+      {sheet === 'add' && <AddLotToShowSheet onClose={closeSheet} />}
+      {sheet === 'bulk' && (
+        <BulkLotsSheet
+          existingLots={lots}
+          onAdd={(body) => addLots.mutateAsync({ params, body })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'reorder' && (
+        <ReorderSheet
+          lots={queuedLots}
+          onMove={({ id }, queueIndex) => moveLot.mutate({ params: { id }, body: { queueIndex } })}
+          onClear={() => clearQueue.mutate({ params })}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

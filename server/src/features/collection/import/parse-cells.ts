@@ -1,5 +1,5 @@
 import { MAX_COST_CENTS } from '@lca/contract/collection';
-import { parseAmount } from '@lca/contract/money';
+import { parseAmountCell } from '../../../platform/csv/amount-cell';
 
 const MAX_ROW_QUANTITY = 99_999;
 
@@ -11,14 +11,10 @@ export function parseQuantityCell(cell: string): number | null {
   return quantity >= 1 && quantity <= MAX_ROW_QUANTITY ? quantity : null;
 }
 
-/** Accepts "$1,250.50", "1.250,50" and "4.5000 USD". Null for an ambiguous amount ("1.250") or another currency. */
+/** Null for a cell that is not a dollar amount, or is above `MAX_COST_CENTS`. */
 export function parseCostCell(cell: string): number | null {
-  const text = cell.replace(/USD|US\$|\$|\s|['’]/gi, '');
-  const hasDecimalComma = /^(\d*|\d{1,3}(\.\d{3})+),\d{1,2}$/.test(text);
-  const amount = parseAmount(
-    hasDecimalComma ? text.replaceAll('.', '').replace(',', '.') : text.replace(/(\.\d\d)00+$/, '$1'),
-  );
-  return 'cents' in amount && amount.cents <= MAX_COST_CENTS ? amount.cents : null;
+  const cents = parseAmountCell(cell);
+  return cents !== null && cents <= MAX_COST_CENTS ? cents : null;
 }
 
 /** A "Foil" column may hold yes or no rather than a finish. */

@@ -49,6 +49,8 @@ function labelCells({ headers, columns }: Table<LotField>, row: TableRow): LotCe
 function parseTitle({ title = '', year, set, number, variant }: LotCells): string {
   const name = title.replace(/\s+/g, ' ');
   if (name === '') throw new InvalidRowError('The item has no name.');
+  if (/^(grand |sub)?totals?:?$/i.test(name))
+    throw new InvalidRowError('It looks like a row of totals, not a lot.');
   if (name.length > MAX_LOT_TITLE_LENGTH)
     throw new InvalidRowError(`The item's name is longer than ${MAX_LOT_TITLE_LENGTH} characters.`);
   const fullTitle = [year, set, name, number?.replace(/^#?(?=.)/, '#'), variant]

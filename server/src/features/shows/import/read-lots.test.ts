@@ -59,6 +59,7 @@ describe('a table with column names', () => {
     ['Pack,1.250,30', '“1.250” is not a price'],
     ['Pack,5,9', '“9” is not a time'],
     [',5,30', 'no name'],
+    ['Total,1276.49,', 'row of totals'],
     [`${'x'.repeat(81)},5,30`, 'longer than 80'],
     ['Pack,$1,100,30', 'more cells'],
   ])('reports the row %s by number and keeps the others', async (row, message) => {

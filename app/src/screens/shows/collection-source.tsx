@@ -1,0 +1,97 @@
+import { getItemIdentity, type CollectionItem } from '@lca/contract/collection';
+import type { ImportedLot } from '@lca/contract/lot-imports';
+import { formatCents } from '@lca/contract/money';
+import { MAX_LOT_TITLE_LENGTH } from '@lca/contract/shows';
+import { LegendList } from '@legendapp/list/react-native';
+import Layers from 'lucide-react-native/icons/layers';
+import { useMemo, useState, type ReactNode } from 'react';
+import { formatItemDetails, formatItemName, selectItems } from '../../features/collection/item-view';
+import { useCollection } from '../../features/collection/use-collection';
+import type { LotSourceProps } from '../../features/shows/bulk/lot-batch';
+import { Button } from '../../ui/button';
+import { formatCount } from '../../ui/format';
+import { Column, Row } from '../../ui/layout';
+import { SwitchRow } from '../../ui/list-row';
+import { SearchField } from '../../ui/search-field';
+import { EmptyState, QueryPlaceholder } from '../../ui/states';
+
+function toLot(item: CollectionItem): ImportedLot {
+  const { year, set, finish } = getItemIdentity(item);
+  const title = [year, set, formatItemName(item), finish].filter(Boolean).join(' ');
+  return { title: title.slice(0, MAX_LOT_TITLE_LENGTH), cardId: item.cardId, grade: item.grade };
+}
+
+export function CollectionSource({ onPreview }: LotSourceProps): ReactNode {
+  const { items, query } = useCollection();
+  const [searchText, setSearchText] = useState('');
+  // A map keeps the order of selection, which becomes the order of the lots.
+  const [selection, setSelection] = useState(new Map<string, CollectionItem>());
+  const matches = useMemo(
+    () => selectItems(items ?? [], { searchText, filter: 'all', sort: 'value' }),
+    [items, searchText],
+  );
+  const areAllSelected = matches.length > 0 && matches.every((item) => selection.has(item.id));
+
+  function setSelected(changedItems: CollectionItem[], isSelected: boolean): void {
+    const nextSelection = new Map(selection);
+    for (const item of changedItems) {
+      if (isSelected) nextSelection.set(item.id, item);
+      else nextSelection.delete(item.id);
+    }
+    setSelection(nextSelection);
+  }
+
+  return (
+    <Column grow gap={8} padding={16}>
+      <SearchField placeholder="Search your cards" onSearch={setSearchText} />
+      <LegendList
+        data={matches}
+        extraData={selection}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => (
+          <SwitchRow
+            title={formatItemName(item)}
+            subtitle={[
+              formatItemDetails(item),
+              item.estimate && `Guide ${formatCents(item.estimate.valueCents)}`,
+              item.estimate?.isSample && 'Sample data',
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            value={selection.has(item.id)}
+            onChange={(isSelected) => setSelected([item], isSelected)}
+          />
+        )}
+        recycleItems={false}
+        estimatedItemSize={60}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        ListEmptyComponent={
+          items ? (
+            <EmptyState
+              icon={Layers}
+              title="No cards found"
+              message="Cards that you add on the Collection tab appear here."
+            />
+          ) : (
+            <QueryPlaceholder query={query} />
+          )
+        }
+      />
+      <Row gap={8}>
+        <Button
+          variant="secondary"
+          label={areAllSelected ? 'Select none' : 'Select all'}
+          disabled={matches.length === 0}
+          onPress={() => setSelected(matches, !areAllSelected)}
+        />
+        <Button
+          grow
+          label={`Preview ${formatCount(selection.size, 'lot')}`}
+          disabled={selection.size === 0}
+          onPress={() => onPreview({ lots: [...selection.values()].map(toLot) })}
+        />
+      </Row>
+    </Column>
+  );
+}

@@ -46,7 +46,7 @@ test("a viewer who taps Enter twice has one entry, and the host's Enter button i
     await submitAddressForm(viewerPage);
     await expect(getVisibleText(viewerPage, 'Your prize ships free')).toBeVisible();
     const { items } = await viewer.call(orderEndpoints.listOrders, { query: {} });
-    expect(items).toMatchObject([{ title: 'Blaster box', totalCents: 0 }]);
+    expect(items).toMatchObject([{ title: 'Blaster box', totalCents: 0, address: { city: 'Portland' } }]);
   });
 });
 
@@ -83,7 +83,10 @@ test('"Check this draw" accepts the true record, and refuses one that omits this
   await expect(getVisibleText(page, 'Your entry is missing')).toBeVisible();
 });
 
-test('following the host from the room opens a followers giveaway', async ({ environment, openApp }) => {
+test('a viewer can follow the host and enter a followers giveaway in one step', async ({
+  environment,
+  openApp,
+}) => {
   const host = await signUp(environment.url, 'northside_wax');
   const show = await startShow(host);
   await openGiveaway(host, show.id, {
@@ -93,13 +96,9 @@ test('following the host from the room opens a followers giveaway', async ({ env
   const page = await openApp(`/shows/${show.id}`, await signUp(environment.url));
 
   await getButton(page, 'Enter').click();
-  await expect(getVisibleText(page, 'Follow the host to enter')).toBeVisible();
-  const followResponse = page.waitForResponse(
-    (response) => response.request().method() !== 'GET' && response.url().includes(host.id),
-  );
-  await getButton(page, 'Follow').click();
-  await followResponse;
-  await getButton(page, 'Enter').click();
+  await captureScreen(page, 'giveaway-follow');
+  await getButton(page, 'Follow and enter').click();
+  await expect(getButton(page, 'Following')).toBeVisible();
   await expect(getVisibleText(page, "You're in")).toBeVisible();
   await captureScreen(page, 'giveaway-entered');
 });

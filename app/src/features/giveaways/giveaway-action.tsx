@@ -1,5 +1,7 @@
 import type { DrawReceipt } from '@lca/contract/draws';
+import { ApiError } from '@lca/contract/errors';
 import { giveawayEndpoints, type ViewerGiveaway } from '@lca/contract/giveaways';
+import { socialEndpoints } from '@lca/contract/social';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
@@ -19,11 +21,30 @@ interface ActionProps {
   giveaway: ViewerGiveaway;
 }
 
+/** Returns a function that offers to follow `hostId`, and calls `onFollowed` once the follow is saved. */
+function useFollowOffer(hostId: string): (onFollowed: () => void) => void {
+  const confirm = useConfirm();
+  const followUser = useApiMutation(socialEndpoints.followUser, {
+    invalidates: [socialEndpoints.getRelations],
+    onError: showErrorToast,
+  });
+  return (onFollowed) =>
+    confirm({
+      title: 'This giveaway is for followers',
+      message: 'Following the host is free, and you can unfollow at any time.',
+      confirmLabel: 'Follow and enter',
+      // A promise outlives a remount, unlike the callbacks of `mutate`. `onError` reports a failure.
+      onConfirm: () =>
+        void followUser.mutateAsync({ params: { id: hostId } }).then(onFollowed, () => undefined),
+    });
+}
+
 function EnterButton({ giveaway }: ActionProps): ReactNode {
   const { device, queryClient } = useRuntime();
   const navigation = useNavigation();
   const user = useUser();
   const isOnline = useIsOnline();
+  const offerFollow = useFollowOffer(giveaway.hostId);
   const [savedReceipt, saveReceipt] = useDrawReceipt(giveaway.id);
   // Created once, so that a retry after a lost response sends the same entry.
   const [receipt] = useState<DrawReceipt>(() => ({
@@ -37,7 +58,10 @@ function EnterButton({ giveaway }: ActionProps): ReactNode {
       if (storedEntry.id === receipt.entry.id) saveReceipt(receipt);
       else void invalidateEndpoints(queryClient, GIVEAWAY_QUERIES);
     },
-    onError: showErrorToast,
+    onError(error, retry) {
+      if (error instanceof ApiError && error.body.code === 'followers_only') offerFollow(retry);
+      else showErrorToast(error, retry);
+    },
   });
 
   function submitEntry(): void {

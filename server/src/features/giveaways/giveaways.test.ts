@@ -231,6 +231,13 @@ describe('drawing', () => {
     expect((await getDrawRecord(viewer, giveaway.id)).entries).toEqual([activeEntry]);
   });
 
+  test('the end of the show draws its open giveaway', async () => {
+    const { host, show, giveaway } = await startGiveaway();
+    await enterGiveaway(viewer, giveaway.id);
+    await endShow(host, show.id);
+    expect(await getGiveaway(viewer, giveaway.id)).toMatchObject({ status: 'drawn', winnerId: viewer.id });
+  });
+
   test('a giveaway with no entries closes without an order', async () => {
     const { host, giveaway } = await startGiveaway();
     expect(await drawGiveaway(host, giveaway.id)).toMatchObject({ status: 'closed', winnerId: null });

@@ -6,6 +6,7 @@ import { addSecondsToNow, NOW, type Database } from '../../platform/database/dat
 import { createNotFoundError } from '../../platform/http/errors';
 import type { Platform } from '../../platform/platform';
 import type { SocketHub } from '../../platform/sockets/hub';
+import { createShowAccessCheck } from '../moderation';
 import { selectCurrentLotIds } from './lots';
 import { VIEWER_COUNT } from './show-queries';
 import { markHostsPresent } from './streams';
@@ -82,10 +83,12 @@ export function registerShowChannel({
   sockets,
   scheduler,
 }: Pick<Platform, 'db' | 'sockets' | 'scheduler'>): void {
+  const assertShowAccess = createShowAccessCheck(db);
   sockets.defineChannel('show', {
     droppableTypes: ['chat'],
-    authorize(showId) {
+    async authorize(showId, session) {
       if (idSchema.safeParse(showId).data !== showId) throw createNotFoundError('show');
+      await assertShowAccess(showId, session);
     },
   });
   const processId = randomUUID();

@@ -4,6 +4,7 @@ import type { StreamProvider } from '../../outside/stream-provider';
 import { createReadCoalescer } from '../../platform/batcher';
 import type { Platform } from '../../platform/platform';
 import type { BidHooks, PlaceBid } from '../auctions';
+import { assertNoBlockedWord } from '../moderation';
 import { addLots, addQuickLot, runLotAgain } from './add-lots';
 import { registerShowChannel } from './heartbeat';
 import { registerLotImports } from './import/register';
@@ -58,6 +59,7 @@ function registerShowRoutes(dependencies: ShowDependencies): void {
     return getHostShow(db, params.id);
   });
   router.handle(showEndpoints.pinMessage, async ({ params, body, session }) => {
+    if (body.text) assertNoBlockedWord('text', body.text);
     await db.transact(async (tx) => {
       await lockHostedShow(tx, params.id, session.userId);
       await updateShow(tx, params.id, { pinnedMessage: body.text });

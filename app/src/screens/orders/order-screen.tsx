@@ -3,6 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useUser } from '../../api/runtime';
 import { AddressForm } from '../../features/checkout-setup/address-form';
+import { AddPurchaseButton } from '../../features/collection/add-buttons';
 import { PrintSlipButton } from '../../features/orders/document-buttons';
 import { OrderActionButton } from '../../features/orders/order-action-button';
 import { CancellationNotice, MissingAddressNotice } from '../../features/orders/order-notices';
@@ -44,6 +45,7 @@ function OrderContent({
       <SellerShippingButton order={order} />
       <OrderActionButton order={order} action="deliver" />
       <OrderRating order={order} />
+      <AddPurchaseButton order={order} />
       <ShipmentPanel order={order} />
       <OrderTimeline order={order} />
       {order.totalCents > 0 && <OrderReceipt order={order} />}

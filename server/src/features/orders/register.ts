@@ -10,7 +10,7 @@ import { detectCarrier } from './detect-carrier';
 import { getOrderDetail } from './order-detail';
 import { getOrderParty, listOrders, lockOrder, type OrderParty, type OrderRow } from './orders';
 import { listParcelsToPrint, renderPackingSlips } from './packing-slips';
-import { getParcel, listParcelsToShip } from './parcels';
+import { countParcelsToShip, getParcel, listParcelsToShip } from './parcels';
 import { rateOrder } from './ratings';
 import { correctTracking, lockSellerParcel, shipParcel } from './shipping';
 import { getStatement } from './statement';
@@ -61,6 +61,7 @@ function registerParcelRoutes({ db, router }: RouteDependencies, hooks: OrderHoo
   router.handle(parcelEndpoints.listParcelsToShip, ({ session, query }) =>
     listParcelsToShip(db, session.userId, query),
   );
+  router.handle(parcelEndpoints.countParcelsToShip, ({ session }) => countParcelsToShip(db, session.userId));
   router.handle(parcelEndpoints.shipParcel, ({ session, params, body }) =>
     db.transact(async (tx) => {
       await shipParcel(tx, hooks, await lockSellerParcel(tx, params.id, session.userId), body);

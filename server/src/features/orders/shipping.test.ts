@@ -120,6 +120,13 @@ describe('the parcels to ship', async () => {
     ]);
   });
 
+  test('are counted per show', async () => {
+    expect(await seller.call(parcelEndpoints.countParcelsToShip)).toMatchObject({
+      parcelCount: 2,
+      shows: [{ id: show.id, parcelCount: 2 }],
+    });
+  });
+
   test('leave out other shows', async () => {
     expect(await listParcels(seller, { showId: randomUUID() })).toEqual([]);
   });

@@ -6,6 +6,7 @@ import { NotFoundScreen } from '../screens/not-found-screen';
 import { colors } from '../ui/theme';
 import { accountRoutes } from './routes/accounts';
 import { orderRoutes } from './routes/orders';
+import { showBuyingRoutes } from './routes/show-buying';
 import { showRoutes } from './routes/shows';
 import { marketplaceRoutes } from './routes/marketplace';
 import { priceGuideRoutes } from './routes/price-guide';
@@ -25,6 +26,7 @@ const RootStack = createNativeStackNavigator({
     ...accountRoutes,
     ...orderRoutes,
     ...showRoutes,
+    ...showBuyingRoutes,
     ...marketplaceRoutes,
     ...priceGuideRoutes,
     ...collectionRoutes,

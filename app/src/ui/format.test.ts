@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatCompactCount, formatTimeLeft } from './format';
+import { formatCompactCount, formatPreciseTime, formatTimeLeft } from './format';
 
 test.each([
   [999, '999'],
@@ -18,4 +18,8 @@ test.each([
   [273_600, '3d 4h'],
 ])('%i seconds left is shown as %s', (seconds, expected) => {
   expect(formatTimeLeft(seconds)).toBe(expected);
+});
+
+test('a precise time has three digits of milliseconds', () => {
+  expect(formatPreciseTime(new Date(2030, 0, 1, 21, 0, 7, 42))).toMatch(/^9:00:07\.042\sPM$/);
 });

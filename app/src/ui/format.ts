@@ -32,6 +32,13 @@ export function formatTime(time: string | Date): string {
   return new Date(time).toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit' });
 }
 
+/** "9:00:07.042 PM". */
+export function formatPreciseTime(time: string | Date): string {
+  const date = new Date(time);
+  const milliseconds = String(date.getMilliseconds()).padStart(3, '0');
+  return date.toLocaleTimeString('en-US').replace(/:\d\d:\d\d/, `$&.${milliseconds}`);
+}
+
 /** "Today", "Tomorrow", "Fri" within the coming week, or the date. */
 export function formatDay(time: string | Date): string {
   const dayOffset = Math.round(

@@ -1,4 +1,5 @@
 import { checkoutSetupEndpoints, type CheckoutSetup } from '@lca/contract/checkout-setup';
+import { showBuyingEndpoints } from '@lca/contract/show-buying';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiMutation, useApiQuery, type ApiMutation } from '../../api/queries';
 
@@ -13,7 +14,7 @@ export function useCheckoutSetupMutation<Name extends keyof Endpoints>(
   onSuccess?: () => void,
 ): ApiMutation<Endpoints[Name]> {
   return useApiMutation(checkoutSetupEndpoints[name], {
-    invalidates: [checkoutSetupEndpoints.getCheckoutSetup],
+    invalidates: [checkoutSetupEndpoints.getCheckoutSetup, showBuyingEndpoints.getBuyerState],
     onSuccess,
   });
 }

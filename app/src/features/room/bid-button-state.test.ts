@@ -29,3 +29,17 @@ test.each([
     action,
   });
 });
+
+test.each([
+  [{ taxRate: 0.0625, nextShippingCents: 495 }, 'bob', '$164.63 with shipping and tax'],
+  [{ taxRate: null, nextShippingCents: 495 }, 'bob', 'Plus shipping and tax'],
+  [{ bids: [{ lotId: 'lot', maxCents: 20_000 }] }, 'ann', 'Your maximum is $200'],
+  [{ bids: [{ lotId: 'lot', maxCents: 14_000 }] }, 'ann', undefined],
+])(
+  'with the buyer state %j and the leader %s, the second line is %s',
+  (buyerState, leaderHandle, expected) => {
+    expect(getBidButtonState({ ...CONTEXT, buyerState, lot: { ...LOT, leaderHandle } }).detail).toBe(
+      expected,
+    );
+  },
+);

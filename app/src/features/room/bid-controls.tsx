@@ -1,17 +1,22 @@
+import type { Lot } from '@lca/contract/shows';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
 import { useUser } from '../../api/runtime';
 import { useIsSocketConnected } from '../../api/use-channel';
 import { useSecondsLeft } from '../../api/use-seconds-left';
-import { useStoredValue } from '../../api/use-stored-value';
-import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { colors, RADIUS } from '../../ui/theme';
+import { showErrorToast } from '../../ui/toast';
+import { Touchable } from '../../ui/touchable';
 import { getBidButtonState, type BidButtonState } from './bid-button-state';
 import { CustomBidSheet } from './custom-bid-sheet';
 import { FirstBidSheet } from './first-bid-sheet';
 import { LotActionButton } from './lot-action-button';
-import { useCurrentLot } from './room-store';
+import { useCurrentLot, useRoomShow } from './room-store';
+import { useBuyerState } from './use-buyer-state';
 import { usePlaceBid, type LotBid } from './use-place-bid';
 
 /** A press acts on what the button said when the finger went down, even if the price has moved since. */
@@ -39,37 +44,62 @@ function BidButton({
 
   return (
     <Row grow onStartShouldSetResponderCapture={captureState}>
-      <LotActionButton label={state.label} color={state.action ? 'gold' : idleColor} onPress={handlePress} />
+      <LotActionButton
+        label={state.label}
+        detail={state.detail}
+        color={state.action ? 'gold' : idleColor}
+        onPress={handlePress}
+      />
     </Row>
   );
 }
 
-export function BidControls({ needsCheckoutSetup }: { needsCheckoutSetup: boolean }): ReactNode {
+/** Its width is fixed, so that a new label does not move the bid button. */
+function SideButton({
+  label,
+  disabled,
+  onPress,
+}: {
+  label: string;
+  disabled?: boolean;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Touchable disabled={disabled} onPress={onPress} style={styles.sideButton}>
+      <Text variant="label" color={disabled ? 'muted' : 'text'} align="center" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface BidControlsProps {
+  needsCheckoutSetup: boolean;
+  onOpenLot: (lot: Lot) => void;
+}
+
+export function BidControls({ needsCheckoutSetup, onOpenLot }: BidControlsProps): ReactNode {
   const navigation = useNavigation();
   const lot = useCurrentLot();
-  const { placeBid, isSending } = usePlaceBid();
-  const [acceptedTerms, setAcceptedTerms] = useStoredValue('accepted-bid-terms');
+  const handle = useUser()?.handle ?? null;
+  const { placeBid, isSending, hasAcceptedTerms } = usePlaceBid({ onError: showErrorToast });
   const [firstBid, setFirstBid] = useState<LotBid | null>(null);
   const [customLotId, setCustomLotId] = useState<string | null>(null);
+  const isLeader = handle !== null && lot?.leaderHandle === handle;
 
   const buttonState = getBidButtonState({
     lot,
     secondsLeft: useSecondsLeft(lot?.endsAt ?? null),
-    handle: useUser()?.handle ?? null,
+    handle,
+    buyerState: useBuyerState(useRoomShow().id),
     needsCheckoutSetup,
     isOnline: useIsOnline(),
     isConnected: useIsSocketConnected(),
     isSending,
   });
 
-  function closeSheets(): void {
+  function placeFirstBid(bid: LotBid): void {
     setFirstBid(null);
-    setCustomLotId(null);
-  }
-
-  function acceptTermsAndBid(bid: LotBid): void {
-    setAcceptedTerms('yes');
-    closeSheets();
     placeBid(bid);
   }
 
@@ -78,23 +108,36 @@ export function BidControls({ needsCheckoutSetup }: { needsCheckoutSetup: boolea
     if (state.action === 'set_up_checkout') navigation.navigate('CheckoutSetup');
     if (state.action !== 'bid') return;
     const bid = { lotId: state.lotId, amountCents: state.amountCents };
-    if (acceptedTerms) placeBid(bid);
+    if (hasAcceptedTerms) placeBid(bid);
     else setFirstBid(bid);
   }
 
   return (
     <Row gap={8} align="stretch">
-      <Button
-        variant="secondary"
-        label="Custom"
-        disabled={buttonState.action !== 'bid'}
-        onPress={() => setCustomLotId(lot?.id ?? null)}
-      />
+      {lot && lot.status !== 'open' ? (
+        <SideButton label="History" onPress={() => onOpenLot(lot)} />
+      ) : (
+        <SideButton
+          label={isLeader ? 'Max bid' : 'Custom'}
+          disabled={!isLeader && buttonState.action !== 'bid'}
+          onPress={() => setCustomLotId(lot?.id ?? null)}
+        />
+      )}
       <BidButton state={buttonState} onPress={handlePress} />
-      {firstBid && <FirstBidSheet bid={firstBid} onBid={acceptTermsAndBid} onClose={closeSheets} />}
-      {lot?.id === customLotId && (
-        <CustomBidSheet lot={lot} onBid={acceptTermsAndBid} onClose={closeSheets} />
+      {firstBid && <FirstBidSheet bid={firstBid} onBid={placeFirstBid} onClose={() => setFirstBid(null)} />}
+      {lot?.id === customLotId && lot.status === 'open' && (
+        <CustomBidSheet lot={lot} isLeader={isLeader} onClose={() => setCustomLotId(null)} />
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  sideButton: {
+    width: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+    backgroundColor: colors.line,
+  },
+});

@@ -1,73 +1,33 @@
-import { getMinimumBidCents, isUnusuallyHighBid } from '@lca/contract/increments';
-import { createTypedAmountSchema, formatCents, priceCentsSchema } from '@lca/contract/money';
 import type { Lot } from '@lca/contract/shows';
 import { useState, type ReactNode } from 'react';
-import { BidTerms } from '../../ui/bid-terms';
-import { Button } from '../../ui/button';
-import { useConfirm } from '../../ui/confirm';
+import { ChipGroup, type Option } from '../../ui/chips';
 import { Sheet } from '../../ui/sheet';
-import { TextField } from '../../ui/text-field';
-import type { LotBid } from './use-place-bid';
+import { LotBidForm } from './lot-bid-form';
+import { LotProgressBar } from './lot-timer';
+import type { BidKind } from './typed-bid';
 
-const typedPriceSchema = createTypedAmountSchema(priceCentsSchema);
+const KIND_OPTIONS: Option<BidKind>[] = [
+  { value: 'exact', label: 'Exact bid' },
+  { value: 'maximum', label: 'Max bid' },
+];
 
-interface CustomBidProps {
+interface CustomBidSheetProps {
   lot: Lot;
-  onBid: (bid: LotBid) => void;
+  /** A leader can only raise their maximum. */
+  isLeader: boolean;
+  onClose: () => void;
 }
 
-function CustomBidForm({ lot, onBid }: CustomBidProps): ReactNode {
-  const confirm = useConfirm();
-  const [text, setText] = useState('');
-  const [error, setError] = useState<string>();
-  const minimumCents = getMinimumBidCents(lot);
-  const minimumHint = `The minimum bid is ${formatCents(minimumCents)}.`;
-
-  function submitBid(): void {
-    const { data: amountCents, error: parseError } = typedPriceSchema.safeParse(text);
-    if (amountCents === undefined || amountCents < minimumCents) {
-      setError(parseError?.issues[0]?.message ?? minimumHint);
-      return;
-    }
-    const onConfirm = (): void => onBid({ lotId: lot.id, amountCents });
-    if (isUnusuallyHighBid(amountCents, minimumCents)) {
-      confirm({
-        title: `Bid ${formatCents(amountCents)}?`,
-        message: `${minimumHint} If you win, you pay your whole bid.`,
-        confirmLabel: 'Yes, bid',
-        onConfirm,
-      });
-    } else {
-      onConfirm();
-    }
-  }
-
+export function CustomBidSheet({ lot, isLeader, onClose }: CustomBidSheetProps): ReactNode {
+  // Being outbid while typing must not turn a maximum into an exact bid.
+  const [kind, setKind] = useState<BidKind>(isLeader ? 'maximum' : 'exact');
   return (
-    <>
-      <TextField
-        autoFocus
-        label="Your bid"
-        inputMode="decimal"
-        placeholder={formatCents(minimumCents)}
-        hint={minimumHint}
-        error={error}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={submitBid}
-      />
-      <BidTerms />
-      <Button label="Place bid" onPress={submitBid} />
-    </>
-  );
-}
-
-export function CustomBidSheet({
-  onClose,
-  ...formProps
-}: CustomBidProps & { onClose: () => void }): ReactNode {
-  return (
-    <Sheet title={formProps.lot.title} onClose={onClose}>
-      <CustomBidForm {...formProps} />
+    <Sheet title={lot.title} onClose={onClose}>
+      <LotProgressBar lot={lot} />
+      {!isLeader && (
+        <ChipGroup wrap label="Kind of bid" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      )}
+      <LotBidForm autoFocus lot={lot} kind={isLeader ? 'maximum' : kind} onPlaced={onClose} />
     </Sheet>
   );
 }

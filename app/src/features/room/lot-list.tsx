@@ -10,8 +10,9 @@ import { Thumbnail } from '../../ui/photo';
 import { EmptyState, QueryPlaceholder } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { EDGE } from '../../ui/theme';
-import { describeLotStatus } from './lot-status';
-import { useRoom, useRoomShow } from './room-store';
+import { describeLotStatus, describePreBid } from './lot-status';
+import { useLiveLot, useRoom, useRoomShow } from './room-store';
+import { useOwnBid } from './use-buyer-state';
 
 /** The show with all its lots. Every change to the queue raises the show's version, which refetches it. */
 export function useShowWithLots(): UseQueryResult<Show> {
@@ -31,12 +32,12 @@ interface LotListProps {
 }
 
 function LotRow({ fetchedLot, getLotAction }: LotListProps & { fetchedLot: Lot }): ReactNode {
-  const auction = useRoom((state) => state.auctions[fetchedLot.id]);
-  const lot = auction && auction.version > fetchedLot.version ? { ...fetchedLot, ...auction } : fetchedLot;
+  const lot = useLiveLot(fetchedLot);
+  const ownBid = useOwnBid(lot);
   return (
     <ListRow
       leading={<Thumbnail url={lot.photoUrl} name={lot.title} />}
-      overline={lot.status === 'open' ? 'On now' : undefined}
+      overline={lot.status === 'open' ? 'On now' : describePreBid(lot, ownBid)}
       title={`${lot.order}. ${lot.title}`}
       subtitle={describeLotStatus(lot)}
       trailing={

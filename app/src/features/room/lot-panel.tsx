@@ -11,7 +11,8 @@ import { PhotoViewerButton } from '../../ui/photo-viewer';
 import { Text } from '../../ui/text';
 import { describeLotStatus } from './lot-status';
 import { LotCountdown, LotProgressBar } from './lot-timer';
-import { useCurrentLot, useRoom, useRoomShow } from './room-store';
+import { useCurrentLot, useRoomShow } from './room-store';
+import { useOwnBid } from './use-buyer-state';
 
 function OutbidNotice({ leaderHandle }: { leaderHandle: string }): ReactNode {
   const { playHaptic } = useRuntime().device;
@@ -29,11 +30,35 @@ function OutbidNotice({ leaderHandle }: { leaderHandle: string }): ReactNode {
   );
 }
 
-function LotSummary({ lot, lotCount }: { lot: Lot; lotCount: number }): ReactNode {
+function LotStatusLine({ lot }: { lot: Lot }): ReactNode {
   const handle = useUser()?.handle;
-  const hasBid = useRoom((state) => lot.id in state.receipts);
-  const outbidderHandle =
-    hasBid && lot.status === 'open' && lot.leaderHandle !== handle ? lot.leaderHandle : null;
+  const ownBid = useOwnBid(lot);
+  if (lot.status === 'open' && ownBid?.isVoid) {
+    return (
+      <Text grow role="alert" variant="caption" color="red">
+        {"Your bid wasn't counted. Check your limit and card."}
+      </Text>
+    );
+  }
+  // The key repeats the announcement when a maximum beats a further bid at once.
+  if (lot.status === 'open' && ownBid && lot.leaderHandle && lot.leaderHandle !== handle)
+    return <OutbidNotice key={ownBid.maxCents} leaderHandle={lot.leaderHandle} />;
+  return (
+    <Text grow variant="caption" color="muted" numberOfLines={1}>
+      {describeLotStatus(lot)}
+    </Text>
+  );
+}
+
+function LotSummary({
+  lot,
+  lotCount,
+  guideValue,
+}: {
+  lot: Lot;
+  lotCount: number;
+  guideValue: ReactNode;
+}): ReactNode {
   return (
     <>
       <Row gap={12}>
@@ -45,6 +70,7 @@ function LotSummary({ lot, lotCount }: { lot: Lot; lotCount: number }): ReactNod
           <Text variant="label" numberOfLines={2}>
             {lot.title}
           </Text>
+          {guideValue}
         </Column>
         <Column align="flex-end">
           <Text variant="title" isNumeric>
@@ -55,13 +81,7 @@ function LotSummary({ lot, lotCount }: { lot: Lot; lotCount: number }): ReactNod
       </Row>
       <LotProgressBar lot={lot} />
       <Row gap={8}>
-        {outbidderHandle ? (
-          <OutbidNotice leaderHandle={outbidderHandle} />
-        ) : (
-          <Text grow variant="caption" color="muted" numberOfLines={1}>
-            {describeLotStatus(lot)}
-          </Text>
-        )}
+        <LotStatusLine lot={lot} />
         {lot.suddenDeath && <Badge label="Sudden death" color="red" />}
       </Row>
     </>
@@ -69,13 +89,19 @@ function LotSummary({ lot, lotCount }: { lot: Lot; lotCount: number }): ReactNod
 }
 
 /** The current lot, above the viewer's or the host's controls. */
-export function LotPanel({ children }: { children: ReactNode }): ReactNode {
+export function LotPanel({
+  guideValue,
+  children,
+}: {
+  guideValue?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   const lot = useCurrentLot();
   const { lotCount, title } = useRoomShow();
   return (
     <Panel role="region" aria-label="Current lot" padding={12} gap={8}>
       {lot ? (
-        <LotSummary lot={lot} lotCount={lotCount} />
+        <LotSummary lot={lot} lotCount={lotCount} guideValue={guideValue} />
       ) : (
         <Column>
           <Text variant="label" numberOfLines={2}>

@@ -1,4 +1,5 @@
 import { formatCents } from '@lca/contract/money';
+import type { OwnBid } from '@lca/contract/show-buying';
 import type { Lot } from '@lca/contract/shows';
 import { formatCount } from '../../ui/format';
 
@@ -6,7 +7,7 @@ import { formatCount } from '../../ui/format';
 export function describeLotStatus({ status, leaderHandle, bidCount, startCents, durationSec }: Lot): string {
   switch (status) {
     case 'queued':
-      return `Starts at ${formatCents(startCents)} · ${durationSec} s`;
+      return `Starts at ${formatCents(startCents)} · ${durationSec} s${bidCount > 0 ? ` · ${formatCount(bidCount, 'pre-bid')}` : ''}`;
     case 'open':
       return leaderHandle ? `${leaderHandle} is winning · ${formatCount(bidCount, 'bid')}` : 'No bids yet';
     case 'settling':
@@ -16,4 +17,9 @@ export function describeLotStatus({ status, leaderHandle, bidCount, startCents, 
     case 'unsold':
       return 'Not sold';
   }
+}
+
+export function describePreBid(lot: Lot, ownBid: OwnBid | undefined): string | undefined {
+  if (lot.status !== 'queued' || !ownBid || ownBid.isVoid) return undefined;
+  return `Your pre-bid: up to ${formatCents(ownBid.maxCents)}`;
 }

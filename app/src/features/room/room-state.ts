@@ -9,8 +9,6 @@ export interface RoomState {
   /** The most recently opened lot. `auctions` holds its latest auction state. */
   lot: Lot | null;
   auctions: Record<string, AuctionState>;
-  /** The viewer's latest confirmed bid, by lot id. */
-  receipts: Record<string, BidReceipt>;
 }
 
 export type RoomAction =
@@ -25,7 +23,6 @@ export const INITIAL_ROOM_STATE: RoomState = {
   viewerCount: 0,
   lot: null,
   auctions: {},
-  receipts: {},
 };
 
 function applyShow(state: RoomState, show: ShowState): RoomState {
@@ -44,11 +41,10 @@ function applyOpenedLot(state: RoomState, lot: Lot): RoomState {
 
 /** A leading bid's receipt can arrive before its event, and says the same. */
 function applyReceipt(state: RoomState, lotId: string, leaderHandle: string, receipt: BidReceipt): RoomState {
-  const nextState = { ...state, receipts: { ...state.receipts, [lotId]: receipt } };
   const auction = state.auctions[lotId];
-  if (!auction || !receipt.isLeading) return nextState;
+  if (!auction || !receipt.isLeading) return state;
   const { version, currentCents, bidCount, endsAt } = receipt;
-  return applyAuction(nextState, lotId, {
+  return applyAuction(state, lotId, {
     ...auction,
     version,
     currentCents,

@@ -97,3 +97,9 @@ export function useRoomShow(): Omit<Show, 'lots' | 'viewerCount'> {
 export function useCurrentLot(): Lot | null {
   return useRoom(selectCurrentLot);
 }
+
+/** `fetchedLot` with whatever the room has received about it since. */
+export function useLiveLot(fetchedLot: Lot): Lot {
+  const auction = useRoom((state) => state.auctions[fetchedLot.id]);
+  return auction && auction.version > fetchedLot.version ? { ...fetchedLot, ...auction } : fetchedLot;
+}

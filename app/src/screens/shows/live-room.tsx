@@ -1,6 +1,8 @@
 import { isCheckoutSetupComplete } from '@lca/contract/checkout-setup';
+import type { Lot } from '@lca/contract/shows';
 import { useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
+import Store from 'lucide-react-native/icons/store';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState, type ReactNode } from 'react';
@@ -9,12 +11,17 @@ import { ChatFeed } from '../../features/chat/chat-feed';
 import { ChatInput } from '../../features/chat/chat-input';
 import { useCheckoutSetup } from '../../features/checkout-setup/use-checkout-setup';
 import { GiveawayOverlay } from '../../features/giveaways/giveaway-card';
+import { GuideValue } from '../../features/price-guide/guide-value';
 import { BidControls } from '../../features/room/bid-controls';
+import { LotDetailsSheet } from '../../features/room/lot-details-sheet';
 import { LotList } from '../../features/room/lot-list';
 import { LotPanel } from '../../features/room/lot-panel';
+import { MyWinsShortcut } from '../../features/room/my-wins-shortcut';
 import { RoomLayout } from '../../features/room/room-layout';
+import { RoomShortcut } from '../../features/room/room-shortcut';
 import { useRoomShow } from '../../features/room/room-store';
 import { ShowStatusBadge } from '../../features/room/show-status-badge';
+import { useLiveBuyerState } from '../../features/room/use-buyer-state';
 import { FollowButton } from '../../features/social/follow-button';
 import { Button, IconButton } from '../../ui/button';
 import { formatRating } from '../../ui/format';
@@ -25,6 +32,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TOUCH_TARGET, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { CurrentLotGuideValue } from './current-lot-guide-value';
 import { ShowVideo } from './show-video';
 
 function RoomHeader(): ReactNode {
@@ -56,11 +64,41 @@ function RoomHeader(): ReactNode {
 
 export function LiveRoom(): ReactNode {
   const show = useRoomShow();
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const isWide = useIsWide();
   const setup = useCheckoutSetup().data;
   const [isMuted, setIsMuted] = useState(false);
   const [areLotsOpen, setAreLotsOpen] = useState(false);
+  const [selectedLot, setSelectedLot] = useState<Lot | null>(null);
+  const needsCheckoutSetup = setup !== undefined && !isCheckoutSetupComplete(setup);
+  useLiveBuyerState(show.id);
+
+  const lotList = <LotList getLotAction={(lot) => () => setSelectedLot(lot)} />;
+  const lotSheet = selectedLot && (
+    <LotDetailsSheet
+      lot={selectedLot}
+      guideValue={<GuideValue cardId={selectedLot.cardId} grade={selectedLot.grade} />}
+      needsCheckoutSetup={needsCheckoutSetup}
+      onNavigate={(routeName) => {
+        setSelectedLot(null);
+        setAreLotsOpen(false);
+        navigation.navigate(routeName);
+      }}
+      onClose={() => setSelectedLot(null)}
+    />
+  );
+  const shortcuts = (
+    <>
+      {!isWide && <RoomShortcut icon={List} label="Lots" onPress={() => setAreLotsOpen(true)} />}
+      <RoomShortcut
+        icon={Store}
+        label="Shop"
+        onPress={() => navigation.navigate('Shop', { sellerId: show.hostId })}
+      />
+      <MyWinsShortcut showId={show.id} />
+    </>
+  );
 
   return (
     <>
@@ -68,7 +106,8 @@ export function LiveRoom(): ReactNode {
         header={<RoomHeader />}
         video={<ShowVideo isMuted={isMuted} />}
         overlay={<GiveawayOverlay showId={show.id} needsAddress={setup?.address === null} />}
-        lots={<LotList />}
+        lots={lotList}
+        shortcuts={shortcuts}
         chat={<ChatFeed showId={show.id} pinnedMessage={show.pinnedMessage} />}
         toolbar={
           <Row justify="flex-end">
@@ -78,23 +117,26 @@ export function LiveRoom(): ReactNode {
               label={isMuted ? 'Turn sound on' : 'Turn sound off'}
               onPress={() => setIsMuted(!isMuted)}
             />
-            {!isWide && <IconButton icon={List} label="Lots" onPress={() => setAreLotsOpen(true)} />}
           </Row>
         }
         lotPanel={
-          <LotPanel>
+          <LotPanel guideValue={<CurrentLotGuideValue />}>
             {show.status === 'ended' ? (
               <Button label="Find another show" onPress={goBack} />
             ) : (
-              <BidControls needsCheckoutSetup={setup !== undefined && !isCheckoutSetupComplete(setup)} />
+              <BidControls needsCheckoutSetup={needsCheckoutSetup} onOpenLot={setSelectedLot} />
             )}
           </LotPanel>
         }
       />
-      {areLotsOpen && (
+      {/* iOS presents a second modal only from inside the first. */}
+      {areLotsOpen ? (
         <Sheet holdsList title="Lots" onClose={() => setAreLotsOpen(false)}>
-          <LotList />
+          {lotList}
+          {lotSheet}
         </Sheet>
+      ) : (
+        lotSheet
       )}
     </>
   );

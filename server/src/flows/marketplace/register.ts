@@ -3,12 +3,10 @@ import { calculatePrice } from '@lca/contract/pricing';
 import { findAddress } from '../../features/accounts';
 import { getVisibleListingRow, registerListings, type ListingDependencies } from '../../features/listings';
 import type { TaxService } from '../../outside/tax-service';
-import { createConflictError, createUnavailableError } from '../../platform/http/errors';
-import { awaitWithTimeout } from '../../platform/timeout';
+import { createConflictError } from '../../platform/http/errors';
+import { quoteTaxRate } from '../quote-tax-rate';
 import type { Settlement } from '../settlement/settlement';
 import { purchaseListing } from './buy-now';
-
-const TAX_TIMEOUT_MS = 5000;
 
 interface MarketplaceDependencies extends ListingDependencies {
   settlement: Settlement;
@@ -24,9 +22,7 @@ export function registerMarketplace(dependencies: MarketplaceDependencies): void
     const address = await findAddress(db, session.userId);
     if (!address)
       throw createConflictError('checkout_setup_required', 'Add a shipping address to see your total.');
-    const taxRate = await awaitWithTimeout(taxService.getTaxRate(address), TAX_TIMEOUT_MS).catch(() => {
-      throw createUnavailableError("We can't work out the tax right now. Please try again.");
-    });
+    const taxRate = await quoteTaxRate(taxService, address);
     return { ...calculatePrice(listing.priceCents, listing.shippingCents, taxRate), taxRate };
   });
 

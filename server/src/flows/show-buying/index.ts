@@ -1,4 +1,2 @@
-export const registerShowBuying: (dependencies: object) => void = () => undefined;
-export const findSpendingLimitRefusal: (...parameters: unknown[]) => Promise<null> = () =>
-  Promise.resolve(null);
-export const loadSpendingLimitCheck = (): Promise<() => null> => Promise.resolve(() => null);
+export { findSpendingLimitRefusal, loadSpendingLimitCheck } from '../../features/spending-limits';
+export { registerShowBuying } from './register';

@@ -1,0 +1,104 @@
+import { isUnusuallyHighBid } from '@lca/contract/increments';
+import { createTypedAmountSchema, formatCents, priceCentsSchema } from '@lca/contract/money';
+import type { Lot } from '@lca/contract/shows';
+import { useState, type ReactNode } from 'react';
+import { useIsOnline } from '../../api/connectivity';
+import { useUser } from '../../api/runtime';
+import { BidTerms } from '../../ui/bid-terms';
+import { Button } from '../../ui/button';
+import { useConfirm } from '../../ui/confirm';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { describeCost } from './describe-cost';
+import { buildTypedBid, getAmountRule, type BidKind } from './typed-bid';
+import { useBuyerState, useOwnBid } from './use-buyer-state';
+import { usePlaceBid } from './use-place-bid';
+
+const typedPriceSchema = createTypedAmountSchema(priceCentsSchema);
+
+const TEXTS = {
+  exact: {
+    label: 'Your bid',
+    explanation: 'If you win, you pay your whole bid.',
+    question: 'Bid',
+    action: 'Place bid',
+  },
+  maximum: {
+    label: 'Your maximum',
+    explanation: 'Your maximum stays secret, and we bid only what keeps you ahead.',
+    question: 'Bid up to',
+    action: 'Set maximum',
+  },
+};
+
+interface LotBidFormProps {
+  lot: Lot;
+  /** On a queued lot, a maximum is a pre-bid. */
+  kind: BidKind;
+  autoFocus?: boolean;
+  onPlaced: () => void;
+}
+
+export function LotBidForm({ lot, kind, autoFocus, onPlaced }: LotBidFormProps): ReactNode {
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const buyerState = useBuyerState(lot.showId);
+  const ownMaxCents = useOwnBid(lot)?.maxCents ?? lot.currentCents;
+  const isLeader = useUser()?.handle === lot.leaderHandle;
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+  const { placeBid, isSending } = usePlaceBid({
+    onSuccess: onPlaced,
+    onError: ({ message }) => setError(message),
+  });
+
+  const texts = TEXTS[kind];
+  const rule = getAmountRule(lot, isLeader ? ownMaxCents : null);
+  const hint = `${rule.message} ${texts.explanation}`;
+  const { data: typedCents, error: parseError } = typedPriceSchema.safeParse(text);
+
+  function submitBid(): void {
+    if (isSending) return;
+    if (typedCents === undefined || typedCents < rule.lowestCents) {
+      setError(parseError?.issues[0]?.message ?? rule.message);
+      return;
+    }
+    setError(undefined);
+    const onConfirm = (): void => placeBid(buildTypedBid(lot, kind, typedCents));
+    if (isUnusuallyHighBid(typedCents, rule.lowestCents)) {
+      const title = `${texts.question} ${formatCents(typedCents)}?`;
+      const message = `That is far above the current price. ${texts.explanation}`;
+      confirm({ title, message, confirmLabel: 'Yes, bid', onConfirm });
+    } else {
+      onConfirm();
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus={autoFocus}
+        label={texts.label}
+        inputMode="decimal"
+        placeholder="$0"
+        hint={hint}
+        error={error}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitBid}
+      />
+      {typedCents !== undefined && (
+        <Text variant="label" isNumeric>
+          {describeCost(typedCents, buyerState)}
+        </Text>
+      )}
+      <BidTerms />
+      <Button
+        label={lot.status === 'queued' ? 'Place pre-bid' : texts.action}
+        isBusy={isSending}
+        disabled={!isOnline}
+        onPress={submitBid}
+      />
+    </>
+  );
+}

@@ -41,7 +41,7 @@ test('a host lines up a show from pasted rows, the collection and a numbered run
   await chooseChip(page, 'Schedule');
 
   await getButton(page, 'Add in bulk').click();
-  await fillFields(page, { Rows: 'Jeter #279, $5, 20\nToo quick, 5, 3\nMystery pack' });
+  await fillFields(page, { 'Paste rows': 'Jeter #279, $5, 20\nToo quick, 5, 3\nMystery pack' });
   await captureScreen(page, 'bulk-rows');
   await getButton(page, 'Preview').click();
   await expect(getVisibleText(page, 'Row 2: “3” is not a time')).toBeVisible();
@@ -51,7 +51,7 @@ test('a host lines up a show from pasted rows, the collection and a numbered run
 
   await getButton(page, 'Add in bulk').click();
   await chooseChip(page, 'Collection');
-  await page.getByRole('switch', { name: 'Ken Griffey Jr. #1' }).click();
+  await page.getByRole('checkbox', { name: 'Ken Griffey Jr. #1' }).click();
   await captureScreen(page, 'bulk-collection');
   await getButton(page, 'Preview 1 lot').click();
   await getButton(page, 'Add 1 lot').click();
@@ -136,6 +136,7 @@ test('the keyboard runs the console, except while the host types', async ({ envi
 
   await page.keyboard.press('q');
   await expect(page.getByLabel('Item', { exact: true })).toBeFocused();
+  await captureScreen(page, 'quick-lot');
   await page.keyboard.press('Enter');
   await closeCurrentLot('Lot 1 of 4');
   await page.keyboard.press('r');
@@ -165,7 +166,7 @@ test('the console totals the sales, and offers to run a lot again after a failed
   await sellNextLot(environment, host, show, await signUpBuyer(environment.url), 128_400);
   await sellNextLot(environment, host, show, declinedBuyer, 900);
 
-  const totals = getButton(page, /\$1,284 · 1 sold.*1 failed payment/);
+  const totals = getButton(page, /1 declined.*\$1,284 · 1 sold/);
   await expect(totals).toBeVisible();
   await captureScreen(page, 'console');
   await totals.click();

@@ -1,7 +1,7 @@
 import { formatCents } from '@lca/contract/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount } from '../../ui/format';
+import { Badge } from '../../ui/badge';
 import { Text } from '../../ui/text';
 import { TOUCH_TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -19,13 +19,11 @@ export function RunningTotals({ showId, badge, onPress }: RunningTotalsProps): R
   return (
     <Touchable accessibilityHint="Opens the sold list" onPress={onPress} style={styles.totals}>
       {badge}
+      {totals && totals.failedPaymentCount > 0 && (
+        <Badge label={`${totals.failedPaymentCount} declined`} color="red" />
+      )}
       {totals && (
         <Text variant="label" isNumeric>{`${formatCents(totals.itemCents)} · ${totals.soldCount} sold`}</Text>
-      )}
-      {totals && totals.failedPaymentCount > 0 && (
-        <Text variant="captionStrong" color="red">
-          {formatCount(totals.failedPaymentCount, 'failed payment')}
-        </Text>
       )}
     </Touchable>
   );
@@ -41,5 +39,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     columnGap: 8,
+    rowGap: 2,
   },
 });

@@ -12,7 +12,7 @@ import { EDGE } from '../../ui/theme';
 import { CollectionSource } from './collection-source';
 
 const SOURCES = [
-  { value: 'rows', label: 'Paste or CSV' },
+  { value: 'rows', label: 'Rows' },
   { value: 'numbered', label: 'Numbered' },
   { value: 'collection', label: 'Collection' },
   { value: 'unsold', label: 'Unsold' },
@@ -26,6 +26,8 @@ interface BulkLotsSheetProps {
 
 export function BulkLotsSheet({ existingLots, onAdd, onClose }: BulkLotsSheetProps): ReactNode {
   const [source, setSource] = useState<(typeof SOURCES)[number]['value']>('rows');
+  // Kept here, so that it survives a look at another source.
+  const [pastedText, setPastedText] = useState('');
   const [batch, setBatch] = useState<LotBatch | null>(null);
 
   // The server still offers a lot that only an unsaved show carries.
@@ -48,7 +50,9 @@ export function BulkLotsSheet({ existingLots, onAdd, onClose }: BulkLotsSheetPro
         <CollectionSource onPreview={setBatch} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {source === 'rows' && <RowsSource onPreview={setBatch} />}
+          {source === 'rows' && (
+            <RowsSource text={pastedText} onChangeText={setPastedText} onPreview={setBatch} />
+          )}
           {source === 'numbered' && <NumberedSource onPreview={setBatch} />}
           {source === 'unsold' && <UnsoldSource onPreview={previewUnsoldLots} />}
         </ScrollView>

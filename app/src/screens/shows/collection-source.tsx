@@ -4,6 +4,8 @@ import { formatCents } from '@lca/contract/money';
 import { MAX_LOT_TITLE_LENGTH } from '@lca/contract/shows';
 import { LegendList } from '@legendapp/list/react-native';
 import Layers from 'lucide-react-native/icons/layers';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useMemo, useState, type ReactNode } from 'react';
 import { formatItemDetails, formatItemName, selectItems } from '../../features/collection/item-view';
 import { useCollection } from '../../features/collection/use-collection';
@@ -11,14 +13,42 @@ import type { LotSourceProps } from '../../features/shows/bulk/lot-batch';
 import { Button } from '../../ui/button';
 import { formatCount } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
-import { SwitchRow } from '../../ui/list-row';
+import { ListRow } from '../../ui/list-row';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState, QueryPlaceholder } from '../../ui/states';
+import { colors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 
 function toLot(item: CollectionItem): ImportedLot {
   const { year, set, finish } = getItemIdentity(item);
   const title = [year, set, formatItemName(item), finish].filter(Boolean).join(' ');
   return { title: title.slice(0, MAX_LOT_TITLE_LENGTH), cardId: item.cardId, grade: item.grade };
+}
+
+function SelectableItem({
+  item,
+  isSelected,
+  onPress,
+}: {
+  item: CollectionItem;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const { estimate } = item;
+  const details = [
+    formatItemDetails(item),
+    estimate && `Guide ${formatCents(estimate.valueCents)}`,
+    estimate?.isSample && 'Sample data',
+  ];
+  return (
+    <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress}>
+      <ListRow
+        leading={isSelected ? <SquareCheck color={colors.green} /> : <Square color={colors.muted} />}
+        title={formatItemName(item)}
+        subtitle={details.filter(Boolean).join(' · ')}
+      />
+    </Touchable>
+  );
 }
 
 export function CollectionSource({ onPreview }: LotSourceProps): ReactNode {
@@ -49,17 +79,10 @@ export function CollectionSource({ onPreview }: LotSourceProps): ReactNode {
         extraData={selection}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
-          <SwitchRow
-            title={formatItemName(item)}
-            subtitle={[
-              formatItemDetails(item),
-              item.estimate && `Guide ${formatCents(item.estimate.valueCents)}`,
-              item.estimate?.isSample && 'Sample data',
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            value={selection.has(item.id)}
-            onChange={(isSelected) => setSelected([item], isSelected)}
+          <SelectableItem
+            item={item}
+            isSelected={selection.has(item.id)}
+            onPress={() => setSelected([item], !selection.has(item.id))}
           />
         )}
         recycleItems={false}

@@ -35,9 +35,13 @@ export function HostLots(): ReactNode {
   const closeSheet = (): void => setSheet(null);
   return (
     <>
-      <LotList
-        getLotAction={(lot) => (lot.status === 'queued' && !lot.isSpot ? () => setEditedLot(lot) : undefined)}
-      />
+      <Column grow>
+        <LotList
+          getLotAction={(lot) =>
+            lot.status === 'queued' && !lot.isSpot ? () => setEditedLot(lot) : undefined
+          }
+        />
+      </Column>
       <Column padding={16}>
         <QueueButtons queuedCount={queuedLots.length} onOpen={setSheet} />
       </Column>

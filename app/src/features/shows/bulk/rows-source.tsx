@@ -1,7 +1,7 @@
 import { lotImportEndpoints } from '@lca/contract/lot-imports';
 import { useMutation } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useIsOnline } from '../../../api/connectivity';
 import { useApiMutation } from '../../../api/queries';
 import { useRuntime } from '../../../api/runtime';
@@ -10,10 +10,14 @@ import { ErrorText } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import type { LotSourceProps } from './lot-batch';
 
-export function RowsSource({ onPreview }: LotSourceProps): ReactNode {
+interface RowsSourceProps extends LotSourceProps {
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+export function RowsSource({ text, onChangeText, onPreview }: RowsSourceProps): ReactNode {
   const { api, device } = useRuntime();
   const isOnline = useIsOnline();
-  const [text, setText] = useState('');
   const readText = useApiMutation(lotImportEndpoints.readText, { onSuccess: onPreview });
   const readFile = useMutation({
     async mutationFn() {
@@ -29,14 +33,14 @@ export function RowsSource({ onPreview }: LotSourceProps): ReactNode {
     <>
       <TextField
         multiline
-        label="Rows"
+        label="Paste rows"
         hint="One lot a line: item, price, seconds, grade. Only the item is needed. Rows from a spreadsheet work too."
         placeholder={'1993 SP Jeter #279, $5, 20, PSA 9\nMystery pack'}
         autoCorrect={false}
         textAlignVertical="top"
         value={text}
         error={readText.error?.message}
-        onChangeText={setText}
+        onChangeText={onChangeText}
         style={{ height: 160 }}
       />
       <Button

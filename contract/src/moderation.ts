@@ -23,6 +23,18 @@ const moderationActionSchema = z.enum([
 ]);
 export type ModerationAction = z.infer<typeof moderationActionSchema>;
 
+export type TargetAction = Exclude<ModerationAction, 'dismiss_report'>;
+
+/** What each action applies to. The server enforces this table, and the app derives its buttons from it. */
+export const ACTION_TARGETS: Record<TargetAction, { type: TargetType; statuses: string[] }> = {
+  remove_listing: { type: 'listing', statuses: ['active', 'sold', 'ended_unsold'] },
+  hide_message: { type: 'message', statuses: ['visible'] },
+  suspend_user: { type: 'user', statuses: ['active'] },
+  restore_user: { type: 'user', statuses: ['suspended'] },
+  refund_order: { type: 'order', statuses: ['paid'] },
+  resolve_refund: { type: 'payment', statuses: ['refund_declined'] },
+};
+
 /** Anything that a moderator can look at, in one shape. */
 const targetSchema = z.object({
   type: targetTypeSchema,

@@ -7,6 +7,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import Heart from 'lucide-react-native/icons/heart';
 import Mail from 'lucide-react-native/icons/mail';
 import Package from 'lucide-react-native/icons/package';
+import Shield from 'lucide-react-native/icons/shield';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../api/queries';
@@ -58,6 +59,9 @@ export function ProfileScreen(): ReactNode {
             onPress={() => navigation.navigate('ConfirmEmail')}
           />
         )}
+        {user.role === 'moderator' && (
+          <ListRow icon={Shield} title="Moderation" onPress={() => navigation.navigate('Moderation')} />
+        )}
         <ListRow
           icon={Package}
           title="Purchases"
@@ -80,6 +84,7 @@ export function ProfileScreen(): ReactNode {
         <ListRow icon={Ban} title="Blocked" onPress={() => navigation.navigate('BlockedUsers')} />
       </Column>
       <Button variant="secondary" label="Sign out" onPress={signOut} />
+      <Button variant="plain" label="Delete account" onPress={() => navigation.navigate('DeleteAccount')} />
       <Text variant="caption" color="muted" align="center">
         {user.email}
       </Text>

@@ -1,22 +1,37 @@
 import type { ChatMessage } from '@lca/contract/chat';
+import { canModerate } from '@lca/contract/show-roles';
 import { LegendList } from '@legendapp/list/react-native';
 import Pin from 'lucide-react-native/icons/pin';
-import type { ReactElement, ReactNode } from 'react';
+import Shield from 'lucide-react-native/icons/shield';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Avatar } from '../../ui/photo';
+import { ReportButton } from '../../ui/report-button';
 import { Text } from '../../ui/text';
-import { colors, RADIUS } from '../../ui/theme';
+import { colors, RADIUS, TOUCH_TARGET } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { MembersSheet } from './members-sheet';
+import { MessageSheet } from './message-sheet';
 import { useChatMessages } from './use-chat-messages';
+import { useShowRole } from './use-show-role';
 
-function renderMessage({ item: { handle, text } }: { item: ChatMessage }): ReactElement {
+function MessageRow({
+  message,
+  onSelect,
+}: {
+  message: ChatMessage;
+  onSelect: (message: ChatMessage) => void;
+}): ReactNode {
+  const { handle, text } = message;
   return (
-    <Row gap={8} align="flex-start" style={styles.message}>
+    <Touchable aria-label={`${handle}: ${text}`} onPress={() => onSelect(message)} style={styles.message}>
       <Avatar handle={handle} size={22} />
       <Text grow numberOfLines={8}>
         <Text variant="label">{handle}</Text> {text}
       </Text>
-    </Row>
+    </Touchable>
   );
 }
 
@@ -28,21 +43,33 @@ export function ChatFeed({
   pinnedMessage: string | null;
 }): ReactNode {
   const messages = useChatMessages(showId);
+  const role = useShowRole(showId);
+  const [selectedMessage, setSelectedMessage] = useState<ChatMessage | null>(null);
+  const [areMembersOpen, setAreMembersOpen] = useState(false);
   return (
     <Column grow gap={4} role="region" aria-label="Chat">
-      <LegendList
-        data={messages}
-        keyExtractor={(message) => message.id}
-        renderItem={renderMessage}
-        recycleItems
-        estimatedItemSize={30}
-        alignItemsAtEnd
-        initialScrollAtEnd
-        maintainScrollAtEnd
-        maintainScrollAtEndThreshold={0.5}
-        showsVerticalScrollIndicator={false}
-        style={styles.list}
-      />
+      <Row grow align="stretch">
+        <LegendList
+          data={messages}
+          keyExtractor={(message) => message.id}
+          renderItem={({ item }) => <MessageRow message={item} onSelect={setSelectedMessage} />}
+          recycleItems
+          estimatedItemSize={TOUCH_TARGET}
+          alignItemsAtEnd
+          initialScrollAtEnd
+          maintainScrollAtEnd
+          maintainScrollAtEndThreshold={0.5}
+          showsVerticalScrollIndicator={false}
+          style={styles.list}
+        />
+        <Column justify="flex-end">
+          {canModerate(role, 'viewer') ? (
+            <IconButton icon={Shield} label="Moderate this show" onPress={() => setAreMembersOpen(true)} />
+          ) : (
+            <ReportButton targetType="show" targetId={showId} />
+          )}
+        </Column>
+      </Row>
       {pinnedMessage ? (
         <Row gap={8} padding={8} style={styles.pinned}>
           <Pin size={16} color={colors.gold} />
@@ -51,12 +78,22 @@ export function ChatFeed({
           </Text>
         </Row>
       ) : null}
+      {selectedMessage && (
+        <MessageSheet showId={showId} message={selectedMessage} onClose={() => setSelectedMessage(null)} />
+      )}
+      {areMembersOpen && <MembersSheet showId={showId} onClose={() => setAreMembersOpen(false)} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  message: { paddingVertical: 4 },
+  message: {
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
   pinned: { borderRadius: RADIUS, backgroundColor: colors.panel },
 });

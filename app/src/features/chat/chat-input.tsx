@@ -8,14 +8,17 @@ import { useApiMutation } from '../../api/queries';
 import { useUser } from '../../api/runtime';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { Input } from '../../ui/text-field';
 import { colors, TOUCH_TARGET } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
+import { useShowRole } from './use-show-role';
 
 export function ChatInput({ showId }: { showId: string }): ReactNode {
   const navigation = useNavigation();
   const user = useUser();
   const isOnline = useIsOnline();
+  const role = useShowRole(showId);
   const [text, setText] = useState('');
   const sendMessage = useApiMutation(chatEndpoints.sendMessage, {
     // Text typed while the message was in flight is kept.
@@ -30,6 +33,12 @@ export function ChatInput({ showId }: { showId: string }): ReactNode {
     else navigation.navigate('SignIn');
   }
 
+  if (role === 'muted')
+    return (
+      <Text grow color="muted">
+        {"You're muted in this show. You can still bid."}
+      </Text>
+    );
   return (
     <Row grow>
       <Input

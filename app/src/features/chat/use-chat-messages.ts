@@ -1,28 +1,35 @@
-import { chatEndpoints, type ChatEvent, type ChatMessage } from '@lca/contract/chat';
+import { chatEndpoints, MAX_VISIBLE_MESSAGES, type ChatEvent, type ChatMessage } from '@lca/contract/chat';
+import { socialEndpoints } from '@lca/contract/social';
 import { useMemo, useState } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useChannel } from '../../api/use-channel';
 
-const MAX_MESSAGE_COUNT = 100;
-
-/** The latest messages, oldest first: the fetched history plus what the socket has delivered since. */
+/**
+ * The latest messages, oldest first: the fetched history plus what the socket has delivered since.
+ * Hidden messages and those of blocked users are left out.
+ */
 export function useChatMessages(showId: string): ChatMessage[] {
   const { data: history, refetch } = useApiQuery(chatEndpoints.listMessages, {
     params: { id: showId },
     query: { limit: 50 },
   });
+  const blockedIds = useApiQuery(socialEndpoints.getRelations, {}, { staleTime: Infinity }).data?.blockedIds;
   const [liveMessages, setLiveMessages] = useState<ChatMessage[]>([]);
+  const [hiddenIds, setHiddenIds] = useState<ReadonlySet<string>>(new Set());
 
   useChannel<ChatEvent>(`show:${showId}`, {
     subscribed() {
       setLiveMessages([]);
       void refetch();
     },
-    chat: (message) => setLiveMessages((current) => [...current, message].slice(-MAX_MESSAGE_COUNT)),
+    chat: (message) => setLiveMessages((current) => [...current, message].slice(-MAX_VISIBLE_MESSAGES)),
+    chat_hidden: ({ messageId }) => setHiddenIds((current) => new Set(current).add(messageId)),
   });
 
   return useMemo(() => {
     const messages = [...(history?.items ?? [])].reverse().concat(liveMessages);
-    return [...new Map(messages.map((message) => [message.id, message])).values()].slice(-MAX_MESSAGE_COUNT);
-  }, [history, liveMessages]);
+    return [...new Map(messages.map((message) => [message.id, message])).values()]
+      .slice(-MAX_VISIBLE_MESSAGES)
+      .filter(({ id, userId }) => !hiddenIds.has(id) && !blockedIds?.includes(userId));
+  }, [history, liveMessages, hiddenIds, blockedIds]);
 }

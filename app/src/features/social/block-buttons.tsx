@@ -21,7 +21,7 @@ export function BlockButton({ user }: BlockButtonProps): ReactNode {
     confirm({
       title: `Block ${user.handle}?`,
       message:
-        "You'll stop following each other, and you won't get alerts for their shows or listings. We won't tell them.",
+        "You'll stop following each other, and you won't see their chat or alerts. They can't bid on or buy your items. We won't tell them.",
       confirmLabel: 'Block',
       isDestructive: true,
       onConfirm: () => block.mutate({ params: { id: user.id } }),

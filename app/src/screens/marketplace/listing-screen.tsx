@@ -11,6 +11,7 @@ import { useLiveListing } from '../../features/listings/use-listings';
 import { GuideValue } from '../../features/price-guide/guide-value';
 import { Button } from '../../ui/button';
 import { Column, Panel, Row } from '../../ui/layout';
+import { ReportButton } from '../../ui/report-button';
 import { Screen } from '../../ui/screen';
 import { QueryView, Skeleton, SkeletonRows } from '../../ui/states';
 import { useIsWide } from '../../ui/theme';
@@ -64,9 +65,18 @@ function ListingContent({ listing }: { listing: Listing }): ReactNode {
 
 export function ListingScreen({ route }: StaticScreenProps<{ listingId: string }>): ReactNode {
   const query = useLiveListing(route.params.listingId);
+  const user = useUser();
   const isWide = useIsWide();
   return (
-    <Screen isFullWidth title="" footer={query.data && !isWide && <ListingActions listing={query.data} />}>
+    <Screen
+      isFullWidth
+      title=""
+      actions={
+        query.data &&
+        query.data.sellerId !== user?.id && <ReportButton targetType="listing" targetId={query.data.id} />
+      }
+      footer={query.data && !isWide && <ListingActions listing={query.data} />}
+    >
       <QueryView
         query={query}
         skeleton={

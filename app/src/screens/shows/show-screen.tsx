@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useUser } from '../../api/runtime';
+import { ShowAccessGate } from '../../features/chat/show-access-gate';
 import { RoomProvider, useRoomShow } from '../../features/room/room-store';
 import { HostConsole } from './host-console';
 import { LiveRoom } from './live-room';
@@ -13,8 +14,10 @@ function RoomForRole(): ReactNode {
 export function ShowScreen({ route }: StaticScreenProps<{ showId: string }>): ReactNode {
   const { showId } = route.params;
   return (
-    <RoomProvider key={showId} showId={showId}>
-      <RoomForRole />
-    </RoomProvider>
+    <ShowAccessGate showId={showId}>
+      <RoomProvider key={showId} showId={showId}>
+        <RoomForRole />
+      </RoomProvider>
+    </ShowAccessGate>
   );
 }

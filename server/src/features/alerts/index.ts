@@ -3,3 +3,5 @@ export { alertOrderUpdate, alertWinDeclined } from './order-alerts';
 export { alertOutbid } from './outbid';
 export { registerAlerts } from './register';
 export { removeAlertRecords } from './user-records';
+export { SENDER_PLACEHOLDER } from './content';
+export { queueAlert } from './delivery';

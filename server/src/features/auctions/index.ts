@@ -14,3 +14,4 @@ export {
 export { markAuctionSold, markAuctionUnsold, markQueuedAuctionsUnsold, passOverBidder } from './transitions';
 export { listBidderPositions, listPublicBids } from './bid-history';
 export { createTimedAuction } from './timed-auction';
+export { deleteListingAuctions, listAuctionIdsWithOpenBids, withdrawBidder } from './withdrawal';

@@ -15,7 +15,7 @@ const EVENT_TYPES: Record<AuctionStatus, AuctionEvent['type']> = {
   unsold: 'lot_closed',
 };
 
-async function changeAuction(
+export async function changeAuction(
   tx: Transaction,
   previous: Auction,
   changes: Partial<Auction>,

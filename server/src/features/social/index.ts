@@ -1,4 +1,4 @@
 export { countRelatedUsers, listRelatedUserIds, type RelationList } from './lists';
 export { registerSocial } from './register';
-export { isBlockedEitherWay, selectBlockedEitherWayIds, selectFolloweeIds } from './relations';
+export { isBlockedBy, isBlockedEitherWay, selectBlockedEitherWayIds, selectFolloweeIds } from './relations';
 export { removeRelations } from './user-records';

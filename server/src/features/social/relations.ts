@@ -20,6 +20,11 @@ export function selectBlockedEitherWayIds(userId: string): RawBuilder<string> {
   )`;
 }
 
+/** An SQL condition: `blockerId` has blocked the user in `userIdColumn`. */
+export function isBlockedBy(blockerId: string, userIdColumn: string): RawBuilder<boolean> {
+  return sql`exists (select from blocks where blocker_id = ${blockerId} and blocked_id = ${sql.ref(userIdColumn)})`;
+}
+
 export async function isBlockedEitherWay(
   db: Queryable,
   userId: string,

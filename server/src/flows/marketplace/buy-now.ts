@@ -2,6 +2,7 @@ import type { PurchaseInput } from '@lca/contract/listings';
 import type { Order } from '@lca/contract/orders';
 import { getVisibleListingRow, lockListing, updateListing, type ListingRow } from '../../features/listings';
 import { findSale, getOrder } from '../../features/orders';
+import { isBlockedBy } from '../../features/social';
 import type { Database, Transaction } from '../../platform/database/database';
 import { isUniqueViolation } from '../../platform/database/errors';
 import {
@@ -29,6 +30,15 @@ function assertBuyable({ sellerId, format, status }: ListingRow, buyerId: string
     throw createConflictError('auction_only', 'This item is sold by auction. Place a bid instead.');
 }
 
+async function assertNotBlocked(tx: Transaction, sellerId: string, buyerId: string): Promise<void> {
+  const { isBlocked } = await tx
+    .selectFrom('users')
+    .select(isBlockedBy(sellerId, 'users.id').as('isBlocked'))
+    .where('id', '=', buyerId)
+    .executeTakeFirstOrThrow();
+  if (isBlocked) throw createForbiddenError("You can't buy from this seller.", 'blocked');
+}
+
 /** Returns the id of the sale that holds the listing: `purchase.id`, or that of an earlier buyer who is still paying. */
 async function reserveListing(tx: Transaction, settlement: Settlement, purchase: Purchase): Promise<string> {
   const { id, listingId, buyerId, totalCents } = purchase;
@@ -39,6 +49,7 @@ async function reserveListing(tx: Transaction, settlement: Settlement, purchase:
 
   const listing = await getVisibleListingRow(tx, listingId);
   assertBuyable(listing, buyerId);
+  await assertNotBlocked(tx, listing.sellerId, buyerId);
   if (listing.reservedSaleId) return listing.reservedSaleId;
 
   // A prize has an order but no sale. Its id would make this sale's order fail after the charge.

@@ -1,2 +1,2 @@
-export const registerModeration: (dependencies: object) => void = () => undefined;
-export const loadModerationCheck = (): Promise<() => null> => Promise.resolve(() => null);
+export { loadModerationCheck } from './bidder-check';
+export { registerModeration } from './register';

@@ -42,6 +42,16 @@ export async function createSaleToLeader(
   };
 }
 
+/** `createSaleToLeader` after the winner was passed over. The sale expires `RUNNER_UP_WINDOW_MS` after the close. */
+export async function createRunnerUpSale(
+  tx: Transaction,
+  hooks: AuctionSaleHooks,
+  auction: Auction,
+): Promise<NewSale | null> {
+  const sale = await createSaleToLeader(tx, hooks, auction);
+  return sale && { ...sale, expiresAt: new Date(Number(auction.endsAt) + RUNNER_UP_WINDOW_MS) };
+}
+
 async function lockAuctionOfSale(tx: Transaction, sale: Sale): Promise<Auction> {
   const auction = await lockAuction(tx, sale.sourceId);
   if (!auction) throw new Error(`Sale ${sale.id} has sourceId ${sale.sourceId}, which is not an auction`);
@@ -87,10 +97,7 @@ export function createAuctionSaleHandler(hooks: AuctionSaleHooks): SaleHandler {
         code === 'expired'
           ? await markAuctionUnsold(tx, settling)
           : await passOverBidder(tx, settling, sale.buyerId);
-      const runnerUpSale = await createSaleToLeader(tx, hooks, auction);
-      return (
-        runnerUpSale && { ...runnerUpSale, expiresAt: new Date(Number(auction.endsAt) + RUNNER_UP_WINDOW_MS) }
-      );
+      return createRunnerUpSale(tx, hooks, auction);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { createAuthenticator, registerAccounts } from './features/accounts';
 import {
+  alertCardLots,
   alertListingPublished,
   alertOrderUpdate,
   alertOutbid,
@@ -88,6 +89,7 @@ function wireFeatures(platform: Platform, outside: Outside): void {
   };
   const onOrderStatusChanged: OnOrderStatusChanged = combineCallbacks([recordCardSale, alertOrderUpdate]);
   const showHooks: ShowHooks = {
+    onCardsOffered: alertCardLots,
     onShowStarted: combineCallbacks([alertShowStarted]),
     onShowEnded: combineCallbacks([(tx, show) => drawOpenGiveaway(tx, onOrderStatusChanged, show)]),
   };
@@ -113,7 +115,7 @@ function wireFeatures(platform: Platform, outside: Outside): void {
   registerAccounts({ ...platform, apple, mailer, onAccountClaimed: removePaymentMethod });
   registerAlerts({ ...platform, notifier });
   registerChat(platform);
-  registerCheckoutSetup({ ...platform, gateway });
+  registerCheckoutSetup({ ...platform, ...outside });
   registerCollection(platform);
   registerEncoderSettings({ ...platform, streamProvider });
   registerGiveaways({ ...platform, onOrderStatusChanged });

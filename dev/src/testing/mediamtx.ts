@@ -14,7 +14,9 @@ export async function startMediaMtx(
   serverPort: number,
   variables: NodeJS.ProcessEnv = {},
 ): Promise<MediaMtx> {
-  const [apiPort, webRtcPort, icePort, hlsPort] = await Promise.all([
+  const [apiPort, webRtcPort, icePort, hlsPort, rtmpPort, rtspPort] = await Promise.all([
+    findFreePort(),
+    findFreePort(),
     findFreePort(),
     findFreePort(),
     findFreePort(),
@@ -28,9 +30,12 @@ export async function startMediaMtx(
     MTX_WEBRTCIPSFROMINTERFACES: 'false',
     MTX_WEBRTCADDITIONALHOSTS: '127.0.0.1',
     MTX_HLSADDRESS: `127.0.0.1:${hlsPort}`,
+    MTX_RTMPADDRESS: `127.0.0.1:${rtmpPort}`,
+    MTX_RTSPADDRESS: `127.0.0.1:${rtspPort}`,
     ...variables,
   });
   const settings = {
+    MEDIAMTX_RTMP_URL: `rtmp://127.0.0.1:${rtmpPort}`,
     MEDIAMTX_API_URL: `http://127.0.0.1:${apiPort}`,
     MEDIAMTX_WEBRTC_URL: `http://127.0.0.1:${webRtcPort}`,
     MEDIAMTX_HLS_URL: `http://127.0.0.1:${hlsPort}`,

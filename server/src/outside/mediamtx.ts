@@ -9,6 +9,7 @@ export const mediaMtxSettingsSchema = z.object({
   MEDIAMTX_WEBRTC_URL: httpUrlSchema,
   MEDIAMTX_HLS_URL: httpUrlSchema,
   MEDIAMTX_API_URL: httpUrlSchema.default('http://127.0.0.1:9997'),
+  MEDIAMTX_RTMP_URL: z.url({ protocol: /^rtmps?$/, error: 'must be an rtmp:// or rtmps:// URL' }).optional(),
 });
 
 const authRequestSchema = z.object({
@@ -36,9 +37,14 @@ const PUBLISHER_COLLECTIONS: Record<string, string> = {
   rtspSession: 'rtspsessions',
 };
 
-/** A show's path is `show/{id}`. */
-function getShowId(path: string): string {
-  return path.split('/')[1] ?? '';
+/** Viewers watch `show/{showId}`. An RTMP encoder publishes to `encoder/{showId}_{ingestKey}`. */
+function parsePath(path: string): { prefix: string; showId: string; ingestKey: string } {
+  const [prefix = '', showId = '', ingestKey = ''] = path.split(/[/_]/);
+  return { prefix, showId, ingestKey };
+}
+
+function readIngestKey({ path, token, query }: z.output<typeof authRequestSchema>): string {
+  return parsePath(path).ingestKey || token || (/(?:^|&)token=(\w+)/.exec(query)?.[1] ?? '');
 }
 
 /** Requires the configuration in deploy/mediamtx.yml. */
@@ -50,7 +56,10 @@ export function createMediaMtxProvider(settings: z.output<typeof mediaMtxSetting
       method,
       signal: AbortSignal.timeout(API_TIMEOUT_MS),
     });
-    if (!response.ok) throw new Error(`MediaMTX answered ${method} ${path} with status ${response.status}`);
+    // A kick answers 404 when the publisher has already left.
+    const isPublisherGone = method === 'POST' && response.status === 404;
+    if (!response.ok && !isPublisherGone)
+      throw new Error(`MediaMTX answered ${method} ${path} with status ${response.status}`);
     return response.text();
   }
 
@@ -67,8 +76,8 @@ export function createMediaMtxProvider(settings: z.output<typeof mediaMtxSetting
         '/api/mediamtx/auth',
         { schema },
         async ({ body }) => {
-          const ingestKey = body.token || (/(?:^|&)token=(\w+)/.exec(body.query)?.[1] ?? '');
-          if (body.action !== 'publish' || !(await isIngestAllowed(getShowId(body.path), ingestKey)))
+          const { showId } = parsePath(body.path);
+          if (body.action !== 'publish' || !(await isIngestAllowed(showId, readIngestKey(body))))
             throw createSignInRequiredError();
           return {};
         },
@@ -82,6 +91,14 @@ export function createMediaMtxProvider(settings: z.output<typeof mediaMtxSetting
         playbackUrl: `${settings.MEDIAMTX_HLS_URL}/show/${showId}/index.m3u8`,
       }),
 
+    getRtmpTarget(showId, ingestKey) {
+      if (!settings.MEDIAMTX_RTMP_URL) return null;
+      return {
+        serverUrl: new URL('/encoder', settings.MEDIAMTX_RTMP_URL).href,
+        streamKey: `${showId}_${ingestKey}`,
+      };
+    },
+
     // A killed publisher's path stays "ready" for 30 s, but its byte count stops at once.
     async listStreamingShowIds() {
       const paths = await listPaths();
@@ -89,13 +106,16 @@ export function createMediaMtxProvider(settings: z.output<typeof mediaMtxSetting
         ({ name, bytesReceived }) => bytesReceived > 0 && bytesReceived !== previousByteCounts.get(name),
       );
       previousByteCounts = new Map(paths.map(({ name, bytesReceived }) => [name, bytesReceived]));
-      return activePaths.map(({ name }) => getShowId(name));
+      return activePaths
+        .map(({ name }) => parsePath(name))
+        .filter(({ prefix }) => prefix === 'show')
+        .map(({ showId }) => showId);
     },
 
     async endStream(showId) {
       for (const { name, source } of await listPaths()) {
         const collection = source && PUBLISHER_COLLECTIONS[source.type];
-        if (collection && getShowId(name) === showId)
+        if (collection && parsePath(name).showId === showId)
           await callApi('POST', `${collection}/kick/${source.id}`);
       }
     },

@@ -1,3 +1,4 @@
+import type { RtmpTarget } from '@lca/contract/encoder-settings';
 import type { FastifyInstance } from 'fastify';
 
 export interface StreamUrls {
@@ -16,6 +17,8 @@ export interface StreamProvider {
   /** Called once at start. The provider must admit a publisher only when `isIngestAllowed` resolves to true. */
   registerIngestCheck: (http: FastifyInstance, isIngestAllowed: IngestCheck) => void;
   createStream: (showId: string, ingestKey: string) => Promise<StreamUrls>;
+  /** Where an encoder such as OBS publishes. Absent, or null, when the provider accepts no RTMP. */
+  getRtmpTarget?: (showId: string, ingestKey: string) => RtmpTarget | null;
   /** The shows whose media has arrived since the previous call. */
   listStreamingShowIds: () => Promise<string[]>;
   /** Disconnects the publisher. The ingest key is already revoked. */

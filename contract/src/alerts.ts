@@ -26,6 +26,8 @@ export const alertDataSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('order_update'), orderId: idSchema, status: orderSchema.shape.status }),
   z.object({ type: z.literal('payment_declined') }),
   z.object({ type: z.literal('giveaway_won'), giveawayId: idSchema }),
+  z.object({ type: z.literal('break_hit'), orderId: idSchema }),
+  z.object({ type: z.literal('trade_update'), tradeId: idSchema }),
 ]);
 export type AlertData = z.infer<typeof alertDataSchema>;
 

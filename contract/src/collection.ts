@@ -90,6 +90,7 @@ export const collectionItemSchema = z.object({
   language: nullableTextSchema,
   notes: nullableTextSchema,
   quantity: z.int(),
+  reservedQuantity: z.int().describe('How many of the copies are promised in accepted trades.'),
   grade: nullableTextSchema,
   costCents: z.int().nullable(),
   addedAt: timestampSchema,
@@ -98,10 +99,27 @@ export const collectionItemSchema = z.object({
 });
 export type CollectionItem = z.infer<typeof collectionItemSchema>;
 
+/** What an item is and what one copy is worth: the fields that other users may see. */
+export const describedItemSchema = collectionItemSchema.pick({
+  id: true,
+  cardId: true,
+  card: true,
+  customTitle: true,
+  set: true,
+  year: true,
+  number: true,
+  finish: true,
+  condition: true,
+  language: true,
+  grade: true,
+  estimate: true,
+});
+export type DescribedItem = z.infer<typeof describedItemSchema>;
+
 export type ItemIdentity = Record<'name' | 'set' | 'year' | 'number' | 'finish', string>;
 
 /** What an item is: its own text where it has some, and otherwise its card's. Unknown parts are "". */
-export function getItemIdentity({ card, ...item }: CollectionItem): ItemIdentity {
+export function getItemIdentity({ card, ...item }: DescribedItem): ItemIdentity {
   return {
     name: item.customTitle ?? card?.name ?? '',
     set: item.set ?? card?.set ?? '',
@@ -109,6 +127,18 @@ export function getItemIdentity({ card, ...item }: CollectionItem): ItemIdentity
     number: item.number ?? card?.number ?? '',
     finish: item.finish ?? card?.variant ?? '',
   };
+}
+
+/** "Ken Griffey Jr. #1". */
+export function formatItemName(item: DescribedItem): string {
+  const { name, number } = getItemIdentity(item);
+  return number ? `${name} #${number.replace(/^#/, '')}` : name;
+}
+
+/** "1989 Upper Deck · PSA 9". */
+export function formatItemDetails(item: DescribedItem): string {
+  const { year, set, finish } = getItemIdentity(item);
+  return [`${year} ${set}`.trim(), finish, item.grade].filter(Boolean).join(' · ');
 }
 
 export function calculateGainCents({
@@ -119,7 +149,7 @@ export function calculateGainCents({
   return estimate && costCents !== null ? (estimate.valueCents - costCents) * quantity : null;
 }
 
-const collectionTotalsSchema = z.object({
+export const collectionTotalsSchema = z.object({
   totalCents: z.number(),
   totalQuantity: z.int(),
   changeCents: z.number().describe("Today's items now, less the same items 30 days ago."),

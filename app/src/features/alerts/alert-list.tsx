@@ -1,6 +1,7 @@
 import { alertEndpoints, type Alert, type AlertData } from '@lca/contract/alerts';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -8,6 +9,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import Gift from 'lucide-react-native/icons/gift';
 import Package from 'lucide-react-native/icons/package';
 import Radio from 'lucide-react-native/icons/radio';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Tag from 'lucide-react-native/icons/tag';
 import { useEffect, type ReactNode } from 'react';
 import { useApiMutation, useApiPages } from '../../api/queries';
@@ -27,6 +29,8 @@ const ICONS: Record<AlertData['type'], LucideIcon> = {
   giveaway_won: Gift,
   order_update: Package,
   payment_declined: CreditCard,
+  break_hit: Sparkles,
+  trade_update: ArrowLeftRight,
 };
 
 function AlertRow({ alert }: { alert: Alert }): ReactNode {

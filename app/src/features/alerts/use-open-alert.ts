@@ -17,11 +17,15 @@ export function useOpenAlert(): (data: AlertData) => void {
         if (data.showId) navigation.navigate('Show', { showId: data.showId });
         else navigation.navigate('Listing', { listingId: data.lotId });
         break;
+      case 'break_hit':
       case 'order_update':
         navigation.navigate('Order', { orderId: data.orderId });
         break;
       case 'giveaway_won':
         navigation.navigate('Giveaway', { giveawayId: data.giveawayId });
+        break;
+      case 'trade_update':
+        navigation.navigate('Trade', { tradeId: data.tradeId });
         break;
       case 'payment_declined':
         navigation.navigate('CheckoutSetup');

@@ -1,4 +1,4 @@
-import { getItemIdentity, type CollectionItem } from '@lca/contract/collection';
+import { formatItemName, getItemIdentity, type CollectionItem } from '@lca/contract/collection';
 import { UNGRADED_KEY } from '@lca/contract/price-guide';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -6,9 +6,9 @@ import { useIsOnline } from '../../api/connectivity';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { STORAGE_FULL_MESSAGE } from './item-sheet';
-import { formatItemName } from './item-view';
 import { useOutbox } from './outbox-provider';
 import { SignedAmount } from './signed-amount';
 
@@ -19,6 +19,7 @@ export function ItemActions({ item, onDone }: { item: CollectionItem; onDone: ()
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const { cardId, grade } = item;
+  const isReserved = item.reservedQuantity > 0;
 
   function createListing(): void {
     const { year, set, finish } = getItemIdentity(item);
@@ -54,12 +55,24 @@ export function ItemActions({ item, onDone }: { item: CollectionItem; onDone: ()
   return (
     <>
       {item.gainCents !== null && <SignedAmount cents={item.gainCents} suffix="against what you paid" />}
+      {isReserved && (
+        <Text
+          variant="caption"
+          color="gold"
+        >{`${item.reservedQuantity} reserved for an accepted trade`}</Text>
+      )}
       <Row wrap gap={8}>
-        <Button isCompact variant="light" label="Sell this" disabled={!isOnline} onPress={createListing} />
+        <Button
+          isCompact
+          variant="light"
+          label="Sell this"
+          disabled={!isOnline || item.reservedQuantity === item.quantity}
+          onPress={createListing}
+        />
         {cardId ? (
           <Button isCompact variant="secondary" label="See prices" onPress={() => openCard(cardId)} />
         ) : null}
-        <Button isCompact variant="danger" label="Delete" onPress={confirmDeletion} />
+        <Button isCompact variant="danger" label="Delete" disabled={isReserved} onPress={confirmDeletion} />
       </Row>
     </>
   );

@@ -1,4 +1,9 @@
-import { getItemIdentity, type CollectionItem } from '@lca/contract/collection';
+import {
+  formatItemDetails,
+  formatItemName,
+  getItemIdentity,
+  type CollectionItem,
+} from '@lca/contract/collection';
 import { formatCents } from '@lca/contract/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +13,7 @@ import { PriceChange } from '../../ui/price-change';
 import { Text } from '../../ui/text';
 import { colors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { formatItemDetails, formatItemName, getChangeRatio, getValueCents } from './item-view';
+import { getChangeRatio, getValueCents } from './item-view';
 import { SignedAmount } from './signed-amount';
 
 interface ItemValueProps {
@@ -52,6 +57,7 @@ export function ItemRow({
 }: ItemValueProps & { onPress: (item: CollectionItem) => void }): ReactNode {
   const details = formatItemDetails(item) || 'Added manually';
   const caveats = [
+    item.reservedQuantity > 0 && `${item.reservedQuantity} reserved for a trade`,
     item.estimate?.isAllGrades && 'Estimate from all grades',
     item.estimate?.isSample && 'Sample data',
   ]

@@ -46,7 +46,16 @@ export function createBlankItem(
   grade: string | null = null,
 ): CollectionItem {
   const input = itemInputSchema.parse({ cardId: card?.id });
-  return { ...input, id, card, grade, addedAt: new Date().toISOString(), estimate: null, gainCents: null };
+  return {
+    ...input,
+    id,
+    card,
+    grade,
+    reservedQuantity: 0,
+    addedAt: new Date().toISOString(),
+    estimate: null,
+    gainCents: null,
+  };
 }
 
 /** Calling `ref` asks. It is a child of the sheet because only the sheet's own dialog can show above it on iOS. */

@@ -1,4 +1,4 @@
-import { getItemIdentity, type CollectionItem } from '@lca/contract/collection';
+import { formatItemDetails, formatItemName, type CollectionItem } from '@lca/contract/collection';
 import { calculateChangeRatio } from '@lca/contract/price-guide';
 
 const collator = new Intl.Collator('en-US', { numeric: true, sensitivity: 'base' });
@@ -33,18 +33,6 @@ export interface ItemView {
   searchText: string;
   filter: keyof typeof FILTERS;
   sort: keyof typeof RANKS;
-}
-
-/** "Ken Griffey Jr. #1". */
-export function formatItemName(item: CollectionItem): string {
-  const { name, number } = getItemIdentity(item);
-  return number ? `${name} #${number.replace(/^#/, '')}` : name;
-}
-
-/** "1989 Upper Deck · PSA 9". */
-export function formatItemDetails(item: CollectionItem): string {
-  const { year, set, finish } = getItemIdentity(item);
-  return [`${year} ${set}`.trim(), finish, item.grade].filter(Boolean).join(' · ');
 }
 
 function normalizeSearchText(text: string): string {

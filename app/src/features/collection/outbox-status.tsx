@@ -1,4 +1,4 @@
-import type { CollectionItem } from '@lca/contract/collection';
+import { formatItemName, type CollectionItem } from '@lca/contract/collection';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -7,7 +7,6 @@ import { formatCount } from '../../ui/format';
 import { Panel, Row } from '../../ui/layout';
 import { ErrorText, Text } from '../../ui/text';
 import { colors } from '../../ui/theme';
-import { formatItemName } from './item-view';
 import { isPending } from './outbox';
 import { useOutbox } from './outbox-provider';
 

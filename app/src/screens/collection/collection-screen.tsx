@@ -13,6 +13,7 @@ import { createBlankItem, ItemSheet } from '../../features/collection/item-sheet
 import { OutboxStatus } from '../../features/collection/outbox-status';
 import { useCollection } from '../../features/collection/use-collection';
 import { CardPickerSheet } from '../../features/price-guide/card-picker-sheet';
+import { ShareButton } from '../../features/trades/share-button';
 import { Button, IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { EmptyState, QueryPlaceholder, SignInPrompt } from '../../ui/states';
@@ -36,6 +37,7 @@ function OwnCollection(): ReactNode {
     <>
       <PriceGuideButton />
       <IconButton icon={FileSpreadsheet} label="Import and export" onPress={openImport} />
+      <ShareButton />
       <IconButton icon={Plus} label="Add item" onPress={addItem} />
     </>
   );

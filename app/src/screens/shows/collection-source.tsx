@@ -1,4 +1,9 @@
-import { getItemIdentity, type CollectionItem } from '@lca/contract/collection';
+import {
+  formatItemDetails,
+  formatItemName,
+  getItemIdentity,
+  type CollectionItem,
+} from '@lca/contract/collection';
 import type { ImportedLot } from '@lca/contract/lot-imports';
 import { formatCents } from '@lca/contract/money';
 import { MAX_LOT_TITLE_LENGTH } from '@lca/contract/shows';
@@ -7,7 +12,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useMemo, useState, type ReactNode } from 'react';
-import { formatItemDetails, formatItemName, selectItems } from '../../features/collection/item-view';
+import { selectItems } from '../../features/collection/item-view';
 import { useCollection } from '../../features/collection/use-collection';
 import type { LotSourceProps } from '../../features/shows/bulk/lot-batch';
 import { Button } from '../../ui/button';

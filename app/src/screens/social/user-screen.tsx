@@ -11,9 +11,11 @@ import { BlockButton, UnblockButton } from '../../features/social/block-buttons'
 import { FollowButton } from '../../features/social/follow-button';
 import { FollowCounts, ProfileHeader } from '../../features/social/profile-header';
 import { useBlockedUserIds } from '../../features/social/use-relations';
+import { SharedCollectionLink } from '../../features/trades/shared-collection-link';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Avatar } from '../../ui/photo';
+import { ReportButton } from '../../ui/report-button';
 import { Screen } from '../../ui/screen';
 import { EmptyState, QueryPlaceholder, QueryView, SkeletonRows } from '../../ui/states';
 import { Heading, Text } from '../../ui/text';
@@ -45,6 +47,7 @@ function ProfileActivity({ profile }: { profile: Profile }): ReactNode {
         <FollowCounts profile={profile} />
         <FollowButton userId={profile.id} />
       </Row>
+      <SharedCollectionLink userId={profile.id} />
       <Column gap={4}>
         <Heading>Shows</Heading>
         <HostedShows hostId={profile.id} />
@@ -58,11 +61,15 @@ export function UserScreen({ route }: StaticScreenProps<{ handle: string }>): Re
   const user = useUser();
   const blockedUserIds = useBlockedUserIds();
   const query = useApiQuery(socialEndpoints.getProfile, { params: { handle: route.params.handle } });
-  const canBlock = (profile: Profile): boolean =>
-    user !== null && user.id !== profile.id && !blockedUserIds.has(profile.id);
+  const actions = query.data && query.data.id !== user?.id && (
+    <>
+      <ReportButton targetType="user" targetId={query.data.id} />
+      {user && !blockedUserIds.has(query.data.id) && <BlockButton user={query.data} />}
+    </>
+  );
 
   return (
-    <Screen title="Profile" actions={query.data && canBlock(query.data) && <BlockButton user={query.data} />}>
+    <Screen title="Profile" actions={actions}>
       <QueryView query={query}>
         {(profile) => (
           <>

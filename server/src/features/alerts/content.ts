@@ -19,6 +19,8 @@ export const ALERT_POLICIES: Record<AlertData['type'], AlertPolicy> = {
   outbid: { topic: 'outbid', pushTtlSec: HOUR_SEC },
   order_update: { topic: 'order', pushTtlSec: 24 * HOUR_SEC },
   giveaway_won: { topic: null, pushTtlSec: 24 * HOUR_SEC },
+  break_hit: { topic: null, pushTtlSec: 24 * HOUR_SEC },
+  trade_update: { topic: null, pushTtlSec: 24 * HOUR_SEC },
   payment_declined: { topic: null, pushTtlSec: 24 * HOUR_SEC },
 };
 

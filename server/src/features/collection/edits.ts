@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import { addSecondsToNow, type Queryable, type Transaction } from '../../platform/database/database';
 import { createConflictError, createFieldError, createNotFoundError } from '../../platform/http/errors';
 import { findCards } from '../price-guide';
+import { DESCRIPTION_COLUMNS, hasSameDescription } from './description';
 
 const EDIT_RETENTION_SEC = 365 * 86_400;
 export const COLLECTION_FULL_MESSAGE = `A collection holds at most ${MAX_COLLECTION_ITEMS.toLocaleString('en-US')} rows.`;
@@ -52,10 +53,33 @@ async function isCardInCatalogue(db: Queryable, cardId: string): Promise<boolean
   return (await findCards(db, [cardId])).has(cardId);
 }
 
+/** Locks the item, and throws unless `replacement` still holds its reserved copies. A deletion passes null. */
+async function assertKeepsReservedCopies(
+  tx: Transaction,
+  userId: string,
+  id: string,
+  replacement: ItemInput | null,
+): Promise<void> {
+  const item = await tx
+    .selectFrom('collectionItems')
+    .select(['reservedQuantity', ...DESCRIPTION_COLUMNS])
+    .where((eb) => eb.and({ id, userId }))
+    .forUpdate()
+    .executeTakeFirst();
+  if (!item || item.reservedQuantity === 0) return;
+  if (replacement && replacement.quantity >= item.reservedQuantity && hasSameDescription(item, replacement))
+    return;
+  throw createConflictError(
+    'item_reserved',
+    'This item is reserved for an accepted trade. Complete or cancel the trade first.',
+  );
+}
+
 export async function saveItem(tx: Transaction, userId: string, id: string, input: ItemInput): Promise<void> {
   if (input.cardId && !(await isCardInCatalogue(tx, input.cardId))) {
     throw createFieldError('cardId', "That card isn't in the price guide.");
   }
+  await assertKeepsReservedCopies(tx, userId, id, input);
   const saved = await tx
     .insertInto('collectionItems')
     .values({ ...input, id, userId })
@@ -70,6 +94,7 @@ export async function saveItem(tx: Transaction, userId: string, id: string, inpu
 }
 
 export async function deleteItem(tx: Transaction, userId: string, id: string): Promise<void> {
+  await assertKeepsReservedCopies(tx, userId, id, null);
   await tx.deleteFrom('collectionItems').where('id', '=', id).where('userId', '=', userId).execute();
   publishCollectionChange(tx, userId, id);
 }

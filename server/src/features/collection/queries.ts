@@ -7,22 +7,25 @@ import {
 } from '@lca/contract/collection';
 import type { Page } from '@lca/contract/common';
 import type { ChartRange } from '@lca/contract/price-guide';
+import type { ItemSearchQuery } from '@lca/contract/sharing';
 import type { Queryable } from '../../platform/database/database';
 import { fetchNewestFirstPage } from '../../platform/database/pagination';
 import { createNotFoundError } from '../../platform/http/errors';
 import { assertRangeAllowed, estimateValues, findCards, valueHoldings } from '../price-guide';
 import { isVip } from '../vip';
+import { matchSearchText } from './item-search';
 
 export async function listItems(
   db: Queryable,
   userId: string,
-  { cursor, limit, ...filter }: ItemQuery,
+  { cursor, limit, q: searchText = '', ...filter }: ItemQuery & Partial<ItemSearchQuery>,
 ): Promise<Page<CollectionItem>> {
   const query = db
     .selectFrom('collectionItems')
     .select(['id', 'cardId', 'customTitle', 'set', 'year', 'number', 'finish', 'condition', 'language'])
-    .select(['notes', 'quantity', 'grade', 'costCents', 'createdAt'])
-    .where((eb) => eb.and({ ...filter, userId }));
+    .select(['notes', 'quantity', 'reservedQuantity', 'grade', 'costCents', 'createdAt'])
+    .where((eb) => eb.and({ ...filter, userId }))
+    .$if(searchText !== '', (items) => items.where(matchSearchText(searchText)));
   const { items: rows, nextCursor } = await fetchNewestFirstPage(query, 'collectionItems', { cursor, limit });
   const cardsById = await findCards(
     db,

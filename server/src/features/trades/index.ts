@@ -1,2 +1,4 @@
-export const registerTrades: (dependencies: object) => void = () => undefined;
-export const endSharingAndOffers: (...parameters: unknown[]) => Promise<null> = () => Promise.resolve(null);
+export { registerTrades } from './register';
+export { findSharedCollection } from './shares';
+export { endSharingAndOffers } from './unavailable-offers';
+export { hasAcceptedTrade, removeTradeRecords } from './user-records';

@@ -96,6 +96,19 @@ export async function listImports(
 
 /** The foreign key deletes the import's items with it. */
 export async function undoImport(tx: Transaction, userId: string, id: string): Promise<void> {
+  const items = await tx
+    .selectFrom('collectionItems')
+    .select('reservedQuantity')
+    .where((eb) => eb.and({ importId: id, userId }))
+    .forUpdate()
+    .execute();
+  if (items.some((item) => item.reservedQuantity > 0)) {
+    throw createConflictError(
+      'item_reserved',
+      'An item from this import is reserved for an accepted trade. Complete or cancel the trade first.',
+    );
+  }
+
   const deleted = await tx
     .deleteFrom('collectionImports')
     .where('id', '=', id)

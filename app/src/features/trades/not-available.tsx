@@ -1,0 +1,23 @@
+import { ApiError } from '@lca/contract/errors';
+import { SHARE_NOT_AVAILABLE } from '@lca/contract/sharing';
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../ui/states';
+
+export function isNotAvailableError(error: Error | null): boolean {
+  return error instanceof ApiError && error.body.code === SHARE_NOT_AVAILABLE;
+}
+
+export function NotAvailable(): ReactNode {
+  const navigation = useNavigation();
+  const openMarketplace = (): void => navigation.navigate('Tabs', { screen: 'Marketplace' }, { pop: true });
+  return (
+    <EmptyState
+      icon={Lock}
+      title="Not available."
+      message="This collection isn't being shared. Ask its owner for a new link."
+      action={{ label: 'Browse the marketplace', onPress: openMarketplace }}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import { canApplyTradeAction, type Trade, type TradeAction } from '@lca/contract/trades';
+import type { Queryable, Transaction } from '../../platform/database/database';
+import { createConflictError, createNotFoundError } from '../../platform/http/errors';
+import { findAddress } from '../accounts';
+import {
+  DESCRIPTION_COLUMNS,
+  moveReservedCopies,
+  releaseCopies,
+  reserveCopies,
+  type Copy,
+} from '../collection';
+import { assertHasAddress } from './propose';
+import { getPartnerId, getViewer, matchParticipant, type TradeRow } from './queries';
+import { withdrawUnavailableOffers } from './unavailable-offers';
+import { announceTradeUpdate, type TradeUpdate } from './updates';
+
+/** A locked trade, and the side that acts on it. */
+type LockedTrade = TradeRow & Pick<Trade, 'viewer'>;
+
+function listCopies(db: Queryable, tradeId: string): Promise<Copy[]> {
+  return db
+    .selectFrom('tradeItems')
+    .select(['itemId', 'ownerId', ...DESCRIPTION_COLUMNS])
+    .where('tradeId', '=', tradeId)
+    .execute();
+}
+
+function updateTrade(tx: Transaction, tradeId: string, changes: Partial<TradeRow>): Promise<TradeRow> {
+  return tx
+    .updateTable('tradeOffers')
+    .set(changes)
+    .where('id', '=', tradeId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function acceptOffer(tx: Transaction, offer: LockedTrade): Promise<TradeUpdate> {
+  await assertHasAddress(tx, offer.toId);
+  if (!(await findAddress(tx, offer.fromId))) {
+    throw createConflictError(
+      'partner_address_required',
+      "The sender has removed their shipping address, so you can't accept yet.",
+    );
+  }
+  const isReserved = await reserveCopies(tx, await listCopies(tx, offer.id));
+  if (!isReserved)
+    throw createConflictError('item_unavailable', 'An item in this offer is no longer available.');
+  await updateTrade(tx, offer.id, { status: 'accepted' });
+
+  // Other offers may need the copies that were just reserved.
+  for (const userId of [offer.fromId, offer.toId]) await withdrawUnavailableOffers(tx, userId);
+  return 'accepted';
+}
+
+async function closeOffer(
+  tx: Transaction,
+  offer: LockedTrade,
+  status: 'declined' | 'withdrawn',
+): Promise<TradeUpdate> {
+  await updateTrade(tx, offer.id, { status });
+  return status;
+}
+
+async function cancelTrade(tx: Transaction, trade: LockedTrade): Promise<TradeUpdate> {
+  await releaseCopies(tx, await listCopies(tx, trade.id));
+  await updateTrade(tx, trade.id, { status: 'cancelled' });
+  return 'cancelled';
+}
+
+async function confirmReceipt(tx: Transaction, trade: LockedTrade): Promise<TradeUpdate> {
+  const receipt = trade.viewer === 'sender' ? { hasSenderReceived: true } : { hasRecipientReceived: true };
+  const { hasSenderReceived, hasRecipientReceived } = await updateTrade(tx, trade.id, receipt);
+  if (!hasSenderReceived || !hasRecipientReceived) return 'received';
+
+  const copies = await listCopies(tx, trade.id);
+  for (const ownerId of [trade.fromId, trade.toId]) {
+    const ownedCopies = copies.filter((copy) => copy.ownerId === ownerId);
+    await moveReservedCopies(tx, ownedCopies, getPartnerId(trade, ownerId));
+  }
+  await updateTrade(tx, trade.id, { status: 'completed' });
+  return 'completed';
+}
+
+const ACTION_HANDLERS: Record<TradeAction, (tx: Transaction, trade: LockedTrade) => Promise<TradeUpdate>> = {
+  accept: acceptOffer,
+  decline: (tx, offer) => closeOffer(tx, offer, 'declined'),
+  withdraw: (tx, offer) => closeOffer(tx, offer, 'withdrawn'),
+  confirmReceipt,
+  cancel: cancelTrade,
+};
+
+function describeState({ status, hasSenderReceived, hasRecipientReceived }: TradeRow): string {
+  if (status === 'pending') return 'This offer is waiting for an answer from its recipient.';
+  if (status === 'accepted' && (hasSenderReceived || hasRecipientReceived))
+    return 'Receipt has already been confirmed on this trade.';
+  return `This trade was already ${status}.`;
+}
+
+export async function applyTradeAction(
+  tx: Transaction,
+  userId: string,
+  tradeId: string,
+  action: TradeAction,
+): Promise<void> {
+  const row = await tx
+    .selectFrom('tradeOffers')
+    .selectAll()
+    .where('id', '=', tradeId)
+    .where(matchParticipant(userId))
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('trade'));
+  const trade = { ...row, viewer: getViewer(row, userId) };
+  if (!canApplyTradeAction(trade, action))
+    throw createConflictError('trade_action_refused', describeState(trade));
+
+  const update = await ACTION_HANDLERS[action](tx, trade);
+  await announceTradeUpdate(tx, trade, update, userId);
+}

@@ -1,4 +1,4 @@
-import { chatEndpoints } from '@lca/contract/chat';
+import { accountEndpoints } from '@lca/contract/accounts';
 import { showEndpoints } from '@lca/contract/shows';
 import { bidOnLot, signUpBuyer } from '@lca/dev/api-actions';
 import { buildAuctionTerms, publishListing } from '@lca/dev/listing-actions';
@@ -60,6 +60,16 @@ test('a raised maximum, and being outbid, survive a reload', async ({ environmen
   await bidOnLot(rival, lot.id, 4500);
   await page.reload();
   await expect(getVisibleText(page, 'You were outbid')).toBeVisible();
+});
+
+test('signing out drops "You were outbid"', async ({ environment, openApp }) => {
+  const { lot, buyer, rival, page } = await joinShow(environment, openApp);
+  await bidOnLot(rival, lot.id, 100, 900);
+  await getButton(page, /^Bid \$2/).click();
+  await getButton(page, 'Agree and bid $2').click();
+  await expect(getVisibleText(page, 'You were outbid')).toBeVisible();
+  await buyer.call(accountEndpoints.signOut);
+  await expect(getVisibleText(page, 'slabby is winning')).toBeVisible();
 });
 
 test('a maximum is placed although the price moved while it was being sent', async ({
@@ -142,10 +152,6 @@ test("the video plays on, through a purchase from the host's shop and a change o
   const { host, show } = await startBroadcast(environment, openApp);
   await publishListing(host, { title: 'Sealed blaster box' });
   await publishListing(host, { title: 'Signed bat', ...buildAuctionTerms(100) });
-  await host.call(chatEndpoints.sendMessage, {
-    params: { id: show.id },
-    body: { text: 'Blasters are in the shop. '.repeat(7) },
-  });
   const page = await openApp(`/shows/${show.id}`, await signUpBuyer(environment.url));
   await expectMovingPicture(page);
   const video = await page.locator('video').elementHandle();

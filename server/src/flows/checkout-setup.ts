@@ -8,9 +8,12 @@ import {
   savePaymentMethod,
   type PaymentDependencies,
 } from '../features/payments';
+import { hasActiveSpendingLimit, updateSpendingLimitTaxRates } from '../features/spending-limits';
+import type { TaxService } from '../outside/tax-service';
 import type { Queryable } from '../platform/database/database';
 import { createConflictError } from '../platform/http/errors';
 import type { Platform } from '../platform/platform';
+import { quoteTaxRate } from './quote-tax-rate';
 
 async function assertNoChargeableBid(db: Queryable, userId: string, noun: string): Promise<void> {
   if (await hasChargeableBid(db, userId)) {
@@ -22,9 +25,9 @@ async function assertNoChargeableBid(db: Queryable, userId: string, noun: string
 }
 
 export function registerCheckoutSetup(
-  dependencies: PaymentDependencies & Pick<Platform, 'router' | 'settings'>,
+  dependencies: PaymentDependencies & Pick<Platform, 'router' | 'settings'> & { taxService: TaxService },
 ): void {
-  const { db, router, settings } = dependencies;
+  const { db, router, settings, taxService } = dependencies;
 
   router.handle(checkoutSetupEndpoints.getCheckoutSetup, async ({ session }) => ({
     address: await findAddress(db, session.userId),
@@ -32,9 +35,12 @@ export function registerCheckoutSetup(
     cardFormUrl: settings.CARD_FORM_URL,
   }));
   router.handle(checkoutSetupEndpoints.saveAddress, async ({ session, body }) => {
+    const hasLimit = await hasActiveSpendingLimit(db, session.userId);
+    const taxRate = hasLimit ? await quoteTaxRate(taxService, body) : null;
     await db.transact(async (tx) => {
       await saveAddress(tx, session.userId, body);
       await fillMissingParcelAddresses(tx, session.userId, body);
+      if (taxRate !== null) await updateSpendingLimitTaxRates(tx, session.userId, taxRate);
     });
     return body;
   });

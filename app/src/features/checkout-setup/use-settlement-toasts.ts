@@ -20,6 +20,9 @@ export function useSettlementToasts(): void {
         color: 'green',
       });
     },
+    win_passed_over({ title, reason }) {
+      showToast({ title: `You weren't charged for ${title}`, detail: reason });
+    },
     payment_declined({ title, reason }) {
       device.playHaptic('warning');
       void invalidateEndpoints(queryClient, [checkoutSetupEndpoints.getCheckoutSetup]);

@@ -30,7 +30,7 @@ export function LotActionButton({ label, detail, color, onPress }: LotActionButt
         {label}
       </Text>
       {detail ? (
-        <Text variant="caption" {...textProps}>
+        <Text variant="caption" adjustsFontSizeToFit minimumFontScale={0.8} {...textProps}>
           {detail}
         </Text>
       ) : null}
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   button: {
     flex: 1,
     height: 56,
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS,

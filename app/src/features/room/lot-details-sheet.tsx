@@ -1,12 +1,9 @@
 import { formatCents } from '@lca/contract/money';
-import { showBuyingEndpoints } from '@lca/contract/show-buying';
 import type { Lot } from '@lca/contract/shows';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useApiPages } from '../../api/queries';
 import { useUser } from '../../api/runtime';
 import { Badge } from '../../ui/badge';
-import { BidHistoryList } from '../../ui/bid-history';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Photo } from '../../ui/photo';
@@ -14,6 +11,7 @@ import { PhotoViewerButton } from '../../ui/photo-viewer';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { LotBidForm } from './lot-bid-form';
+import { LotBidHistory } from './lot-bid-history';
 import { useShowWithLots } from './lot-list';
 import { describeLotStatus, describePreBid } from './lot-status';
 import { useLiveLot } from './room-store';
@@ -55,14 +53,6 @@ function LotOverview({ lot, guideValue }: Pick<LotDetailsProps, 'lot' | 'guideVa
       </Column>
     </Row>
   );
-}
-
-export function LotBidHistory({ lot: { id, version } }: { lot: Pick<Lot, 'id' | 'version'> }): ReactNode {
-  const query = useApiPages(showBuyingEndpoints.listLotBids, { params: { id }, query: {} });
-  const { refetch } = query;
-  // A declined winner's bids become void after the close.
-  useEffect(() => void refetch(), [refetch, version]);
-  return <BidHistoryList query={query} />;
 }
 
 function LotAction({

@@ -66,17 +66,21 @@ function LotSummary({
           <Thumbnail url={lot.photoUrl} name={lot.title} />
         </PhotoViewerButton>
         <Column grow>
-          <Text variant="caption" color="muted">{`Lot ${lot.order} of ${lotCount}`}</Text>
-          <Text variant="label" numberOfLines={2}>
-            {lot.title}
-          </Text>
-          {guideValue}
-        </Column>
-        <Column align="flex-end">
-          <Text variant="title" isNumeric>
-            {formatCents(lot.currentCents ?? lot.startCents)}
-          </Text>
-          <LotCountdown lot={lot} />
+          <Row gap={8} align="flex-end">
+            <Column grow>
+              <Text variant="caption" color="muted">{`Lot ${lot.order} of ${lotCount}`}</Text>
+              <Text variant="label" numberOfLines={2}>
+                {lot.title}
+              </Text>
+            </Column>
+            <Text variant="title" isNumeric>
+              {formatCents(lot.currentCents ?? lot.startCents)}
+            </Text>
+          </Row>
+          <Row gap={8} align="flex-start">
+            <Column grow>{guideValue}</Column>
+            <LotCountdown lot={lot} />
+          </Row>
         </Column>
       </Row>
       <LotProgressBar lot={lot} />

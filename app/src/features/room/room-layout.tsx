@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from '../../ui/layout';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { Heading } from '../../ui/text';
-import { colors, EDGE, useIsWide } from '../../ui/theme';
+import { colors, EDGE, TOUCH_TARGET, useIsWide } from '../../ui/theme';
 
-const FADE_HEIGHT = 48;
+const FADE_HEIGHT = 28;
 
 interface RoomLayoutProps {
   header: ReactNode;
@@ -81,9 +81,7 @@ function PhoneForeground(props: RoomLayoutProps): ReactNode {
       >
         <Row gap={4} align="stretch" style={styles.chat}>
           {chat}
-          <Column gap={8} justify="flex-end">
-            {shortcuts}
-          </Column>
+          <Column justify="flex-end">{shortcuts}</Column>
         </Row>
         {toolbar}
         {lotPanel}
@@ -130,5 +128,5 @@ const styles = StyleSheet.create({
   },
   overlay: { flex: 1, gap: 8, alignItems: 'flex-end', paddingHorizontal: EDGE, pointerEvents: 'box-none' },
   bottom: { flexShrink: 1, gap: 8, paddingHorizontal: EDGE },
-  chat: { height: 156, flexShrink: 1, overflow: 'hidden' },
+  chat: { height: 3 * TOUCH_TARGET, flexShrink: 1, overflow: 'hidden' },
 });

@@ -19,7 +19,7 @@ export function RoomShortcut(props: RoomShortcutProps): ReactNode {
   if (useIsWide()) return <Button isCompact variant="secondary" {...props} />;
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.shortcut}>
-      <Icon size={22} color={colors.text} />
+      <Icon size={20} color={colors.text} />
       <Text variant="badge" isNumeric maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
@@ -31,7 +31,6 @@ const styles = StyleSheet.create({
   shortcut: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
-    gap: 2,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -2,6 +2,7 @@ import { showEndpoints } from '@lca/contract/shows';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
+import MonitorUp from 'lucide-react-native/icons/monitor-up';
 import Pin from 'lucide-react-native/icons/pin';
 import Video from 'lucide-react-native/icons/video';
 import Zap from 'lucide-react-native/icons/zap';
@@ -23,8 +24,10 @@ import { EditShowSheet } from '../../features/shows/edit-show-sheet';
 import { RunningTotals } from '../../features/shows/running-totals';
 import { useCameraShowId } from '../../features/video/camera-role';
 import { CameraControls, CameraView } from '../../features/video/camera-view';
+import { EncoderSheet } from '../../features/video/encoder-sheet';
 import { Publisher } from '../../features/video/publisher';
 import { useCamera, type Camera } from '../../features/video/use-camera';
+import { VideoNotice } from '../../features/video/video-notice';
 import { Button } from '../../ui/button';
 import { HorizontalScroller } from '../../ui/chips';
 import { useConfirm } from '../../ui/confirm';
@@ -34,11 +37,12 @@ import { Sheet } from '../../ui/sheet';
 import { useIsWide } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
 import { ConsoleQuickLotSheet, SoldSheet } from './console-sheets';
+import { CurrentLotGuideValue } from './current-lot-guide-value';
 import { AddLotToShowSheet, HostLots } from './host-lots';
 import { ShowSummary } from './show-summary';
 import { ShowVideo } from './show-video';
 
-type SheetName = 'lots' | 'add-lot' | 'quick-lot' | 'sold' | 'edit-show' | 'giveaway' | 'pin';
+type SheetName = 'lots' | 'add-lot' | 'quick-lot' | 'sold' | 'edit-show' | 'giveaway' | 'pin' | 'encoder';
 
 function Broadcast({ camera }: { camera: Camera }): ReactNode {
   const { status, ingestUrl } = useRoomShow();
@@ -102,6 +106,14 @@ function ToolbarButtons({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** The picture that another device or an encoder is sending. */
+function RemoteVideo(): ReactNode {
+  const { status, isStreaming } = useRoomShow();
+  if (status === 'live' && !isStreaming)
+    return <VideoNotice message="Waiting for your other camera or OBS." />;
+  return <ShowVideo isMuted />;
+}
+
 function Console(): ReactNode {
   const show = useRoomShow();
   const isWide = useIsWide();
@@ -163,6 +175,13 @@ function Console(): ReactNode {
           label={isCamera ? 'Stop this camera' : 'Use this camera'}
           onPress={() => setCameraShowId(isCamera ? null : show.id)}
         />
+        <Button
+          isCompact
+          variant="secondary"
+          icon={MonitorUp}
+          label="Use OBS"
+          onPress={() => setSheet('encoder')}
+        />
       </ToolbarButtons>
     </Column>
   );
@@ -171,13 +190,13 @@ function Console(): ReactNode {
     <>
       <RoomLayout
         header={header}
-        video={isCamera ? <Broadcast camera={camera} /> : <ShowVideo isMuted />}
+        video={isCamera ? <Broadcast camera={camera} /> : <RemoteVideo />}
         overlay={<GiveawayOverlay showId={show.id} />}
         lots={<HostLots />}
         chat={<ChatFeed showId={show.id} pinnedMessage={show.pinnedMessage} />}
         toolbar={toolbar}
         lotPanel={
-          <LotPanel>
+          <LotPanel guideValue={<CurrentLotGuideValue />}>
             {isLive ? <LotControls onAddLot={() => setSheet('add-lot')} /> : <GoLiveButtons />}
             {isLive && isWide && <ShortcutLegend />}
           </LotPanel>
@@ -193,6 +212,7 @@ function Console(): ReactNode {
       {sheet === 'sold' && <SoldSheet onClose={closeSheet} />}
       {sheet === 'edit-show' && <EditShowSheet show={show} onClose={closeSheet} />}
       {sheet === 'giveaway' && <StartGiveawaySheet showId={show.id} onClose={closeSheet} />}
+      {sheet === 'encoder' && <EncoderSheet showId={show.id} onClose={closeSheet} />}
       {sheet === 'pin' && (
         <PinSheet showId={show.id} pinnedMessage={show.pinnedMessage} onClose={closeSheet} />
       )}

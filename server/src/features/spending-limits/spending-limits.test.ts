@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { checkoutSetupEndpoints } from '@lca/contract/checkout-setup';
 import { orderEndpoints } from '@lca/contract/orders';
 import { showBuyingEndpoints } from '@lca/contract/show-buying';
 import { showEndpoints } from '@lca/contract/shows';
-import { bidOnLot, signUpBuyer } from '@lca/dev/api-actions';
+import { bidOnLot, signUpBuyer, TAX_FREE_ADDRESS } from '@lca/dev/api-actions';
 import { buyListing, publishListing } from '@lca/dev/listing-actions';
 import { getBuyerState, setSpendingLimit } from '@lca/dev/show-buying-actions';
 import { TEST_CARDS } from '@lca/dev/stand-ins/gateway/test-cards';
 import { closeLot, openLiveLot } from '@lca/dev/testing/live-lot';
 import { setAuctionTimeLeft, startTestEnvironment } from '@lca/dev/testing/test-environment';
+import { sql } from 'kysely';
 import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { addSecondsToNow } from '../../platform/database/database';
+import { findSpendingLimitRefusal } from './enforcement';
 
 const environment = await startTestEnvironment();
-const { url, gateway } = environment;
+const { url, gateway, server } = environment;
 afterAll(environment.close);
 afterEach(() => vi.restoreAllMocks());
 
@@ -105,12 +109,25 @@ describe('a limit counts', () => {
     await buyListing(buyer, (await publishListing(host)).id);
     await expectHighestBid(buyer, lot, 1000);
   });
+
+  test('tax at an address that was saved after the limit', async () => {
+    const { buyer, lot } = await joinWithLimit(2603, { showInput: SHIPPING });
+    await buyer.call(checkoutSetupEndpoints.saveAddress, { body: { ...TAX_FREE_ADDRESS, ...TEXAS } });
+    await expectHighestBid(buyer, lot, 2000);
+  });
 });
 
 test('a win that reaches the limit exactly is charged', async () => {
   const { show, buyer, lot } = await joinWithLimit(2603, { showInput: SHIPPING, address: TEXAS });
   await winLot(buyer, lot, 2000);
   expect(await getBuyerState(buyer, show.id)).toMatchObject({ totalCents: 2603 });
+});
+
+test('a winner whose new address takes the cost over the limit is passed over', async () => {
+  const { buyer, lot } = await joinWithLimit(2000);
+  await bidOnLot(buyer, lot.id, 2000);
+  await buyer.call(checkoutSetupEndpoints.saveAddress, { body: { ...TAX_FREE_ADDRESS, ...TEXAS } });
+  expect(await closeLot(environment, lot)).toMatchObject({ winnerHandle: null });
 });
 
 test("one buyer's limit does not bind another", async () => {
@@ -155,6 +172,34 @@ test.each([
     });
   },
 );
+
+test('a bid waits for a fixed-price charge that has passed the limit, and then counts it', async () => {
+  const { host, show, buyer, lot } = await joinWithLimit(5000);
+  const sale = {
+    id: randomUUID(),
+    kind: 'spot',
+    status: 'charging',
+    sourceType: 'spot',
+    sourceId: randomUUID(),
+    showId: show.id,
+    buyerId: buyer.id,
+    sellerId: host.id,
+    title: 'Cubs',
+    itemCents: 3000,
+    firstItemShippingCents: 0,
+    furtherItemShippingCents: 0,
+    nextAttemptAt: addSecondsToNow(3600),
+  };
+  const blockedQueries = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  let bidOutcome;
+  await server.db.transact(async (tx) => {
+    expect(await findSpendingLimitRefusal(tx, sale, 3000)).toBeNull();
+    bidOutcome = bidOnLot(buyer, lot.id, 3000).catch((error) => error);
+    await expect.poll(async () => (await blockedQueries.execute(server.db)).rows).toHaveLength(1);
+    await tx.insertInto('sales').values(sale).execute();
+  });
+  expect(await bidOutcome).toMatchObject(OVER_LIMIT);
+});
 
 describe('changing a limit', () => {
   test('cannot take back a leading bid', async () => {

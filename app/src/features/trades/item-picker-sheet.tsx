@@ -92,7 +92,7 @@ export function ItemPickerSheet({
       <PagedList
         query={query}
         renderItem={renderItem}
-        estimatedItemSize={81}
+        estimatedItemSize={76}
         empty={<EmptyState icon={Layers} title={searchText ? 'No items match' : emptyTitle} />}
       />
     </Sheet>

@@ -7,8 +7,8 @@ import {
 import { formatCents } from '@lca/contract/money';
 import type { SharedItem } from '@lca/contract/sharing';
 import type { ReactNode } from 'react';
-import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../../ui/layout';
 import { Thumbnail } from '../../ui/photo';
 import { Text } from '../../ui/text';
 
@@ -34,9 +34,10 @@ function describeItem({ quantity = 1, reservedQuantity = 0, ...item }: ItemSumma
     .join('\n');
 }
 
-/** An item as other users see it, with the guide value of one copy. */
+/** An item as other users see it, with the value of one copy. The name is never cut: it may end in "reprint". */
 export function ItemSummary({ item, children }: ItemSummaryProps): ReactNode {
   const { estimate, quantity = 1 } = item;
+  const details = describeItem(item);
   const value = (
     <Column align="flex-end">
       {estimate && (
@@ -52,16 +53,20 @@ export function ItemSummary({ item, children }: ItemSummaryProps): ReactNode {
     </Column>
   );
   return (
-    <ListRow
-      leading={<Thumbnail url={item.card?.imageUrl ?? null} name={getItemIdentity(item).name} />}
-      title={formatItemName(item)}
-      subtitle={describeItem(item)}
-      trailing={
-        <>
-          {value}
-          {children}
-        </>
-      }
-    />
+    <Row gap={12} style={styles.row}>
+      <Thumbnail url={item.card?.imageUrl ?? null} name={getItemIdentity(item).name} />
+      <Column grow>
+        <Text variant="label">{formatItemName(item)}</Text>
+        {details ? (
+          <Text variant="caption" color="muted">
+            {details}
+          </Text>
+        ) : null}
+      </Column>
+      {value}
+      {children}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: 8 } });

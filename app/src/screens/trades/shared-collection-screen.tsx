@@ -62,7 +62,7 @@ export function SharedCollectionScreen({ route }: StaticScreenProps<{ slug: stri
         query={items}
         header={header}
         renderItem={(item) => <ItemSummary item={item} />}
-        estimatedItemSize={81}
+        estimatedItemSize={76}
         empty={
           <EmptyState icon={Layers} title={searchText ? 'No items match' : 'This collection is empty'} />
         }

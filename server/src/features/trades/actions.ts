@@ -11,7 +11,6 @@ import {
 } from '../collection';
 import { assertHasAddress } from './propose';
 import { getPartnerId, getViewer, matchParticipant, type TradeRow } from './queries';
-import { withdrawUnavailableOffers } from './unavailable-offers';
 import { announceTradeUpdate, type TradeUpdate } from './updates';
 
 /** A locked trade, and the side that acts on it. */
@@ -46,9 +45,6 @@ async function acceptOffer(tx: Transaction, offer: LockedTrade): Promise<TradeUp
   if (!isReserved)
     throw createConflictError('item_unavailable', 'An item in this offer is no longer available.');
   await updateTrade(tx, offer.id, { status: 'accepted' });
-
-  // Other offers may need the copies that were just reserved.
-  for (const userId of [offer.fromId, offer.toId]) await withdrawUnavailableOffers(tx, userId);
   return 'accepted';
 }
 

@@ -29,15 +29,15 @@ end)::trade_withdrawal_reason`;
 
 /** Withdraws the pending offers that can no longer be accepted: those of `userId`, or everyone's without it. */
 export async function withdrawUnavailableOffers(tx: Transaction, userId?: string): Promise<void> {
-  // A locked offer is being answered or withdrawn by another transaction.
+  // Locks in id order, so that the sweep and a request cannot deadlock.
   let query = tx
     .selectFrom('tradeOffers')
     .selectAll()
     .select(WITHDRAWAL_REASON.as('reason'))
     .where('status', '=', 'pending')
     .where(WITHDRAWAL_REASON, 'is not', null)
-    .forUpdate()
-    .skipLocked();
+    .orderBy('id')
+    .forUpdate();
   if (userId) query = query.where(matchParticipant(userId));
 
   for (const offer of await query.execute()) {

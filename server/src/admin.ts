@@ -1,4 +1,5 @@
 import { program } from 'commander';
+import { checkGatewayCommand } from './commands/check-gateway';
 import { exportPayoutsCommand } from './commands/export-payouts';
 import { importMarketCommand } from './commands/import-market';
 import { promoteCommand } from './commands/promote';
@@ -10,5 +11,6 @@ program
 program.addCommand(promoteCommand);
 program.addCommand(exportPayoutsCommand);
 program.addCommand(importMarketCommand);
+program.addCommand(checkGatewayCommand);
 
 await runEntryPoint(() => program.parseAsync());

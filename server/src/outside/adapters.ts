@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import * as z from 'zod';
@@ -14,9 +15,11 @@ interface Adapters {
 }
 
 export const adapterSettingsSchema = z.object({
-  ADAPTERS_MODULE: z.string(
-    'must name the module that exports your `gateway` and `notifier`; the server includes no payment processor or push service',
-  ),
+  ADAPTERS_MODULE: z
+    .string(
+      'must name the module that exports your `gateway` and `notifier`; the server includes no payment processor or push service',
+    )
+    .refine(existsSync, 'names a file that does not exist'),
 });
 
 const methodSchema = z.custom((value) => typeof value === 'function');

@@ -18,13 +18,24 @@ export const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
   .transform((url) => url.replace(/\/$/, ''));
 
+const addressOrRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+/** A `/0` range would let any client choose its own address, and so evade the rate limits. */
+function isProxyList(list: string): boolean {
+  const entries = list.split(',').map((entry) => entry.trim());
+  return entries.every((entry) => addressOrRangeSchema.safeParse(entry).success && !entry.endsWith('/0'));
+}
+
 export const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
   PUBLIC_URL: httpUrlSchema,
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(isProxyList, "must list your proxies' IP addresses or CIDR ranges, separated by commas")
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(16),
@@ -52,6 +63,7 @@ export function parseSettings<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const result = schema.safeParse(
     Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== '')),
+    { error: (issue) => (issue.input === undefined ? 'must be set' : undefined) },
   );
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);

@@ -3,11 +3,11 @@ import type { Parcel, ParcelOrder } from '@lca/contract/parcels';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { CopyableText } from '../../ui/copyable-text';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { colors, TOUCH_TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { CopyableText } from './copyable-text';
 
 function OrderLabel({ order }: { order: ParcelOrder }): ReactNode {
   return (

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Button } from '../../ui/button';
 import { formatCount } from '../../ui/format';
+import { CopyableText } from '../../ui/copyable-text';
 import { Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { CopyableText } from './copyable-text';
 
 export function ShipmentPanel({ order }: { order: OrderDetail }): ReactNode {
   const { address, carrier, tracking, parcel } = order;

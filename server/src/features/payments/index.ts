@@ -1,4 +1,5 @@
 export { createCharge, resolveAttempt, type PaymentDependencies } from './attempts';
+export { checkGatewayConformance } from './conformance';
 export {
   findPaymentMethod,
   markCardDeclined,

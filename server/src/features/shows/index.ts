@@ -4,3 +4,4 @@ export { describeLotForSale } from './lots';
 export { registerShows } from './register';
 export { getShowRow, lockHostedShow, type ShowRow } from './show-state';
 export { anonymizeShows, endHostedShows } from './host-records';
+export { getHostShow } from './show-queries';

@@ -113,8 +113,11 @@ export type Show = z.infer<typeof showSchema>;
 export type ShowEvent =
   | { type: 'show_updated'; show: ShowState }
   | { type: 'lot_open'; lotId: string; endsAt: string | null; lot: Lot }
-  /** `versions` holds the committed version of the show and of its current lots, by id. */
-  | { type: 'heartbeat'; viewerCount: number; versions: Record<string, number> };
+  /**
+   * `versions` holds the committed version of the show and of its current lots, by id. `otherLotVersionSum` adds up
+   * the versions of all its other lots.
+   */
+  | { type: 'heartbeat'; viewerCount: number; versions: Record<string, number>; otherLotVersionSum: number };
 
 const showListQuerySchema = pageQuerySchema.extend({
   status: showStateSchema.shape.status.default('live'),

@@ -1,28 +1,44 @@
 import { formatCents } from '@lca/contract/money';
-import { showEndpoints, type Lot, type Show } from '@lca/contract/shows';
+import { showEndpoints, type Lot, type Show, type ShowEvent } from '@lca/contract/shows';
 import { LegendList } from '@legendapp/list/react-native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import List from 'lucide-react-native/icons/list';
 import { useEffect, type ReactNode } from 'react';
-import { useApiQuery } from '../../api/queries';
+import { getQueryKey, useApiQuery } from '../../api/queries';
+import { useRuntime } from '../../api/runtime';
+import { useChannel } from '../../api/use-channel';
 import { ListRow } from '../../ui/list-row';
 import { Thumbnail } from '../../ui/photo';
 import { EmptyState, QueryPlaceholder } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { EDGE } from '../../ui/theme';
+import { isLotListBehind } from './lot-list-state';
 import { describeLotStatus, describePreBid } from './lot-status';
-import { useLiveLot, useRoom, useRoomShow } from './room-store';
+import { HEARTBEAT_GRACE_MS, useLiveLot, useRoom, useRoomShow, useRoomStore } from './room-store';
 import { useOwnBid } from './use-buyer-state';
 
 /** The show with all its lots. Every change to the queue raises the show's version, which refetches it. */
 export function useShowWithLots(): UseQueryResult<Show> {
   const { id, version } = useRoomShow();
-  const query = useApiQuery(showEndpoints.getShow, { params: { id }, query: { lots: 'all' } });
+  const { queryClient } = useRuntime();
+  const store = useRoomStore();
+  const input = { params: { id }, query: { lots: 'all' } } as const;
+  const query = useApiQuery(showEndpoints.getShow, input);
   const { refetch } = query;
   const loadedVersion = query.data?.version ?? version;
   useEffect(() => {
     if (loadedVersion < version) void refetch({ cancelRefetch: false });
   }, [loadedVersion, version, refetch]);
+
+  useChannel<ShowEvent>(`show:${id}`, {
+    heartbeat(event) {
+      setTimeout(() => {
+        const show = queryClient.getQueryData<Show>(getQueryKey(showEndpoints.getShow, input));
+        if (show && isLotListBehind(show, store.getState().auctions, event))
+          void refetch({ cancelRefetch: false });
+      }, HEARTBEAT_GRACE_MS);
+    },
+  });
   return query;
 }
 

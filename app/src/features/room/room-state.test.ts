@@ -46,3 +46,8 @@ test.each([
 ])('with the heartbeat %j, the room is behind: %s', (versions, expected) => {
   expect(isRoomBehind(reduceAll(ACTIONS), versions)).toBe(expected);
 });
+
+test("a room that has a lot's latest bid but missed its opening is behind", () => {
+  const state = reduceAll(ACTIONS.filter((action) => action.type !== 'lot_open'));
+  expect(isRoomBehind(state, { show: 3, 'lot-2': 4 })).toBe(true);
+});

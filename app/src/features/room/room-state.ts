@@ -8,6 +8,8 @@ export interface RoomState {
   viewerCount: number;
   /** The most recently opened lot. `auctions` holds its latest auction state. */
   lot: Lot | null;
+  /** The lots that have arrived whole. A bid can arrive for a lot whose `lot_open` was lost. */
+  openedLotIds: ReadonlySet<string>;
   auctions: Record<string, AuctionState>;
 }
 
@@ -22,6 +24,7 @@ export const INITIAL_ROOM_STATE: RoomState = {
   details: null,
   viewerCount: 0,
   lot: null,
+  openedLotIds: new Set(),
   auctions: {},
 };
 
@@ -36,7 +39,9 @@ function applyAuction(state: RoomState, lotId: string, auction: AuctionState): R
 }
 
 function applyOpenedLot(state: RoomState, lot: Lot): RoomState {
-  return applyAuction(lot.order > (state.lot?.order ?? 0) ? { ...state, lot } : state, lot.id, lot);
+  const latestLot = lot.order > (state.lot?.order ?? 0) ? lot : state.lot;
+  const openedLotIds = new Set(state.openedLotIds).add(lot.id);
+  return applyAuction({ ...state, lot: latestLot, openedLotIds }, lot.id, lot);
 }
 
 /** A leading bid's receipt can arrive before its event, and says the same. */
@@ -82,8 +87,13 @@ export function selectCurrentLot({ lot, auctions }: RoomState): Lot | null {
 }
 
 /** True when a heartbeat's `versions` name a change that this room has not received. */
-export function isRoomBehind({ show, auctions }: RoomState, versions: Record<string, number>): boolean {
-  return Object.entries(versions).some(
-    ([id, version]) => version > ((id === show?.id ? show : auctions[id])?.version ?? 0),
+export function isRoomBehind(
+  { show, openedLotIds, auctions }: RoomState,
+  versions: Record<string, number>,
+): boolean {
+  return Object.entries(versions).some(([id, version]) =>
+    id === show?.id
+      ? version > show.version
+      : !openedLotIds.has(id) || version > (auctions[id]?.version ?? 0),
   );
 }

@@ -8,6 +8,7 @@ import { useRuntime } from '../../api/runtime';
 import { useChannel } from '../../api/use-channel';
 import { Screen } from '../../ui/screen';
 import { QueryPlaceholder, Skeleton } from '../../ui/states';
+import { mergeLiveLot } from './lot-list-state';
 import {
   INITIAL_ROOM_STATE,
   isRoomBehind,
@@ -18,7 +19,7 @@ import {
 } from './room-state';
 
 /** An event may still be in transit when a heartbeat already names its version. */
-const HEARTBEAT_GRACE_MS = 750;
+export const HEARTBEAT_GRACE_MS = 750;
 
 type RoomStore = StoreApi<RoomState> & { dispatch: (action: RoomAction) => void };
 
@@ -101,5 +102,5 @@ export function useCurrentLot(): Lot | null {
 /** `fetchedLot` with whatever the room has received about it since. */
 export function useLiveLot(fetchedLot: Lot): Lot {
   const auction = useRoom((state) => state.auctions[fetchedLot.id]);
-  return auction && auction.version > fetchedLot.version ? { ...fetchedLot, ...auction } : fetchedLot;
+  return mergeLiveLot(fetchedLot, auction);
 }

@@ -59,13 +59,25 @@ async function reportPresence(db: Database, sockets: SocketHub, processId: strin
 
 /** The versions come from the database, so a viewer detects any event that was lost on the way. */
 async function sendHeartbeats(db: Database, sockets: SocketHub, showIds: string[]): Promise<void> {
+  const currentLotIds = selectCurrentLotIds(sql.ref('shows.id'), sql.ref('shows.currentLotId'));
   const lotVersions = sql<Record<string, number> | null>`(
     select json_object_agg(lot.id, lot.version) from auctions lot
-    where lot.id in ${selectCurrentLotIds(sql.ref('shows.id'), sql.ref('shows.currentLotId'))}
+    where lot.id in ${currentLotIds}
+  )`;
+  // `not in` would match no lot while `currentLotId` is null.
+  const otherLotVersionSum = sql<number>`(
+    select coalesce(sum(lot.version), 0) from auctions lot
+    where lot.show_id = shows.id and (lot.id in ${currentLotIds}) is not true
   )`;
   const shows = await db
     .selectFrom('shows')
-    .select(['id', 'version', VIEWER_COUNT.as('viewerCount'), lotVersions.as('lotVersions')])
+    .select([
+      'id',
+      'version',
+      VIEWER_COUNT.as('viewerCount'),
+      lotVersions.as('lotVersions'),
+      otherLotVersionSum.as('otherLotVersionSum'),
+    ])
     .where('id', '=', sql<string>`any(${showIds})`)
     .execute();
   for (const show of shows) {
@@ -73,6 +85,7 @@ async function sendHeartbeats(db: Database, sockets: SocketHub, showIds: string[
       type: 'heartbeat',
       viewerCount: show.viewerCount,
       versions: { [show.id]: show.version, ...show.lotVersions },
+      otherLotVersionSum: show.otherLotVersionSum,
     };
     sockets.deliverLocally(`show:${show.id}`, event);
   }

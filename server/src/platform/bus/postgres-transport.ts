@@ -18,6 +18,7 @@ export function createPostgresTransport(databaseUrl: string, logger: Logger): Bu
       connectionString: databaseUrl,
       connectionTimeoutMillis: 10_000,
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
       options: '-c synchronous_commit=off',
     });
     client.on('error', logFailure);

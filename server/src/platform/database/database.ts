@@ -40,6 +40,9 @@ function createDialect({ url, poolSize, logger }: DatabaseOptions): PostgresDial
     max: poolSize,
     connectionTimeoutMillis: 2000,
     idleTimeoutMillis: 60_000,
+    // Without probes, a query whose server vanished without a reset never returns, and its sweep never runs again.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     statement_timeout: 15_000,
     idle_in_transaction_session_timeout: 30_000,
     // JIT compilation costs more than these short queries take, and the default page cost assumes spinning disks.

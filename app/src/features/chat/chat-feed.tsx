@@ -1,21 +1,15 @@
 import type { ChatMessage } from '@lca/contract/chat';
-import { canModerate } from '@lca/contract/show-roles';
 import { LegendList } from '@legendapp/list/react-native';
 import Pin from 'lucide-react-native/icons/pin';
-import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Avatar } from '../../ui/photo';
-import { ReportButton } from '../../ui/report-button';
 import { Text } from '../../ui/text';
 import { colors, RADIUS, TOUCH_TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { MembersSheet } from './members-sheet';
 import { MessageSheet } from './message-sheet';
 import { useChatMessages } from './use-chat-messages';
-import { useShowRole } from './use-show-role';
 
 function MessageRow({
   message,
@@ -43,33 +37,22 @@ export function ChatFeed({
   pinnedMessage: string | null;
 }): ReactNode {
   const messages = useChatMessages(showId);
-  const role = useShowRole(showId);
   const [selectedMessage, setSelectedMessage] = useState<ChatMessage | null>(null);
-  const [areMembersOpen, setAreMembersOpen] = useState(false);
   return (
     <Column grow gap={4} role="region" aria-label="Chat">
-      <Row grow align="stretch">
-        <LegendList
-          data={messages}
-          keyExtractor={(message) => message.id}
-          renderItem={({ item }) => <MessageRow message={item} onSelect={setSelectedMessage} />}
-          recycleItems
-          estimatedItemSize={TOUCH_TARGET}
-          alignItemsAtEnd
-          initialScrollAtEnd
-          maintainScrollAtEnd
-          maintainScrollAtEndThreshold={0.5}
-          showsVerticalScrollIndicator={false}
-          style={styles.list}
-        />
-        <Column justify="flex-end">
-          {canModerate(role, 'viewer') ? (
-            <IconButton icon={Shield} label="Moderate this show" onPress={() => setAreMembersOpen(true)} />
-          ) : (
-            <ReportButton targetType="show" targetId={showId} />
-          )}
-        </Column>
-      </Row>
+      <LegendList
+        data={messages}
+        keyExtractor={(message) => message.id}
+        renderItem={({ item }) => <MessageRow message={item} onSelect={setSelectedMessage} />}
+        recycleItems
+        estimatedItemSize={TOUCH_TARGET}
+        alignItemsAtEnd
+        initialScrollAtEnd
+        maintainScrollAtEnd
+        maintainScrollAtEndThreshold={0.5}
+        showsVerticalScrollIndicator={false}
+        style={styles.list}
+      />
       {pinnedMessage ? (
         <Row gap={8} padding={8} style={styles.pinned}>
           <Pin size={16} color={colors.gold} />
@@ -81,7 +64,6 @@ export function ChatFeed({
       {selectedMessage && (
         <MessageSheet showId={showId} message={selectedMessage} onClose={() => setSelectedMessage(null)} />
       )}
-      {areMembersOpen && <MembersSheet showId={showId} onClose={() => setAreMembersOpen(false)} />}
     </Column>
   );
 }

@@ -12,13 +12,13 @@ import { Text } from '../../ui/text';
 import { Input } from '../../ui/text-field';
 import { colors, TOUCH_TARGET } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
+import { ShowSafetyButton } from './show-safety-button';
 import { useShowRole } from './use-show-role';
 
-export function ChatInput({ showId }: { showId: string }): ReactNode {
+function MessageField({ showId }: { showId: string }): ReactNode {
   const navigation = useNavigation();
   const user = useUser();
   const isOnline = useIsOnline();
-  const role = useShowRole(showId);
   const [text, setText] = useState('');
   const sendMessage = useApiMutation(chatEndpoints.sendMessage, {
     // Text typed while the message was in flight is kept.
@@ -33,12 +33,6 @@ export function ChatInput({ showId }: { showId: string }): ReactNode {
     else navigation.navigate('SignIn');
   }
 
-  if (role === 'muted')
-    return (
-      <Text grow color="muted">
-        {"You're muted in this show. You can still bid."}
-      </Text>
-    );
   return (
     <Row grow>
       <Input
@@ -54,6 +48,22 @@ export function ChatInput({ showId }: { showId: string }): ReactNode {
       {text !== '' && (
         <IconButton icon={SendHorizontal} label="Send" disabled={!canSend} onPress={submitMessage} />
       )}
+    </Row>
+  );
+}
+
+export function ChatInput({ showId }: { showId: string }): ReactNode {
+  const isMuted = useShowRole(showId) === 'muted';
+  return (
+    <Row grow>
+      {isMuted ? (
+        <Text grow color="muted">
+          {"You're muted. You can still bid."}
+        </Text>
+      ) : (
+        <MessageField showId={showId} />
+      )}
+      <ShowSafetyButton showId={showId} />
     </Row>
   );
 }

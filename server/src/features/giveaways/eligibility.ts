@@ -2,6 +2,7 @@ import type { ApiError } from '@lca/contract/errors';
 import { sql } from 'kysely';
 import type { Queryable } from '../../platform/database/database';
 import { createConflictError, createForbiddenError } from '../../platform/http/errors';
+import { REMOVED_FROM_SHOW } from '../moderation';
 import type { GiveawayRow } from './giveaway-queries';
 
 const ENTRIES_CLOSED = createConflictError('giveaway_ended', 'Entries for this giveaway have closed.');
@@ -21,6 +22,16 @@ async function loadBlockedIds(db: Queryable, hostId: string, userIds: string[]):
     .where('blockedId', '=', sql<string>`any(${userIds})`)
     .execute();
   return new Set(blocks.map(({ blockedId }) => blockedId));
+}
+
+async function loadRemovedIds(db: Queryable, showId: string): Promise<Set<string>> {
+  const removals = await db
+    .selectFrom('showRoles')
+    .select('userId')
+    .where('showId', '=', showId)
+    .where('role', '=', 'removed')
+    .execute();
+  return new Set(removals.map(({ userId }) => userId));
 }
 
 async function loadFollowerIds(db: Queryable, hostId: string, userIds: string[]): Promise<Set<string>> {
@@ -53,11 +64,13 @@ export async function loadEntrantCheck(
 ): Promise<(userId: string) => ApiError | null> {
   if (status !== 'open') return () => ENTRIES_CLOSED;
   const blockedIds = await loadBlockedIds(db, hostId, userIds);
+  const removedIds = await loadRemovedIds(db, showId);
   const followerIds = eligibility === 'followers' ? await loadFollowerIds(db, hostId, userIds) : null;
   const buyerIds = eligibility === 'buyers' ? await loadBuyerIds(db, showId, userIds) : null;
   return (userId) => {
     if (userId === hostId) return OWN_GIVEAWAY;
     if (blockedIds.has(userId)) return BLOCKED_BY_HOST;
+    if (removedIds.has(userId)) return REMOVED_FROM_SHOW;
     if (followerIds && !followerIds.has(userId)) return FOLLOWERS_ONLY;
     if (buyerIds && !buyerIds.has(userId)) return BUYERS_ONLY;
     return null;

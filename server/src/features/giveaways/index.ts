@@ -1,2 +1,3 @@
 export { drawOpenGiveaway } from './lifecycle';
 export { registerGiveaways } from './register';
+export { anonymizeGiveaways } from './user-records';

@@ -4,6 +4,7 @@ import type { Giveaway, GiveawayEvent, GiveawayInput } from '@lca/contract/givea
 import { NOW, type Transaction } from '../../platform/database/database';
 import { createConflictError, createForbiddenError } from '../../platform/http/errors';
 import { findAddress } from '../accounts';
+import { isRemovedFromShow } from '../moderation';
 import { createOrder, type OnOrderStatusChanged, type OrderRow } from '../orders';
 import { lockHostedShow } from '../shows';
 import { lockGiveaway, toGiveaway, WINNER_HANDLE, type GiveawayRow } from './giveaway-queries';
@@ -39,17 +40,21 @@ export async function openGiveaway(
   return event.giveaway;
 }
 
-/** Returns the final list. Suspended and deleted accounts are removed from it, as they cannot receive a prize. */
+/** Returns the final list. Suspended and deleted accounts, and viewers removed from the show, are left off it. */
 async function freezeEntries(
   tx: Transaction,
-  giveawayId: string,
+  { id: giveawayId, showId }: GiveawayRow,
 ): Promise<(DrawEntry & { userId: string })[]> {
   await tx
     .deleteFrom('giveawayEntries')
     .using('users')
     .whereRef('users.id', '=', 'giveawayEntries.userId')
     .where('giveawayId', '=', giveawayId)
-    .where((eb) => eb('suspendedAt', 'is not', null).or('deletedAt', 'is not', null))
+    .where((eb) =>
+      eb('suspendedAt', 'is not', null)
+        .or('deletedAt', 'is not', null)
+        .or(isRemovedFromShow(showId, 'users.id')),
+    )
     .execute();
   return tx
     .selectFrom('giveawayEntries')
@@ -85,7 +90,7 @@ export async function drawGiveaway(
   if (giveaway.hostId !== userId) throw createForbiddenError('Only the host can draw the winner.');
   if (giveaway.status !== 'open') return;
 
-  const entries = await freezeEntries(tx, giveawayId);
+  const entries = await freezeEntries(tx, giveaway);
   const [winningEntryId] = drawOrder(giveaway.seed, entries);
   const winnerId = entries.find(({ id }) => id === winningEntryId)?.userId;
   const row = await tx

@@ -5,3 +5,4 @@ export { registerOrders } from './register';
 export * from './sales';
 export { exportPayoutsCsv } from './statement-csv';
 export { refundOrder } from './transitions';
+export { anonymizeOrders } from './user-records';

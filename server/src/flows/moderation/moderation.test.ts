@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { listingEndpoints } from '@lca/contract/listings';
 import { moderationEndpoints } from '@lca/contract/moderation';
 import { formatOrderNumber } from '@lca/contract/orders';
+import { showEndpoints } from '@lca/contract/shows';
 import { socialEndpoints } from '@lca/contract/social';
 import { bidOnLot, signUp, signUpBuyer, startShow } from '@lca/dev/api-actions';
 import { bidOnListing, buildAuctionTerms, buyListing, publishListing } from '@lca/dev/listing-actions';
@@ -190,6 +191,15 @@ describe('a user whom the seller has blocked', () => {
 describe('the word filter', () => {
   test('refuses a handle', async () => {
     await expect(signUp(url, 'sh1t_cards')).rejects.toHaveProperty('body.fields.handle');
+  });
+
+  test('refuses a pinned message', async () => {
+    const { host, show } = await openLiveLot(environment);
+    const pin = host.call(showEndpoints.pinMessage, {
+      params: { id: show.id },
+      body: { text: 'no bullshit' },
+    });
+    await expect(pin).rejects.toHaveProperty('body.fields.text');
   });
 
   test('refuses a chat message', async () => {

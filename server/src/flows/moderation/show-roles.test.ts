@@ -1,6 +1,7 @@
 import { chatEndpoints } from '@lca/contract/chat';
 import { showRoleEndpoints } from '@lca/contract/show-roles';
 import { bidOnLot, signUp, signUpBuyer } from '@lca/dev/api-actions';
+import { drawGiveaway, enterGiveaway, openGiveaway } from '@lca/dev/giveaway-actions';
 import { connectSocket } from '@lca/dev/socket-client';
 import { closeLot, openLiveLot } from '@lca/dev/testing/live-lot';
 import { assignShowRole, sendChatMessage } from '@lca/dev/testing/moderation';
@@ -100,6 +101,34 @@ describe('a removed viewer', () => {
     await expect(bidOnLot(viewer, lot.id, 100)).rejects.toMatchObject(REMOVED);
     await assignShowRole(host, show.id, viewer, 'viewer');
     expect(await bidOnLot(viewer, lot.id, 100)).toMatchObject({ isLeading: true });
+  });
+
+  test('cannot enter a giveaway', async () => {
+    const { host, show, viewer } = await joinShow('removed');
+    const giveaway = await openGiveaway(host, show.id);
+    await expect(enterGiveaway(viewer, giveaway.id)).rejects.toMatchObject(REMOVED);
+  });
+
+  test('loses an earlier giveaway entry', async () => {
+    const { host, show, viewer } = await joinShow('viewer');
+    const giveaway = await openGiveaway(host, show.id);
+    await enterGiveaway(viewer, giveaway.id);
+    await assignShowRole(host, show.id, viewer, 'removed');
+    expect(await drawGiveaway(host, giveaway.id)).toMatchObject({ status: 'closed' });
+  });
+
+  test('is the only one refused when several viewers subscribe at once', async () => {
+    const { host, show, viewer } = await joinShow('removed');
+    const otherViewer = await signUp(url);
+    const sockets = await Promise.all(
+      [host, otherViewer, viewer, otherViewer].map((account) => watchShow(account, show)),
+    );
+    expect(sockets.map(({ events }) => events[0].type)).toEqual([
+      'subscribed',
+      'subscribed',
+      'refused',
+      'subscribed',
+    ]);
   });
 
   test('can bid in another show', async () => {

@@ -1,5 +1,6 @@
 import { socialEndpoints } from '@lca/contract/social';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -69,6 +70,7 @@ export function ProfileScreen(): ReactNode {
         />
         <ListRow icon={Gavel} title="My bids" onPress={() => navigation.navigate('MyBids')} />
         <ListRow icon={Heart} title="Watch list" onPress={() => navigation.navigate('WatchList')} />
+        <ListRow icon={ArrowLeftRight} title="Trades" onPress={() => navigation.navigate('Trades')} />
         <VipStatusRow />
         <ListRow
           icon={CreditCard}

@@ -92,6 +92,14 @@ export function createAuctionSaleHandler(hooks: AuctionSaleHooks): SaleHandler {
         });
         await hooks.onWinDeclined(tx, sale, message);
       }
+      if (code === 'not_allowed') {
+        publishToBuyer(tx, sale, {
+          type: 'win_passed_over',
+          auctionId: sale.sourceId,
+          title: sale.title,
+          reason: message,
+        });
+      }
       const settling = await lockAuctionOfSale(tx, sale);
       const auction =
         code === 'expired'

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useRuntime } from '../api/runtime';
 import { NotFoundScreen } from '../screens/not-found-screen';
+import { ScreenErrorBoundary } from '../ui/error-boundary';
 import { colors } from '../ui/theme';
 import { accountRoutes } from './routes/accounts';
 import { orderRoutes } from './routes/orders';
@@ -21,6 +22,7 @@ const RootStack = createNativeStackNavigator({
   // A screen opened from a link has the tabs beneath it, so Back stays in the app.
   initialRouteName: 'Tabs',
   screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>,
   screens: {
     Tabs,
     ...accountRoutes,

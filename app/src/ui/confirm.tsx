@@ -1,4 +1,5 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useId, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { Button } from './button';
 import { Column, Panel, Row } from './layout';
@@ -15,6 +16,15 @@ interface Confirmation {
 }
 
 const ConfirmContext = createContext<((confirmation: Confirmation) => void) | null>(null);
+
+interface DialogHosts {
+  dialog: ReactNode;
+  topmostHostId?: string;
+  /** Returns a function that removes the host. */
+  addHost?: (hostId: string) => () => void;
+}
+
+const DialogHostsContext = createContext<DialogHosts>({ dialog: null });
 
 /** Asks before something that cannot be undone. */
 export function useConfirm(): (confirmation: Confirmation) => void {
@@ -37,7 +47,13 @@ function ConfirmDialog({
     onConfirm();
   }
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <Column grow align="center" justify="center" padding={24} style={styles.backdrop}>
         <Panel padding={20} gap={16} style={styles.dialog}>
           <Heading>{title}</Heading>
@@ -57,13 +73,29 @@ function ConfirmDialog({
   );
 }
 
-/** iOS presents a modal only from the topmost one, so each sheet has its own provider. */
+/** iOS presents a modal only from the topmost one, so the dialog renders in the screen or sheet that opened last. */
+export function ConfirmHost(): ReactNode {
+  const hostId = useId();
+  const { dialog, topmostHostId, addHost } = useContext(DialogHostsContext);
+  useFocusEffect(useCallback(() => addHost?.(hostId), [addHost, hostId]));
+  return hostId === topmostHostId ? dialog : null;
+}
+
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const [hostIds, setHostIds] = useState<string[]>([]);
+  const addHost = useCallback((hostId: string) => {
+    setHostIds((current) => [...current, hostId]);
+    return () => setHostIds((current) => current.filter((id) => id !== hostId));
+  }, []);
+
+  const dialog = confirmation && <ConfirmDialog {...confirmation} onClose={() => setConfirmation(null)} />;
   return (
     <ConfirmContext value={setConfirmation}>
-      {children}
-      {confirmation && <ConfirmDialog {...confirmation} onClose={() => setConfirmation(null)} />}
+      <DialogHostsContext value={{ dialog, topmostHostId: hostIds.at(-1), addHost }}>
+        {children}
+      </DialogHostsContext>
+      {hostIds.length === 0 && dialog}
     </ConfirmContext>
   );
 }

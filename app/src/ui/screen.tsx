@@ -4,6 +4,7 @@ import { useCallback, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { ConfirmHost } from './confirm';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
@@ -56,7 +57,12 @@ export function Screen({
     paddingBottom: isTab ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-frame.paddingBottom}
+      style={styles.page}
+    >
+      <ConfirmHost />
       <View role="main" style={[styles.frame, frame]}>
         <OfflineBanner />
         <Row style={[styles.header, isTab && styles.tabHeader]}>

@@ -1,14 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { ConfirmProvider } from './confirm';
+import { ConfirmHost } from './confirm';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
 import { colors, EDGE, useIsWide } from './theme';
 import { ToastHost } from './toast';
+
+/** iOS ignores a request to present or dismiss a modal while another animates, as when one sheet leads to the next. */
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
 
 interface SheetProps {
   title: string;
@@ -27,6 +30,7 @@ export function SheetScreen({ title, onClose, footer, holdsList, children }: She
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.backdrop, isWide && styles.wideBackdrop, { paddingTop: insets.top + 48 }]}
     >
       <View
@@ -49,20 +53,19 @@ export function SheetScreen({ title, onClose, footer, holdsList, children }: She
           <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
         </Row>
         <OfflineBanner />
-        <ConfirmProvider>
-          {holdsList ? (
-            <Column grow>{children}</Column>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-          {footer && (
-            <Column gap={8} padding={16}>
-              {footer}
-            </Column>
-          )}
-        </ConfirmProvider>
+        <ConfirmHost />
+        {holdsList ? (
+          <Column grow>{children}</Column>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <Column gap={8} padding={16}>
+            {footer}
+          </Column>
+        )}
       </View>
       <ToastHost />
     </KeyboardAvoidingView>
@@ -76,7 +79,7 @@ export function Sheet(props: SheetProps): ReactNode {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       aria-label={props.title}
       onRequestClose={props.onClose}
     >

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Column } from './layout';
 import { ErrorText, Text } from './text';
 import { colors, fonts, RADIUS } from './theme';
@@ -35,6 +35,12 @@ export function Field({
   );
 }
 
+/** Amounts are typed with a period, which iOS's decimal keypad lacks in a region that writes a decimal comma. */
+const DECIMAL_KEYPAD_PROPS: TextInputProps =
+  Platform.OS === 'ios' && !(0.5).toLocaleString().includes('.')
+    ? { inputMode: undefined, keyboardType: 'numbers-and-punctuation' }
+    : {};
+
 /** The bare input. Give it an `aria-label`. */
 export function Input({ style, onBlur, ...props }: TextInputProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
@@ -43,6 +49,7 @@ export function Input({ style, onBlur, ...props }: TextInputProps): ReactNode {
       placeholderTextColor={colors.muted}
       keyboardAppearance="dark"
       {...props}
+      {...(props.inputMode === 'decimal' && DECIMAL_KEYPAD_PROPS)}
       onFocus={() => setIsFocused(true)}
       onBlur={(event) => {
         setIsFocused(false);
@@ -53,7 +60,7 @@ export function Input({ style, onBlur, ...props }: TextInputProps): ReactNode {
   );
 }
 
-export type TextFieldProps = FieldProps & TextInputProps;
+export type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
 
 export function TextField({ label, hint, error, grow, style, ...inputProps }: TextFieldProps): ReactNode {
   return (

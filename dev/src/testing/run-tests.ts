@@ -30,6 +30,11 @@ const playwrightReportSchema = z
   .object({ stats: z.object({ expected: z.int(), unexpected: z.int() }) })
   .transform(({ stats }) => ({ passedCount: stats.expected, failedCount: stats.unexpected }));
 
+const PHONE_SUITE: Suite = {
+  command: ['tsx', 'dev/src/testing/run-phone-tests.ts', '--json', `--outputFile=${REPORT_PATH}`],
+  reportSchema: jestReportSchema,
+};
+
 function listSuites(project: 'default' | 'services'): Suite[] {
   return [
     {
@@ -43,6 +48,7 @@ function listSuites(project: 'default' | 'services'): Suite[] {
       ],
       reportSchema: jestReportSchema,
     },
+    ...(project === 'default' ? [PHONE_SUITE] : []),
     {
       command: ['playwright', 'test', `--project=${project}`, '--reporter=list,json'],
       reportSchema: playwrightReportSchema,

@@ -84,4 +84,14 @@ function HlsView({ url, ...playerProps }: HlsViewProps): ReactNode {
   return <Video ref={video} {...playerProps} onEnded={playerProps.onError} />;
 }
 
-export const browserMedia: Media = { ...webRtcGlobals, StreamView, HlsView };
+function releaseStream(stream: MediaStream): void {
+  for (const track of stream.getTracks()) track.stop();
+}
+
+export const browserMedia: Media = {
+  ...webRtcGlobals,
+  runsInBackground: true,
+  releaseStream,
+  StreamView,
+  HlsView,
+};

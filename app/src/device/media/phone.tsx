@@ -8,7 +8,9 @@ import { webRtcGlobals } from './webrtc-globals';
 
 function StreamView({ stream, isMuted, isMirrored, shouldFill }: StreamViewProps): ReactNode {
   const nativeStream = stream as unknown as NativeMediaStream;
-  const [isPortrait, setIsPortrait] = useState(true);
+  const [hasPortraitFrames, setHasPortraitFrames] = useState(true);
+  // Android reports the camera's frame size before rotation. The app is locked to portrait, and so is its camera.
+  const isPortrait = hasPortraitFrames || nativeStream.getVideoTracks().some((track) => !track.remote);
 
   useEffect(() => {
     // Remote audio plays independently of the view. A local track is the microphone, and must stay on.
@@ -22,14 +24,14 @@ function StreamView({ stream, isMuted, isMirrored, shouldFill }: StreamViewProps
       streamURL={nativeStream.toURL()}
       mirror={isMirrored}
       objectFit={shouldFill && isPortrait ? 'cover' : 'contain'}
-      onDimensionsChange={({ nativeEvent }) => setIsPortrait(nativeEvent.height > nativeEvent.width)}
+      onDimensionsChange={({ nativeEvent }) => setHasPortraitFrames(nativeEvent.height > nativeEvent.width)}
       style={StyleSheet.absoluteFill}
     />
   );
 }
 
 function HlsView({ url, isMuted, onPlaying, onError }: HlsViewProps): ReactNode {
-  const player = useVideoPlayer(url, (createdPlayer) => createdPlayer.play());
+  const player = useVideoPlayer({ uri: url, contentType: 'hls' }, (createdPlayer) => createdPlayer.play());
   useEffect(() => {
     player.muted = isMuted;
   }, [player, isMuted]);
@@ -43,7 +45,12 @@ function HlsView({ url, isMuted, onPlaying, onError }: HlsViewProps): ReactNode 
   );
 }
 
+/** In react-native-webrtc, `track.stop()` only disables a track: its capturer and native objects remain. */
+function releaseStream(stream: MediaStream): void {
+  (stream as unknown as NativeMediaStream).release();
+}
+
 export function createPhoneMedia(): Media {
   registerGlobals();
-  return { ...webRtcGlobals, StreamView, HlsView };
+  return { ...webRtcGlobals, runsInBackground: false, releaseStream, StreamView, HlsView };
 }

@@ -21,9 +21,13 @@ export interface HlsViewProps extends PlayerProps {
 
 /** The standard WebRTC objects, so that signalling is written once, and the views that display them. */
 export interface Media {
+  /** False on a phone, where the system takes the camera and the network from an app in the background. */
+  runsInBackground: boolean;
   getUserMedia: (constraints: MediaStreamConstraints) => Promise<MediaStream>;
   createPeerConnection: (configuration: RTCConfiguration) => RTCPeerConnection;
   createStream: (tracks: MediaStreamTrack[]) => MediaStream;
+  /** Ends the stream's tracks and frees their resources. Release a received stream before closing its peer. */
+  releaseStream: (stream: MediaStream) => void;
   listVideoCodecs: () => RTCRtpCodec[];
   StreamView: ComponentType<StreamViewProps>;
   HlsView: ComponentType<HlsViewProps>;

@@ -58,10 +58,11 @@ export const phoneNotifications: Notifications = {
     return { token: String(pushToken.data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
   async showNotification({ id, title, body, data }) {
+    await createAndroidChannel();
     await ExpoNotifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data },
-      trigger: null,
+      trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL_ID } : null,
     });
   },
   subscribeToTaps,

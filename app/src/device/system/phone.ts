@@ -13,10 +13,25 @@ const HAPTICS = {
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };
 
+/** The token is readable when iOS starts the app on a locked phone, and is never restored to another device. */
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+/** iOS's `inactive` state, as under Control Center or a system prompt, counts as foreground: the app keeps running. */
+function subscribeToForeground(listener: (isForeground: boolean) => void): () => void {
+  let wasForeground = AppState.currentState !== 'background';
+  const subscription = AppState.addEventListener('change', (state) => {
+    const isForeground = state !== 'background';
+    if (isForeground !== wasForeground) listener(isForeground);
+    wasForeground = isForeground;
+  });
+  return () => subscription.remove();
+}
+
 export function createPhoneSystem(): System {
-  const serverUrl: unknown = process.env.EXPO_PUBLIC_SERVER_URL;
-  if (typeof serverUrl !== 'string')
+  const configuredUrl: unknown = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (typeof configuredUrl !== 'string')
     throw new Error('EXPO_PUBLIC_SERVER_URL must be set when the app is built');
+  const serverUrl = new URL(configuredUrl).origin;
   // By default NetInfo probes a third-party host.
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}/api/health`,
@@ -29,15 +44,12 @@ export function createPhoneSystem(): System {
     cacheStorage: AsyncStorage,
     secureStorage: {
       getItem: SecureStore.getItemAsync,
-      setItem: SecureStore.setItemAsync,
+      setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
       removeItem: SecureStore.deleteItemAsync,
     },
     subscribeToNetwork: (listener) =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
-    subscribeToForeground(listener) {
-      const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
-      return () => subscription.remove();
-    },
+    subscribeToForeground,
     createId: randomUUID,
     playHaptic: (kind) => void HAPTICS[kind](),
     keepAwake() {

@@ -3,12 +3,15 @@ import type { Media } from '../../device/media/types';
 const MONITOR_INTERVAL_MS = 500;
 const CONNECT_TIMEOUT_MS = 6000;
 const STALL_TIMEOUT_MS = 3000;
+/** With this extension a phone sends sideways frames and a rotation, which HLS loses. Without it, they are upright. */
+const VIDEO_ORIENTATION_PATTERN = /a=extmap:\d+ urn:3gpp:video-orientation\r\n/g;
 
 /** `refused`: the provider has no such stream. `unreachable`: WebRTC cannot connect. `dropped`: it did, then stopped. */
 export type SessionFailure = 'refused' | 'unreachable' | 'dropped';
 
 interface SessionCallbacks {
   onConnected: () => void;
+  onBeforeClose?: () => void;
   /** Called at most once, after the session has closed itself. */
   onFailure: (failure: SessionFailure) => void;
 }
@@ -38,6 +41,7 @@ function startSession(
     clearInterval(monitorTimer);
     // Best effort: the provider also times the session out.
     if (resourceUrl) fetch(resourceUrl, { method: 'DELETE' }).catch(() => undefined);
+    callbacks.onBeforeClose?.();
     peer.close();
   }
 
@@ -59,7 +63,7 @@ function startSession(
     const response = await fetch(url, {
       method: 'POST',
       headers: { 'content-type': 'application/sdp' },
-      body: offer.sdp,
+      body: offer.sdp?.replace(VIDEO_ORIENTATION_PATTERN, ''),
     });
     if (!response.ok) {
       fail('refused');
@@ -71,7 +75,7 @@ function startSession(
   }
 
   peer.addEventListener('connectionstatechange', () => {
-    if (hasConnected || peer.connectionState !== 'connected') return;
+    if (isClosed || hasConnected || peer.connectionState !== 'connected') return;
     hasConnected = true;
     idleMs = 0;
     callbacks.onConnected();
@@ -105,9 +109,17 @@ export function startWatching(
     return hasGrown;
   }
 
-  const onConnected = (): void =>
-    onStream(media.createStream(transceivers.map(({ receiver }) => receiver.track)));
-  return startSession(peer, whepUrl, hasReceivedBytes, { onConnected, onFailure });
+  let stream: MediaStream | undefined;
+  return startSession(peer, whepUrl, hasReceivedBytes, {
+    onConnected() {
+      stream = media.createStream(transceivers.map(({ receiver }) => receiver.track));
+      onStream(stream);
+    },
+    onBeforeClose() {
+      if (stream) media.releaseStream(stream);
+    },
+    onFailure,
+  });
 }
 
 export interface Publication {

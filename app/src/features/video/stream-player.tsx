@@ -14,7 +14,7 @@ interface StreamPlayerProps {
   isMuted: boolean;
 }
 
-export function StreamPlayer({
+function ActivePlayer({
   show: { whepUrl, playbackUrl, isStreaming },
   isMuted,
 }: StreamPlayerProps): ReactNode {
@@ -79,4 +79,12 @@ export function StreamPlayer({
       )}
     </>
   );
+}
+
+/** On a phone, playback stops in the background and starts afresh on return, without waiting for a timeout. */
+export function StreamPlayer(props: StreamPlayerProps): ReactNode {
+  const { media, subscribeToForeground } = useRuntime().device;
+  const [isForeground, setIsForeground] = useState(true);
+  useEffect(() => subscribeToForeground(setIsForeground), [subscribeToForeground]);
+  return isForeground || media.runsInBackground ? <ActivePlayer {...props} /> : null;
 }

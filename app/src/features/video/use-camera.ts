@@ -17,10 +17,6 @@ export type Camera = CameraState & {
   retry: () => void;
 };
 
-function stopStream(stream: MediaStream | undefined): void {
-  for (const track of stream?.getTracks() ?? []) track.stop();
-}
-
 async function openCamera(media: Media, isFrontFacing: boolean): Promise<CameraState> {
   try {
     const video = {
@@ -33,7 +29,7 @@ async function openCamera(media: Media, isFrontFacing: boolean): Promise<CameraS
     if (stream.getAudioTracks().length > 0 && stream.getVideoTracks().length > 0)
       return { status: 'ready', stream };
     // On a phone, granting only one of the two permissions yields a stream with one track.
-    stopStream(stream);
+    media.releaseStream(stream);
     return { status: 'denied' };
   } catch (error) {
     return { status: PERMISSION_ERROR_NAMES.includes((error as Error).name) ? 'denied' : 'unavailable' };
@@ -55,7 +51,7 @@ export function useCamera(isEnabled: boolean): Camera {
     void opening.then((opened) => isCurrent && setState(opened));
     return () => {
       isCurrent = false;
-      void opening.then(({ stream }) => stopStream(stream));
+      void opening.then(({ stream }) => stream && media.releaseStream(stream));
     };
   }, [media, isEnabled, isFrontFacing, attemptCount]);
 
@@ -66,8 +62,19 @@ export function useCamera(isEnabled: boolean): Camera {
   // The user may be returning from Settings with the permission granted.
   useEffect(() => {
     if (state.status !== 'denied') return;
-    return subscribeToForeground((isForeground) => isForeground && setAttemptCount((count) => count + 1));
+    return subscribeToForeground((isForeground) => {
+      if (!isForeground) return;
+      // Android's permission dialog backgrounds the app. Leaving `denied` keeps that from causing another attempt.
+      setState({ status: 'opening' });
+      setAttemptCount((count) => count + 1);
+    });
   }, [state.status, subscribeToForeground]);
+
+  // Android disconnects the camera of an app in the background, and does not reconnect it.
+  useEffect(() => {
+    if (state.status !== 'ready' || media.runsInBackground) return;
+    return subscribeToForeground((isForeground) => isForeground && setAttemptCount((count) => count + 1));
+  }, [state.status, media, subscribeToForeground]);
 
   return {
     ...state,

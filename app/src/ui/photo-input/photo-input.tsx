@@ -59,20 +59,30 @@ function UploadTile({ upload, index, photos, isSelected, onSelect }: UploadTileP
   );
 }
 
-function PhotoSourceButtons({ photos }: { photos: PhotoUploads }): ReactNode {
+function CameraDeniedNotice({ photos }: { photos: PhotoUploads }): ReactNode {
   const { openSettings } = useRuntime().device;
+  function handleOpenSettings(): void {
+    // The picker cannot query a permission, so every source is offered again.
+    photos.clearDeniedSources();
+    openSettings?.();
+  }
+  return (
+    <Column gap={8} align="flex-start">
+      <Text color="muted">
+        {photos.deniedSources.includes('library')
+          ? 'To add photos, allow access to your camera or photo library in Settings.'
+          : 'To take photos, allow access to your camera in Settings.'}
+      </Text>
+      {openSettings && (
+        <Button isCompact variant="secondary" label="Open Settings" onPress={handleOpenSettings} />
+      )}
+    </Column>
+  );
+}
+
+function PhotoSourceButtons({ photos }: { photos: PhotoUploads }): ReactNode {
   const canUseCamera = !photos.deniedSources.includes('camera');
   const canUseLibrary = !photos.deniedSources.includes('library');
-  if (!canUseCamera && !canUseLibrary) {
-    return (
-      <Column gap={8} align="flex-start">
-        <Text color="muted">To add photos, allow access to your camera or photo library in Settings.</Text>
-        {openSettings && (
-          <Button isCompact variant="secondary" label="Open Settings" onPress={openSettings} />
-        )}
-      </Column>
-    );
-  }
   return (
     <Row gap={8} wrap>
       {canUseCamera && (
@@ -130,6 +140,7 @@ export function PhotoInput({
         />
       )}
       {photos.uploads.length < photos.maxCount && <PhotoSourceButtons photos={photos} />}
+      {photos.deniedSources.includes('camera') && <CameraDeniedNotice photos={photos} />}
     </Field>
   );
 }

@@ -21,6 +21,7 @@ export interface PhotoUploads {
   /** False while any upload is running or has failed. Saving must wait for it. */
   isComplete: boolean;
   deniedSources: PhotoSource[];
+  clearDeniedSources: () => void;
   addPhotos: (source: PhotoSource) => void;
   retryUpload: (upload: PhotoUpload) => void;
   removeUpload: (upload: PhotoUpload) => void;
@@ -85,6 +86,7 @@ export function usePhotoUploads(maxCount: number, initialUrls: string[] = []): P
     maxCount,
     isComplete: urls.length === uploads.length,
     deniedSources,
+    clearDeniedSources: () => setDeniedSources([]),
     addPhotos: (source) => void pickAndUpload(source).catch(showOpenFailure),
     moveUpload,
     replacePhoto,

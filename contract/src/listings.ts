@@ -136,7 +136,7 @@ const quoteSchema = priceBreakdownSchema.extend({
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
-const purchaseInputSchema = z.object({
+export const purchaseInputSchema = z.object({
   id: idSchema.describe("Made by the client, and becomes the order's id. A repeat gets the first outcome."),
   totalCents: z
     .int()

@@ -7,6 +7,12 @@ export const orderStateSchema = z.object({
     .nullable()
     .describe("The buyer's request to cancel a paid order."),
   rating: z.int().nullable(),
+  breakStatus: z
+    .enum(['selling', 'dealt', 'opened', 'called_off'])
+    .nullable()
+    .describe(
+      "How far the break had come while this order held its spot. Null unless the order is a spot's.",
+    ),
 });
 type OrderState = z.infer<typeof orderStateSchema>;
 
@@ -65,10 +71,25 @@ export const ORDER_TRANSITIONS: Record<OrderAction, OrderTransition> = {
 
 export const AUTOMATIC_DELIVERY_DAYS = 21;
 
+export function isAwaitingBreak({ breakStatus }: Pick<OrderState, 'breakStatus'>): boolean {
+  return breakStatus !== null && breakStatus !== 'opened';
+}
+
+/** Why a break forbids an action that `ORDER_TRANSITIONS` allows on a spot's order, or null. */
+export function findSpotRefusal(order: OrderState, action: OrderAction, actor: OrderActor): string | null {
+  if (action === 'ship' && isAwaitingBreak(order)) return 'A spot ships only after its break is opened.';
+  const isAssigned = order.breakStatus === 'dealt' || order.breakStatus === 'opened';
+  const leadsToRefund = action === 'request_cancellation' || ORDER_TRANSITIONS[action].refundsCharge;
+  if (isAssigned && leadsToRefund && (actor === 'buyer' || actor === 'seller'))
+    return 'Once teams are dealt or the break is opened, only a moderator can refund a spot.';
+  return null;
+}
+
 export function canApplyAction(order: OrderState, action: OrderAction, actor: OrderActor): boolean {
   const { actors, from } = ORDER_TRANSITIONS[action];
   return (
     actors.includes(actor) &&
+    findSpotRefusal(order, action, actor) === null &&
     Object.entries(from).every(([field, value]) => order[field as keyof OrderState] === value)
   );
 }

@@ -14,6 +14,8 @@ const parcelOrderSchema = z.object({
   grade: z.string().nullable(),
   photoUrl: z.string().nullable(),
   cancellation: orderStateSchema.shape.cancellation,
+  breakStatus: orderStateSchema.shape.breakStatus,
+  hitTitles: z.array(z.string()).describe('The hits of a break spot, oldest first.'),
   ...priceBreakdownSchema.shape,
 });
 export type ParcelOrder = z.infer<typeof parcelOrderSchema>;

@@ -9,6 +9,14 @@ import {
   registerAlerts,
 } from './features/alerts';
 import { createBidQueue, registerAuctionCloser, type BidHooks } from './features/auctions';
+import {
+  describeLotOrSpotForSale,
+  publishShowBreaks,
+  registerBreaks,
+  releaseUnsoldLots,
+  releaseUnsoldSpot,
+  syncSpotWithOrder,
+} from './features/breaks';
 import { registerChat } from './features/chat';
 import { registerCollection } from './features/collection';
 import { drawOpenGiveaway, registerGiveaways } from './features/giveaways';
@@ -16,10 +24,11 @@ import { registerOrders, type OnOrderStatusChanged } from './features/orders';
 import { registerRefunds, removePaymentMethod } from './features/payments';
 import { registerPhotos } from './features/photos';
 import { registerPriceGuide } from './features/price-guide';
-import { describeLotForSale, registerShows, type ShowHooks } from './features/shows';
+import { registerShows, type ShowHooks } from './features/shows';
 import { endSharingAndOffers, registerTrades } from './features/trades';
 import { registerVip } from './features/vip';
 import { registerAccountDeletion } from './flows/account-deletion';
+import { registerSpotSales, spotSaleHandler } from './flows/breaks/spot-sales';
 import { combineBidderChecks, loadCheckoutSetupCheck } from './flows/check-bidders';
 import { registerCheckoutSetup } from './flows/checkout-setup';
 import { registerEncoderSettings } from './flows/encoder-settings';
@@ -83,15 +92,25 @@ function wireFeatures(platform: Platform, outside: Outside): void {
   };
   const auctionSaleHooks: AuctionSaleHooks = {
     describeItem: (tx, auction) =>
-      auction.kind === 'lot' ? describeLotForSale(tx, auction.id) : describeListingForSale(tx, auction.id),
-    onAuctionEnded: combineCallbacks([endAuctionListing]),
+      auction.kind === 'lot'
+        ? describeLotOrSpotForSale(tx, auction.id)
+        : describeListingForSale(tx, auction.id),
+    onAuctionEnded: combineCallbacks([endAuctionListing, releaseUnsoldSpot]),
     onWinDeclined: combineCallbacks([alertWinDeclined]),
   };
-  const onOrderStatusChanged: OnOrderStatusChanged = combineCallbacks([recordCardSale, alertOrderUpdate]);
+  const onOrderStatusChanged: OnOrderStatusChanged = combineCallbacks([
+    syncSpotWithOrder,
+    recordCardSale,
+    alertOrderUpdate,
+  ]);
   const showHooks: ShowHooks = {
     onCardsOffered: alertCardLots,
-    onShowStarted: combineCallbacks([alertShowStarted]),
-    onShowEnded: combineCallbacks([(tx, show) => drawOpenGiveaway(tx, onOrderStatusChanged, show)]),
+    onShowStarted: combineCallbacks([alertShowStarted, publishShowBreaks]),
+    onShowEnded: combineCallbacks([
+      (tx, show) => drawOpenGiveaway(tx, onOrderStatusChanged, show),
+      releaseUnsoldLots,
+      publishShowBreaks,
+    ]),
   };
 
   const placeBid = createBidQueue(platform.db, bidHooks);
@@ -99,7 +118,11 @@ function wireFeatures(platform: Platform, outside: Outside): void {
     ...platform,
     gateway,
     taxService,
-    saleHandlers: { auction: createAuctionSaleHandler(auctionSaleHooks), buy_now: buyNowSaleHandler },
+    saleHandlers: {
+      auction: createAuctionSaleHandler(auctionSaleHooks),
+      buy_now: buyNowSaleHandler,
+      spot: spotSaleHandler,
+    },
     findChargeRefusal: findSpendingLimitRefusal,
     onOrderStatusChanged,
   });
@@ -114,6 +137,7 @@ function wireFeatures(platform: Platform, outside: Outside): void {
   registerAccountDeletion({ ...platform, photoStore, showHooks });
   registerAccounts({ ...platform, apple, mailer, onAccountClaimed: removePaymentMethod });
   registerAlerts({ ...platform, notifier });
+  registerBreaks({ ...platform, onOrderStatusChanged });
   registerChat(platform);
   registerCheckoutSetup({ ...platform, ...outside });
   registerCollection(platform);
@@ -134,13 +158,14 @@ function wireFeatures(platform: Platform, outside: Outside): void {
     showHooks,
     onOrderStatusChanged,
   });
-  registerOrders({ ...platform, onOrderStatusChanged });
+  registerOrders({ ...platform, onOrderStatusChanged, onCancellationChanged: alertOrderUpdate });
   registerPhotos({ ...platform, photoStore });
   registerPriceGuide(platform);
   registerProfiles(platform);
   registerRefunds({ ...platform, gateway });
   registerShowBuying({ ...platform, taxService });
   registerShows({ ...platform, streamProvider, placeBid, bidHooks, showHooks });
+  registerSpotSales({ ...platform, settlement, taxService });
   registerTrades(platform);
   registerVip({ ...platform, apple, onVipExpired: combineCallbacks([endSharingAndOffers]) });
 }

@@ -5,6 +5,7 @@ import type { Environment } from '../environment';
 import { drawGiveaway, openGiveaway } from '../giveaway-actions';
 import { connectSocket } from '../socket-client';
 import { playAudience } from './audience';
+import { addSampleBreak } from './breaks';
 import { playClip } from './clip';
 import { renderSlabPhoto } from './slab-art';
 
@@ -68,6 +69,7 @@ async function runShow(
   }
 
   try {
+    await addSampleBreak(host, show.id, 'pick', audience);
     for (let openedCount = 0; openedCount < show.lotCount; openedCount += LOTS_PER_GIVEAWAY) {
       const giveaway = await openGiveaway(host, show.id);
       await sellLots(LOTS_PER_GIVEAWAY - 1);

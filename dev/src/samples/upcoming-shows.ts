@@ -2,13 +2,15 @@ import { showEndpoints } from '@lca/contract/shows';
 import { uploadPhoto } from '../api-actions';
 import type { Environment } from '../environment';
 import { signInSampleAccount } from './accounts';
+import { addSampleBreak } from './breaks';
 import { renderSlabPhoto } from './slab-art';
 
 const HOUR_MS = 3_600_000;
+const BREAKER_HANDLE = 'sample_casecracker';
 
 const UPCOMING_SHOWS = [
   {
-    handle: 'sample_casecracker',
+    handle: BREAKER_HANDLE,
     title: 'Sample: hobby case night',
     category: 'sports_cards',
     hoursAhead: 5,
@@ -35,6 +37,9 @@ export async function scheduleSampleShows(environment: Environment): Promise<voi
 
     const scheduledAt = new Date((Math.floor(Date.now() / HOUR_MS) + hoursAhead) * HOUR_MS).toISOString();
     const thumbnailUrl = await uploadPhoto(host, await renderSlabPhoto(hue));
-    await host.call(showEndpoints.createShow, { body: { title, category, scheduledAt, thumbnailUrl } });
+    const show = await host.call(showEndpoints.createShow, {
+      body: { title, category, scheduledAt, thumbnailUrl },
+    });
+    if (handle === BREAKER_HANDLE) await addSampleBreak(host, show.id, 'random');
   }
 }

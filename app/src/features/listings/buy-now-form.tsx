@@ -1,6 +1,8 @@
+import type { Endpoint } from '@lca/contract/endpoint';
 import { isTransientError } from '@lca/contract/errors';
-import { listingEndpoints, type Quote } from '@lca/contract/listings';
+import type { PurchaseInput } from '@lca/contract/listings';
 import { formatExactCents } from '@lca/contract/money';
+import type { PriceBreakdown } from '@lca/contract/pricing';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
@@ -14,14 +16,16 @@ import { PriceSummary } from './checkout-summary';
 const MAX_RETRY_COUNT = 3;
 
 interface BuyNowFormProps {
-  listingId: string;
-  quote: Quote;
+  quote: PriceBreakdown;
   /** The total may be about to change, so it cannot be confirmed yet. */
   isQuoteLoading: boolean;
+  sendPurchase: (input: PurchaseInput) => Promise<unknown>;
+  /** Refetched after each attempt: the item and its quote. */
+  invalidates: Endpoint[];
 }
 
-export function BuyNowForm({ listingId, quote, isQuoteLoading }: BuyNowFormProps): ReactNode {
-  const { api, device, queryClient } = useRuntime();
+export function BuyNowForm({ quote, isQuoteLoading, sendPurchase, invalidates }: BuyNowFormProps): ReactNode {
+  const { device, queryClient } = useRuntime();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const [initialTotalCents] = useState(quote.totalCents);
@@ -29,19 +33,14 @@ export function BuyNowForm({ listingId, quote, isQuoteLoading }: BuyNowFormProps
   const [purchaseId, setPurchaseId] = useState(device.createId);
 
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (totalCents: number) =>
-      api.call(listingEndpoints.purchaseListing, {
-        params: { id: listingId },
-        body: { id: purchaseId, totalCents },
-      }),
+    mutationFn: (totalCents: number) => sendPurchase({ id: purchaseId, totalCents }),
     retry: (failureCount, failure) => failureCount < MAX_RETRY_COUNT && isTransientError(failure),
     onSuccess: () => device.playHaptic('success'),
     onError(failure) {
       device.playHaptic('warning');
       if (!isTransientError(failure)) setPurchaseId(device.createId());
     },
-    onSettled: () =>
-      invalidateEndpoints(queryClient, [listingEndpoints.getListing, listingEndpoints.getQuote]),
+    onSettled: () => invalidateEndpoints(queryClient, invalidates),
   });
 
   /** A changed total needs its own confirmation: the second tap of a double tap must not accept it. */

@@ -1,3 +1,4 @@
+import { isAwaitingBreak } from '@lca/contract/order-transitions';
 import type { Parcel } from '@lca/contract/parcels';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { ParcelContents } from './parcel-contents';
 
 export function ParcelCard({ parcel, onShip }: { parcel: Parcel; onShip: () => void }): ReactNode {
   const navigation = useNavigation();
+  const hasUnopenedSpot = parcel.orders.some(isAwaitingBreak);
   const details = [
     formatCount(parcel.orders.length, 'item'),
     formatDate(parcel.createdAt),
@@ -27,7 +29,7 @@ export function ParcelCard({ parcel, onShip }: { parcel: Parcel; onShip: () => v
             {details.join(' · ')}
           </Text>
         </Column>
-        {parcel.address && (
+        {parcel.address && !hasUnopenedSpot && (
           <>
             <PrintSlipButton parcel={parcel} />
             <Button
@@ -40,6 +42,7 @@ export function ParcelCard({ parcel, onShip }: { parcel: Parcel; onShip: () => v
           </>
         )}
       </Row>
+      {hasUnopenedSpot && <Text color="gold">Ships once its break is opened, carried or called off.</Text>}
       <ParcelContents parcel={parcel} onOpenOrder={(orderId) => navigation.navigate('Order', { orderId })} />
     </Panel>
   );

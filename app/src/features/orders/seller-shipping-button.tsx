@@ -1,4 +1,4 @@
-import { canApplyAction } from '@lca/contract/order-transitions';
+import { canApplyAction, isAwaitingBreak } from '@lca/contract/order-transitions';
 import type { OrderDetail } from '@lca/contract/orders';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactNode } from 'react';
@@ -9,9 +9,10 @@ import { CorrectTrackingSheet, ShipParcelSheet } from './tracking-sheets';
 export function SellerShippingButton({ order }: { order: OrderDetail }): ReactNode {
   const [openSheet, setOpenSheet] = useState<'ship' | 'correct' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const isParcelReady = order.address !== null && !order.parcel.orders.some(isAwaitingBreak);
   return (
     <>
-      {canApplyAction(order, 'ship', order.viewer) && order.address && (
+      {canApplyAction(order, 'ship', order.viewer) && isParcelReady && (
         <Button icon={Truck} label="Add tracking and ship" onPress={() => setOpenSheet('ship')} />
       )}
       {canApplyAction(order, 'correct_tracking', order.viewer) && (

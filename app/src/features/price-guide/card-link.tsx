@@ -30,11 +30,18 @@ function LinkedCardRow({ cardId, onUnlink }: { cardId: string; onUnlink: () => v
 interface CardLinkProps {
   cardId: string | null | undefined;
   error?: string;
+  hint?: string;
   onLink: (card: Card) => void;
   onUnlink: () => void;
 }
 
-export function CardLink({ cardId, error, onLink, onUnlink }: CardLinkProps): ReactNode {
+export function CardLink({
+  cardId,
+  error,
+  hint = 'Optional. Fills in the title and suggests a price.',
+  onLink,
+  onUnlink,
+}: CardLinkProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   function pickCard(card: Card): void {
     onLink(card);
@@ -48,7 +55,7 @@ export function CardLink({ cardId, error, onLink, onUnlink }: CardLinkProps): Re
         <ListRow
           icon={Search}
           title="Find the card in the price guide"
-          subtitle="Optional. Fills in the title and suggests a price."
+          subtitle={hint}
           onPress={() => setIsPickerOpen(true)}
         />
       )}

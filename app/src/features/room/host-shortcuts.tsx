@@ -11,6 +11,7 @@ const SHORTCUTS = {
   quickLot: { key: 'Q', label: 'Quick lot' },
   sold: { key: 'S', label: 'Sold' },
   giveaway: { key: 'G', label: 'Giveaway' },
+  break: { key: 'B', label: 'Break' },
   pin: { key: 'P', label: 'Pin' },
 };
 

@@ -1,35 +1,38 @@
-import { isCheckoutSetupComplete } from '@lca/contract/checkout-setup';
 import { listingEndpoints, type Listing } from '@lca/contract/listings';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
-import { useUser } from '../../api/runtime';
-import { useCheckoutSetup } from '../../features/checkout-setup/use-checkout-setup';
+import { useRuntime, useUser } from '../../api/runtime';
 import { BidForm } from '../../features/listings/bid-form';
 import { BuyNowForm } from '../../features/listings/buy-now-form';
-import { AddressAndCardRows } from '../../features/listings/checkout-summary';
 import { useLiveListing } from '../../features/listings/use-listings';
-import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Thumbnail } from '../../ui/photo';
 import { useGoBack } from '../../ui/screen';
 import { SheetScreen } from '../../ui/sheet';
 import { EmptyState, QueryView, SignInPrompt, SkeletonRows } from '../../ui/states';
+import { CheckoutSetupGate } from '../checkout-setup-gate';
 
 const SKELETON = <SkeletonRows count={2} />;
 
 /** The quote does not follow live edits: the total must not change under the buyer's finger. */
 function QuotedForm({ listing }: { listing: Listing }): ReactNode {
   const goBack = useGoBack();
-  const query = useApiQuery(listingEndpoints.getQuote, { params: { id: listing.id } });
+  const { api } = useRuntime();
+  const params = { id: listing.id };
+  const query = useApiQuery(listingEndpoints.getQuote, { params });
   return (
     <QueryView query={query} skeleton={SKELETON}>
       {(quote) =>
         listing.format === 'fixed' ? (
-          <BuyNowForm listingId={listing.id} quote={quote} isQuoteLoading={query.isFetching} />
+          <BuyNowForm
+            quote={quote}
+            isQuoteLoading={query.isFetching}
+            sendPurchase={(body) => api.call(listingEndpoints.purchaseListing, { params, body })}
+            invalidates={[listingEndpoints.getListing, listingEndpoints.getQuote]}
+          />
         ) : (
           <BidForm listing={listing} taxRate={quote.taxRate} onPlaced={goBack} />
         )
@@ -39,37 +42,17 @@ function QuotedForm({ listing }: { listing: Listing }): ReactNode {
 }
 
 function OpenCheckout({ listing }: { listing: Listing }): ReactNode {
-  const navigation = useNavigation();
-  const setupAction = {
-    label: 'Add shipping and payment',
-    onPress: () => navigation.navigate('CheckoutSetup'),
-  };
+  const itemRow = (
+    <ListRow
+      leading={<Thumbnail url={listing.photos[0] ?? null} name={listing.title} />}
+      title={listing.title}
+      subtitle={`Sold by ${listing.seller.handle}`}
+    />
+  );
   return (
-    <QueryView query={useCheckoutSetup()} skeleton={SKELETON}>
-      {(setup) =>
-        isCheckoutSetupComplete(setup) ? (
-          <>
-            <Column>
-              <ListRow
-                leading={<Thumbnail url={listing.photos[0] ?? null} name={listing.title} />}
-                title={listing.title}
-                subtitle={`Sold by ${listing.seller.handle}`}
-              />
-              <AddressAndCardRows setup={setup} />
-            </Column>
-            {/* A new address needs a new quote. */}
-            <QuotedForm key={JSON.stringify(setup.address)} listing={listing} />
-          </>
-        ) : (
-          <EmptyState
-            icon={CreditCard}
-            title="Add an address and a card"
-            message="You'll see your total before anything is charged."
-            action={setupAction}
-          />
-        )
-      }
-    </QueryView>
+    <CheckoutSetupGate itemRow={itemRow}>
+      <QuotedForm listing={listing} />
+    </CheckoutSetupGate>
   );
 }
 

@@ -2,6 +2,7 @@ import type { OrderDetail } from '@lca/contract/orders';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useUser } from '../../api/runtime';
+import { OrderHits } from '../../features/breaks/order-hits';
 import { AddressForm } from '../../features/checkout-setup/address-form';
 import { AddPurchaseButton } from '../../features/collection/add-buttons';
 import { PrintSlipButton } from '../../features/orders/document-buttons';
@@ -45,7 +46,7 @@ function OrderContent({
       <SellerShippingButton order={order} />
       <OrderActionButton order={order} action="deliver" />
       <OrderRating order={order} />
-      <AddPurchaseButton order={order} />
+      {order.sourceType === 'spot' ? <OrderHits order={order} /> : <AddPurchaseButton order={order} />}
       <ShipmentPanel order={order} />
       <OrderTimeline order={order} />
       {order.totalCents > 0 && <OrderReceipt order={order} />}

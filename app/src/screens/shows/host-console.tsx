@@ -1,5 +1,6 @@
 import { showEndpoints } from '@lca/contract/shows';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import MonitorUp from 'lucide-react-native/icons/monitor-up';
@@ -9,6 +10,8 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { useApiMutation } from '../../api/queries';
+import { BreakOverlay } from '../../features/breaks/break-overlay';
+import { useOpenBreak } from '../../features/breaks/show-breaks';
 import { ChatFeed } from '../../features/chat/chat-feed';
 import { ChatInput } from '../../features/chat/chat-input';
 import { PinSheet } from '../../features/chat/pin-sheet';
@@ -123,6 +126,8 @@ function Console(): ReactNode {
   const camera = useCamera(isCamera);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheet(null);
+  const openBreak = useOpenBreak(show.id);
+  useHostShortcut('break', openBreak);
   useHostShortcut('quickLot', () => setSheet('quick-lot'), isLive);
   useHostShortcut('giveaway', () => setSheet('giveaway'), isLive);
   useHostShortcut('sold', () => setSheet('sold'));
@@ -166,6 +171,7 @@ function Console(): ReactNode {
             onPress={() => setSheet('edit-show')}
           />
         )}
+        <Button isCompact variant="secondary" icon={Grid3x3} label="Break" onPress={openBreak} />
         {isLive && <HostGiveawayButton showId={show.id} onStart={() => setSheet('giveaway')} />}
         <Button isCompact variant="secondary" icon={Pin} label="Pin" onPress={() => setSheet('pin')} />
         <Button
@@ -191,7 +197,12 @@ function Console(): ReactNode {
       <RoomLayout
         header={header}
         video={isCamera ? <Broadcast camera={camera} /> : <RemoteVideo />}
-        overlay={<GiveawayOverlay showId={show.id} />}
+        overlay={
+          <>
+            <GiveawayOverlay showId={show.id} />
+            <BreakOverlay showId={show.id} />
+          </>
+        }
         lots={<HostLots />}
         chat={<ChatFeed showId={show.id} pinnedMessage={show.pinnedMessage} />}
         toolbar={toolbar}

@@ -7,6 +7,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { BreakOverlay } from '../../features/breaks/break-overlay';
 import { ChatFeed } from '../../features/chat/chat-feed';
 import { ChatInput } from '../../features/chat/chat-input';
 import { useCheckoutSetup } from '../../features/checkout-setup/use-checkout-setup';
@@ -105,7 +106,12 @@ export function LiveRoom(): ReactNode {
       <RoomLayout
         header={<RoomHeader />}
         video={<ShowVideo isMuted={isMuted} />}
-        overlay={<GiveawayOverlay showId={show.id} needsAddress={setup?.address === null} />}
+        overlay={
+          <>
+            <GiveawayOverlay showId={show.id} needsAddress={setup?.address === null} />
+            <BreakOverlay showId={show.id} />
+          </>
+        }
         lots={lotList}
         shortcuts={shortcuts}
         chat={<ChatFeed showId={show.id} pinnedMessage={show.pinnedMessage} />}

@@ -5,6 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactNode } from 'react';
+import { EndedShowBreaks } from '../../features/breaks/show-breaks';
 import { LotList } from '../../features/room/lot-list';
 import { useRoomShow } from '../../features/room/room-store';
 import { SoldList } from '../../features/shows/sold-list';
@@ -78,6 +79,7 @@ export function ShowSummary(): ReactNode {
       <QueryView query={query} skeleton={<Skeleton height={230} />}>
         {(totals) => <Totals totals={totals} />}
       </QueryView>
+      <EndedShowBreaks showId={id} />
       <Heading>Sold</Heading>
     </Column>
   );

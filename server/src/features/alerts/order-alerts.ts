@@ -29,7 +29,19 @@ function getSellerTitle({ status, showId }: OrderRow): string | null {
   return null;
 }
 
+async function alertCancellation(tx: Transaction, order: OrderRow): Promise<void> {
+  const isRequest = order.cancellation === 'requested';
+  const alert: NewAlert = {
+    eventKey: `order_cancellation:${order.id}:${order.cancellation}`,
+    title: isRequest ? 'A buyer asked to cancel' : 'The seller declined to cancel',
+    body: order.title,
+    data: { type: 'order_update', orderId: order.id, status: order.status },
+  };
+  await queueAlert(tx, alert, [isRequest ? order.sellerId : order.buyerId]);
+}
+
 export async function alertOrderUpdate(tx: Transaction, order: OrderRow): Promise<void> {
+  if (order.cancellation) return alertCancellation(tx, order);
   const { status } = order;
   if (status === 'paid' && order.sourceType === 'prize') return alertGiveawayWon(tx, order);
 

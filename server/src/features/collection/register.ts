@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { breakEndpoints } from '@lca/contract/breaks';
 import { collectionEndpoints } from '@lca/contract/collection';
 import {
   collectionImportEndpoints,
@@ -11,6 +12,7 @@ import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { createWorkerProcess } from '../../platform/worker-process';
 import { addPurchase, deleteExpiredEdits, deleteItem, recordEdit, saveItem } from './edits';
 import { exportCollection } from './export';
+import { addHit } from './hits';
 import type { ImportCall } from './import/import-worker';
 import { listImports, undoImport } from './import/imports';
 import { getItem, getSummary, listItems } from './queries';
@@ -57,6 +59,10 @@ export function registerCollection({
       return getItem(tx, userId, { orderId });
     }),
   );
+  router.handle(breakEndpoints.addHitToCollection, async ({ session, params }) => {
+    await db.transact((tx) => addHit(tx, session.userId, params.id));
+    return {};
+  });
   router.handle(collectionEndpoints.exportCsv, ({ session, reply }) => {
     reply.header('content-disposition', 'attachment; filename="collection.csv"');
     return exportCollection(db, session.userId);

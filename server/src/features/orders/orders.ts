@@ -44,7 +44,7 @@ export async function createOrder(tx: Transaction, { address, ...values }: NewOr
   );
   const order = await tx
     .insertInto('orders')
-    .values({ ...values, parcelId })
+    .values({ ...values, parcelId, breakStatus: values.sourceType === 'spot' ? 'selling' : null })
     .returningAll()
     .executeTakeFirstOrThrow();
   publishOrderChange(tx, order);

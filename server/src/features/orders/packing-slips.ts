@@ -1,5 +1,6 @@
 import { formatAddressLines } from '@lca/contract/checkout-setup';
 import { formatExactCents } from '@lca/contract/money';
+import { isAwaitingBreak } from '@lca/contract/order-transitions';
 import { formatOrderNumber } from '@lca/contract/orders';
 import type { Parcel, ParcelOrder } from '@lca/contract/parcels';
 import type { PriceBreakdown } from '@lca/contract/pricing';
@@ -23,15 +24,26 @@ const STYLESHEET = `
   th, td { padding: 3pt 0; text-align: left; vertical-align: top; }
   thead th, .item td { border-bottom: 0.5pt solid #000; }
   small { display: block; }
+  .hit { padding-left: 12pt; font-weight: bold; }
   .amount { padding-left: 8pt; text-align: right; white-space: nowrap; }
   tbody tr:last-child { font-weight: bold; }`;
 
-function renderOrderRow({ id, title, grade, itemCents, cancellation }: ParcelOrder): string {
+function renderOrderRow({
+  id,
+  title,
+  grade,
+  itemCents,
+  cancellation,
+  breakStatus,
+  hitTitles,
+}: ParcelOrder): string {
   const details = [`Order ${formatOrderNumber(id)}`];
   if (grade) details.push(grade);
   if (cancellation === 'requested') details.push('Buyer asked to cancel');
+  if (isAwaitingBreak({ breakStatus })) details.push('Break not opened yet');
+  const hits = hitTitles.map((hitTitle) => `<p class="hit">☐ Hit: ${escapeHtml(hitTitle)}</p>`).join('');
   return `<tr class="item">
-    <td>☐ ${escapeHtml(title)}<small>${escapeHtml(details.join(' · '))}</small></td>
+    <td>☐ ${escapeHtml(title)}<small>${escapeHtml(details.join(' · '))}</small>${hits}</td>
     <td class="amount">${formatExactCents(itemCents)}</td>
   </tr>`;
 }
@@ -81,7 +93,7 @@ export async function listParcelsToPrint(
       'too_many_parcels',
       `That is more than ${MAX_SLIP_COUNT} slips. Print one show at a time.`,
     );
-  const parcels = items.filter((parcel) => parcel.address !== null);
+  const parcels = items.filter((parcel) => parcel.address !== null && !parcel.orders.some(isAwaitingBreak));
   if (parcels.length === 0) throw createConflictError('nothing_to_print', 'No parcels are ready to ship.');
   return parcels;
 }

@@ -39,6 +39,11 @@ async function attachOrders(db: Queryable, rows: ParcelRow[]): Promise<Parcel[]>
   const orders = await db
     .selectFrom('orders')
     .selectAll()
+    .select(
+      sql<string[]>`array(select title from break_hits where order_id = orders.id order by created_at)`.as(
+        'hitTitles',
+      ),
+    )
     .where('parcelId', '=', sql<string>`any(${[...parcelsById.keys()]})`)
     .where('status', 'not in', ['cancelled', 'refunded'])
     .orderBy('createdAt')

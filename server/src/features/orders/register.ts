@@ -20,9 +20,13 @@ import { applyOrderAction, type OrderHooks } from './transitions';
 const DELIVERY_SWEEP_INTERVAL_MS = 60_000;
 
 type RouteDependencies = Pick<Platform, 'db' | 'router'>;
+interface OrderRouteHooks extends OrderHooks {
+  /** Runs when the buyer asks to cancel and when the seller declines. Neither changes the order's status. */
+  onCancellationChanged: (tx: Transaction, order: OrderRow) => Promise<void>;
+}
 type OrderRequest = RouteInput<typeof orderEndpoints.getOrder>;
 
-function registerOrderRoutes({ db, router }: RouteDependencies, hooks: OrderHooks): void {
+function registerOrderRoutes({ db, router }: RouteDependencies, hooks: OrderRouteHooks): void {
   /** Runs `change` on the locked order as its buyer or seller, and returns the changed order. */
   function changeOrder(
     { params, session }: OrderRequest,
@@ -35,7 +39,10 @@ function registerOrderRoutes({ db, router }: RouteDependencies, hooks: OrderHook
     });
   }
   const applyAction = (request: OrderRequest, action: OrderAction): Promise<OrderDetail> =>
-    changeOrder(request, (tx, order, actor) => applyOrderAction(tx, hooks, order, { action, actor }));
+    changeOrder(request, async (tx, order, actor) => {
+      const updatedOrder = await applyOrderAction(tx, hooks, order, { action, actor });
+      if (updatedOrder.cancellation) await hooks.onCancellationChanged(tx, updatedOrder);
+    });
 
   router.handle(orderEndpoints.listOrders, ({ session, query }) => listOrders(db, session.userId, query));
   router.handle(orderEndpoints.getOrder, ({ session, params }) =>
@@ -95,10 +102,10 @@ function registerStatementRoutes({ db, router }: RouteDependencies): void {
 }
 
 export function registerOrders(
-  dependencies: RouteDependencies & Pick<Platform, 'scheduler'> & OrderHooks,
+  dependencies: RouteDependencies & Pick<Platform, 'scheduler'> & OrderRouteHooks,
 ): void {
-  const { db, scheduler, onOrderStatusChanged } = dependencies;
-  const hooks: OrderHooks = { onOrderStatusChanged };
+  const { db, scheduler, onOrderStatusChanged, onCancellationChanged } = dependencies;
+  const hooks: OrderRouteHooks = { onOrderStatusChanged, onCancellationChanged };
   registerOrderRoutes(dependencies, hooks);
   registerParcelRoutes(dependencies, hooks);
   registerStatementRoutes(dependencies);

@@ -1,5 +1,6 @@
 import {
   canApplyAction,
+  findSpotRefusal,
   ORDER_TRANSITIONS,
   type OrderAction,
   type OrderActor,
@@ -38,6 +39,8 @@ export async function applyOrderAction(
 ): Promise<OrderRow> {
   const { actors, to, refundsCharge } = ORDER_TRANSITIONS[action];
   if (!actors.includes(actor)) throw createForbiddenError(`The ${actor} can't do that to an order.`);
+  const spotRefusal = findSpotRefusal(order, action, actor);
+  if (spotRefusal) throw createConflictError('wrong_break_state', spotRefusal);
   if (!canApplyAction(order, action, actor))
     throw createConflictError('wrong_order_state', describeRefusal(order, action));
 

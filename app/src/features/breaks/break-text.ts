@@ -1,0 +1,18 @@
+import { isUnopened, type Break } from '@lca/contract/breaks';
+
+export const FORMAT_LABELS: Record<Break['format'], string> = {
+  pick: 'Pick your team',
+  random: 'Random team',
+};
+
+export function formatBreakStatus({ status, soldCount, spotCount }: Break): string {
+  if (status === 'called_off') return 'Called off and refunded';
+  if (status === 'opened') return 'Opened';
+  if (status === 'dealt') return 'Teams dealt';
+  return soldCount === spotCount ? 'Full' : `${spotCount - soldCount} of ${spotCount} spots left`;
+}
+
+/** The break that a room points to: the next to be opened, or else the last. */
+export function selectCurrentBreak(breaks: Break[]): Break | undefined {
+  return breaks.find(isUnopened) ?? breaks.at(-1);
+}

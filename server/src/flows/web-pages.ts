@@ -6,6 +6,7 @@ import { getVisibleListingRow, type ListingRow } from '../features/listings';
 import { getHostShow } from '../features/shows';
 import { findSharedCollection } from '../features/trades';
 import type { Queryable } from '../platform/database/database';
+import { serveAppLinkFiles } from '../platform/http/app-links';
 import { serveWebApp, type LinkPreview } from '../platform/http/web-app';
 import type { Platform } from '../platform/platform';
 import { awaitWithTimeout } from '../platform/timeout';
@@ -58,6 +59,7 @@ export function registerWebPages({
   logger,
   settings,
 }: Pick<Platform, 'db' | 'http' | 'logger' | 'settings'>): Promise<void> {
+  serveAppLinkFiles(http, settings);
   return serveWebApp(http, settings, (url) =>
     // The app must load even when the subject is gone or the database is down; it explains both itself.
     awaitWithTimeout(findLinkPreview(db, url), PREVIEW_TIMEOUT_MS).catch((error: unknown) => {

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { appLinkSettingsSchema } from './http/app-links';
 import { StartupError } from './startup-error';
 
 /** The default for development, tests and admin commands. The production server has no default. */
@@ -53,6 +54,7 @@ export const settingsSchema = z.object({
   PHOTO_DIR: z.string().default('.data/photos'),
   MARKET_DATA_DIR: z.string().optional(),
   WEB_DIR: z.string().optional(),
+  ...appLinkSettingsSchema.shape,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -1,29 +1,26 @@
-import Fastify from 'fastify';
-import { expect, test } from 'vitest';
-import { appLinkSettingsSchema, serveAppLinkFiles } from './app-links';
+import { startTestEnvironment } from '@lca/dev/testing/test-environment';
+import { afterAll, expect, test } from 'vitest';
+import { appLinkSettingsSchema } from './app-links';
 
 const FINGERPRINT = Array(32).fill('A7').join(':');
+const IOS_APP_ID = 'AB12CD34EF.com.example.cards';
 
-async function fetchWellKnownFile(fileName, variables) {
-  const http = Fastify();
-  serveAppLinkFiles(http, appLinkSettingsSchema.parse(variables));
-  return (await http.inject(`/.well-known/${fileName}`)).json();
+const environment = await startTestEnvironment({
+  variables: { IOS_APP_ID, ANDROID_APP_ID: `com.example.cards/${FINGERPRINT}` },
+});
+afterAll(environment.close);
+
+async function fetchWellKnownFile(fileName) {
+  return (await fetch(`${environment.url}/.well-known/${fileName}`)).json();
 }
 
 test('the iOS app may open every path', async () => {
-  const file = await fetchWellKnownFile('apple-app-site-association', {
-    IOS_APP_ID: 'AB12CD34EF.com.example.cards',
-  });
-  expect(file.applinks.details).toEqual([
-    { appIDs: ['AB12CD34EF.com.example.cards'], components: [{ '/': '*' }] },
-  ]);
+  const { applinks } = await fetchWellKnownFile('apple-app-site-association');
+  expect(applinks.details).toEqual([{ appIDs: [IOS_APP_ID], components: [{ '/': '*' }] }]);
 });
 
 test('the Android app is named by its package and certificate', async () => {
-  const file = await fetchWellKnownFile('assetlinks.json', {
-    ANDROID_APP_ID: `com.example.cards/${FINGERPRINT}`,
-  });
-  expect(file).toMatchObject([
+  expect(await fetchWellKnownFile('assetlinks.json')).toMatchObject([
     { target: { package_name: 'com.example.cards', sha256_cert_fingerprints: [FINGERPRINT] } },
   ]);
 });

@@ -190,3 +190,41 @@ test('a seller ends a listing and relists it', async ({ environment, openApp }) 
   await expect(getVisibleText(page, '$25 · Buy Now')).toBeVisible();
   await captureScreen(page, 'my-listings');
 });
+
+test('a double tap on a bid closes checkout with one bid', async ({ environment, openApp }) => {
+  const listing = await publishListing(await signUp(environment.url), buildAuctionTerms(1000));
+  const page = await openApp(`/listings/${listing.id}`, await signUpBuyer(environment.url));
+  await getButton(page, 'Place Bid').click();
+  await getButton(page, 'Bid up to $10').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await expect(page).toHaveURL(`/listings/${listing.id}`);
+  await expect(getVisibleText(page, /^1 bid/)).toBeVisible();
+});
+
+test('a maximum far above the price needs a confirmation', async ({ environment, openApp }) => {
+  const listing = await publishListing(await signUp(environment.url), buildAuctionTerms(1000));
+  const page = await openApp(`/listings/${listing.id}/checkout`, await signUpBuyer(environment.url));
+  await fillFields(page, { 'Your maximum bid': '1500' });
+  await getButton(page, 'Bid up to $1,500').click();
+  await getButton(page, 'Yes, bid').click();
+  await expect(getVisibleText(page, "You're winning")).toBeVisible();
+});
+
+test('the arrow keys move a crop handle', async ({ environment, openApp }) => {
+  const page = await openApp('/list-item', await signUp(environment.url));
+  await choosePhotoFiles(page, [await createPhotoFile(22)]);
+  await getButton(page, 'Crop').click();
+  const handle = page.getByLabel('Crop handle, top left');
+  const initialBox = await handle.boundingBox();
+  await handle.press('ArrowRight');
+  await expect.poll(async () => (await handle.boundingBox()).x).toBeGreaterThan(initialBox.x);
+});
+
+test('a refused form focuses the field with the error', async ({ environment, openApp }) => {
+  const page = await openApp('/list-item', await signUp(environment.url));
+  await fillFields(page, { Price: '1,25', Title: 'Boxed Game Boy' });
+  await getButton(page, 'Publish listing').click();
+  await expect(page.getByLabel('Price', { exact: true })).toBeFocused();
+});

@@ -75,3 +75,21 @@ test('an order without an address asks its buyer for one', async ({ environment,
   await submitAddressForm(page);
   await expect(getVisibleText(page, '12 Alder Street')).toBeVisible();
 });
+
+test("a label that is scanned twice does not ship the next buyer's parcel", async ({
+  environment,
+  openApp,
+}) => {
+  const sale = await createWonOrder(environment);
+  await winNextLot(environment, { ...sale, buyer: await signUpBuyer(environment.url) });
+  const page = await openApp('/to-ship', sale.seller);
+  await page.getByRole('button', { name: /^Ship/ }).first().click();
+  const trackingField = page.getByLabel('Tracking number', { exact: true });
+  for (let scanCount = 0; scanCount < 2; scanCount++) {
+    await expect(trackingField).toHaveValue('');
+    await trackingField.fill(UPS_TRACKING_NUMBER);
+    await trackingField.press('Enter');
+  }
+  await expect(getVisibleText(page, 'You just used this number')).toBeVisible();
+  await expect(getVisibleText(page, 'All · 1')).toBeVisible();
+});

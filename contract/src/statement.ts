@@ -7,10 +7,15 @@ const statementTotalsSchema = z.object({
   itemCents: z.int(),
   shippingCents: z.int(),
   taxCents: z.int(),
-  refundCents: z.int().describe('Whole charges, with their shipping and tax.'),
+  refundCents: z
+    .int()
+    .describe('Whole charges that the processor has returned, with their shipping and tax.'),
   netCents: z.int().describe('Items, shipping and tax, less refunds.'),
   withheldTaxCents: z.int().describe('Tax collected less tax refunded. The operator remits it.'),
-  owedCents: z.int().describe('`netCents` less `withheldTaxCents`.'),
+  heldRefundCents: z
+    .int()
+    .describe('Refunds that the processor has declined or not yet made. Buyers are owed them.'),
+  owedCents: z.int().describe('`netCents` less `withheldTaxCents` and `heldRefundCents`.'),
 });
 export type StatementTotals = z.infer<typeof statementTotalsSchema>;
 
@@ -22,6 +27,7 @@ export const STATEMENT_AMOUNTS = [
   { field: 'refundCents', label: 'Refunds', sign: -1 },
   { field: 'netCents', label: 'Net charged', sign: 1 },
   { field: 'withheldTaxCents', label: 'Tax withheld', sign: -1 },
+  { field: 'heldRefundCents', label: 'Held for refunds', sign: -1 },
   { field: 'owedCents', label: 'Owed', sign: 1 },
 ] as const;
 

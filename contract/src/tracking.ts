@@ -13,7 +13,7 @@ const TRACKING_URL_PREFIXES = {
   GOFO: 'https://www.gofo.com/us/track?searchID=',
   'Landmark Global': 'https://track.landmarkglobal.com/?search=',
   LaserShip: 'https://www.ontrac.com/tracking/?number=',
-  'Old Dominion': 'https://www.odfl.com/us/en/tools/trace-track-ltl-freight/trace.html?proNumbers=',
+  'Old Dominion': 'https://www.odfl.com/us/en/tools/trace-track-ltl-freight.html?proNumbers=',
   OnTrac: 'https://www.ontrac.com/tracking/?number=',
   Purolator: 'https://www.purolator.com/en/shipping/tracker?pin=',
   'Royal Mail': 'https://www.royalmail.com/track-your-item#/tracking-results/',

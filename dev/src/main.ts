@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { parseSettings, settingsSchema } from '@lca/server/platform/settings';
-import { closeOnSignal, runEntryPoint } from '@lca/server/platform/startup-error';
+import { closeOnSignal, runEntryPoint, StartupError } from '@lca/server/platform/startup-error';
 import getFreePort from 'get-port';
 import { ensureDevDatabase, getDatabaseUrl } from './databases';
 import { startEnvironment } from './environment';
@@ -26,10 +26,21 @@ ${testCards.join('\n')}
 `);
 }
 
+function parseFlags(): { empty: boolean; 'api-only': boolean } {
+  try {
+    return parseArgs({
+      options: {
+        empty: { type: 'boolean', default: false },
+        'api-only': { type: 'boolean', default: false },
+      },
+    }).values;
+  } catch {
+    throw new StartupError('npm run dev accepts only the flags --empty and --api-only.');
+  }
+}
+
 await runEntryPoint(async () => {
-  const { values: flags } = parseArgs({
-    options: { empty: { type: 'boolean', default: false }, 'api-only': { type: 'boolean', default: false } },
-  });
+  const flags = parseFlags();
   const { HOST: host, PORT: port } = parseSettings(
     settingsSchema.pick({ HOST: true, PORT: true }),
     process.env,

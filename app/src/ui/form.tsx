@@ -33,13 +33,17 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Binding<Values, Output> & TextFieldProps): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   return (
     <TextField
       {...props}
-      value={field.value ?? ''}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={fieldState.error?.message}
     />
   );

@@ -1,5 +1,5 @@
 import { isTransientError } from '@lca/contract/errors';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -43,13 +43,33 @@ function ToastView({
 
 const TOAST_CONFIG: ToastConfig = { app: ToastView };
 
+let visibleToast: ToastContent | null = null;
+
+function presentToast(content: ToastContent): void {
+  visibleToast = content;
+  Toast.show({
+    type: 'app',
+    props: content,
+    visibilityTime: content.action ? 6000 : 3500,
+    onHide() {
+      if (visibleToast === content) visibleToast = null;
+    },
+  });
+}
+
+/** A sheet that closes unmounts its host, so the toast is presented again in the host beneath. */
+function restoreVisibleToast(): void {
+  if (visibleToast) presentToast(visibleToast);
+}
+
 /** The most recently mounted host shows the toast, so a modal mounts its own. */
 export function ToastHost(): ReactNode {
+  useEffect(() => restoreVisibleToast, []);
   return <Toast type="app" config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 60} />;
 }
 
 export function showToast(content: ToastContent): void {
-  Toast.show({ type: 'app', props: content, visibilityTime: content.action ? 6000 : 3500 });
+  presentToast(content);
   AccessibilityInfo.announceForAccessibility(content.title);
 }
 

@@ -92,6 +92,7 @@ export function EmailCodeSteps({
     await api.call(accountEndpoints.requestCode, { body });
     setRecipient(body.email);
   });
+  const skipToCode = createSubmitHandler(form, ({ email }) => setRecipient(email));
 
   if (recipient === null) {
     return (
@@ -104,6 +105,7 @@ export function EmailCodeSteps({
           onSubmitEditing={submit}
         />
         <SubmitButton control={form.control} label="Send code" onPress={submit} />
+        <Button variant="plain" label="I already have a code" onPress={skipToCode} />
       </Column>
     );
   }

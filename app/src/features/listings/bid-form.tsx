@@ -1,19 +1,19 @@
 import type { BidInput } from '@lca/contract/auctions';
 import { isTransientError } from '@lca/contract/errors';
-import { addIncrement, getMinimumBidCents, isUnusuallyHighBid } from '@lca/contract/increments';
+import { addIncrement, getMinimumBidCents } from '@lca/contract/increments';
 import { listingEndpoints, type Listing } from '@lca/contract/listings';
 import { createTypedAmountSchema, formatCents, priceCentsSchema } from '@lca/contract/money';
 import { calculatePrice } from '@lca/contract/pricing';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { invalidateEndpoints } from '../../api/queries';
 import { useRuntime } from '../../api/runtime';
 import { BidTerms } from '../../ui/bid-terms';
 import { Button } from '../../ui/button';
-import { useConfirm } from '../../ui/confirm';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
+import { useConfirmHighBid } from '../../ui/use-confirm-high-bid';
 import { PriceSummary } from './checkout-summary';
 
 const typedPriceSchema = createTypedAmountSchema(priceCentsSchema);
@@ -51,7 +51,7 @@ interface BidFormProps {
 /** Bids the minimum, with the typed amount as the secret maximum. */
 export function BidForm({ listing, taxRate, onPlaced }: BidFormProps): ReactNode {
   const { device } = useRuntime();
-  const confirm = useConfirm();
+  const confirmHighBid = useConfirmHighBid();
   const isOnline = useIsOnline();
   const { mutate, isPending } = useListingBid(listing.id);
 
@@ -67,25 +67,34 @@ export function BidForm({ listing, taxRate, onPlaced }: BidFormProps): ReactNode
   const [error, setError] = useState<string>();
   const { data: maxCents, error: parseError } = typedPriceSchema.safeParse(text);
 
+  // The same maximum is resent with the same id until it is refused, so a double tap or a retry bids once.
+  const sentBid = useRef<BidInput>(null);
+
+  function sendBid(typedCents: number): void {
+    if (sentBid.current?.maxCents !== typedCents)
+      sentBid.current = {
+        id: device.createId(),
+        amountCents: Math.min(minimumCents, typedCents),
+        maxCents: typedCents,
+      };
+    mutate(sentBid.current, {
+      onSuccess: onPlaced,
+      onError(failure) {
+        if (!isTransientError(failure)) sentBid.current = null;
+        setError(failure.message);
+      },
+    });
+  }
+
   function submitBid(): void {
     if (maxCents === undefined || maxCents < lowestMaxCents) {
       setError(parseError?.issues[0]?.message ?? requirement);
       return;
     }
     setError(undefined);
-    const bid = { id: device.createId(), amountCents: Math.min(minimumCents, maxCents), maxCents };
-    const onConfirm = (): void =>
-      mutate(bid, { onSuccess: onPlaced, onError: ({ message }) => setError(message) });
-    if (isUnusuallyHighBid(maxCents, lowestMaxCents)) {
-      confirm({
-        title: `Bid up to ${formatCents(maxCents)}?`,
-        message: `That is far above the current price of ${formatCents(listing.price)}, and bids are final.`,
-        confirmLabel: 'Yes, bid',
-        onConfirm,
-      });
-    } else {
-      onConfirm();
-    }
+    confirmHighBid({ typedCents: maxCents, minimumCents: lowestMaxCents, isMaximum: true }, () =>
+      sendBid(maxCents),
+    );
   }
 
   return (

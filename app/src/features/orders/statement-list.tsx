@@ -30,6 +30,7 @@ function StatementTotal({ total }: { total: StatementTotals }): ReactNode {
 
 function StatementPanel({ row }: { row: StatementRow }): ReactNode {
   const orderCountText = formatCount(row.orderCount, 'order');
+  const amounts = STATEMENT_AMOUNTS.filter(({ field }) => field !== 'heldRefundCents' || row[field] > 0);
   return (
     <Panel gap={8} style={styles.block}>
       <Column>
@@ -38,7 +39,7 @@ function StatementPanel({ row }: { row: StatementRow }): ReactNode {
           {row.showStartedAt ? `${formatDate(row.showStartedAt)} · ${orderCountText}` : orderCountText}
         </Text>
       </Column>
-      {STATEMENT_AMOUNTS.map(({ field, label, sign }) => (
+      {amounts.map(({ field, label, sign }) => (
         <AmountRow
           key={field}
           label={label}

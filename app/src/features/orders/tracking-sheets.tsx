@@ -1,7 +1,8 @@
+import { ApiError } from '@lca/contract/errors';
 import { orderEndpoints } from '@lca/contract/orders';
 import { parcelEndpoints, type Parcel } from '@lca/contract/parcels';
 import type { TrackingInput } from '@lca/contract/tracking';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { invalidateEndpoints, useApiMutation } from '../../api/queries';
 import { useRuntime } from '../../api/runtime';
 import { formatCount } from '../../ui/format';
@@ -11,6 +12,11 @@ import { ParcelContents } from './parcel-contents';
 import { TrackingForm } from './tracking-form';
 
 const ORDER_QUERIES = [orderEndpoints.getOrder, orderEndpoints.listOrders];
+
+function createRepeatedTrackingError(buyerHandle: string): ApiError {
+  const message = `You just used this number for ${buyerHandle}'s parcel.`;
+  return new ApiError(400, { code: 'invalid_input', message, fields: { tracking: message } });
+}
 
 interface TrackingSheetProps {
   parcel: Parcel;
@@ -23,11 +29,17 @@ export function ShipParcelSheet({
   onShipped,
 }: TrackingSheetProps & { onShipped: () => void }): ReactNode {
   const { api, queryClient } = useRuntime();
+  const lastShipment = useRef<{ tracking: string; buyerHandle: string }>(null);
 
   async function shipParcel(input: TrackingInput): Promise<void> {
+    // The next parcel opens by itself, so a label that is scanned twice would ship that one too.
+    const previous = lastShipment.current;
+    if (previous?.tracking === input.tracking && previous.buyerHandle !== parcel.buyerHandle)
+      throw createRepeatedTrackingError(previous.buyerHandle);
     try {
       const orderIds = parcel.orders.map(({ id }) => id);
       await api.call(parcelEndpoints.shipParcel, { params: { id: parcel.id }, body: { ...input, orderIds } });
+      lastShipment.current = { tracking: input.tracking, buyerHandle: parcel.buyerHandle };
       showToast({ title: `On its way to ${parcel.buyerHandle}`, color: 'green' });
       onShipped();
     } finally {

@@ -1,4 +1,3 @@
-import { isUnusuallyHighBid } from '@lca/contract/increments';
 import { createTypedAmountSchema, formatCents, priceCentsSchema } from '@lca/contract/money';
 import type { Lot } from '@lca/contract/shows';
 import { useState, type ReactNode } from 'react';
@@ -6,9 +5,9 @@ import { useIsOnline } from '../../api/connectivity';
 import { useUser } from '../../api/runtime';
 import { BidTerms } from '../../ui/bid-terms';
 import { Button } from '../../ui/button';
-import { useConfirm } from '../../ui/confirm';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { useConfirmHighBid } from '../../ui/use-confirm-high-bid';
 import { describeCost } from './describe-cost';
 import { buildTypedBid, getAmountRule, type BidKind } from './typed-bid';
 import { useBuyerState, useOwnBid } from './use-buyer-state';
@@ -20,13 +19,11 @@ const TEXTS = {
   exact: {
     label: 'Your bid',
     explanation: 'If you win, you pay your whole bid.',
-    question: 'Bid',
     action: 'Place bid',
   },
   maximum: {
     label: 'Your maximum',
     explanation: 'Your maximum stays secret, and we bid only what keeps you ahead.',
-    question: 'Bid up to',
     action: 'Set maximum',
   },
 };
@@ -40,7 +37,7 @@ interface LotBidFormProps {
 }
 
 export function LotBidForm({ lot, kind, autoFocus, onPlaced }: LotBidFormProps): ReactNode {
-  const confirm = useConfirm();
+  const confirmHighBid = useConfirmHighBid();
   const isOnline = useIsOnline();
   const buyerState = useBuyerState(lot.showId);
   const ownMaxCents = useOwnBid(lot)?.maxCents ?? lot.currentCents;
@@ -64,14 +61,9 @@ export function LotBidForm({ lot, kind, autoFocus, onPlaced }: LotBidFormProps):
       return;
     }
     setError(undefined);
-    const onConfirm = (): void => placeBid(buildTypedBid(lot, kind, typedCents));
-    if (isUnusuallyHighBid(typedCents, rule.lowestCents)) {
-      const title = `${texts.question} ${formatCents(typedCents)}?`;
-      const message = `That is far above the current price. ${texts.explanation}`;
-      confirm({ title, message, confirmLabel: 'Yes, bid', onConfirm });
-    } else {
-      onConfirm();
-    }
+    confirmHighBid({ typedCents, minimumCents: rule.lowestCents, isMaximum: kind === 'maximum' }, () =>
+      placeBid(buildTypedBid(lot, kind, typedCents)),
+    );
   }
 
   return (

@@ -15,6 +15,7 @@ import { ReportButton } from '../../ui/report-button';
 import { Screen } from '../../ui/screen';
 import { QueryView, Skeleton, SkeletonRows } from '../../ui/states';
 import { useIsWide } from '../../ui/theme';
+import { useScreenTitle } from '../../ui/use-screen-title';
 
 function ListingActions({ listing }: { listing: Listing }): ReactNode {
   if (useUser()?.id === listing.sellerId) return <SellerActions listing={listing} />;
@@ -65,6 +66,7 @@ function ListingContent({ listing }: { listing: Listing }): ReactNode {
 
 export function ListingScreen({ route }: StaticScreenProps<{ listingId: string }>): ReactNode {
   const query = useLiveListing(route.params.listingId);
+  useScreenTitle(query.data?.title);
   const user = useUser();
   const isWide = useIsWide();
   return (

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View, type NativeSyntheticEvent } from 'react-native';
 import type { CropArea } from '../../device/photos/types';
 import { Button } from '../button';
 import { Sheet } from '../sheet';
@@ -9,6 +9,13 @@ import { Text } from '../text';
 import { colors, EDGE, TOUCH_TARGET } from '../theme';
 import { FULL_AREA, moveCorner, type Corner } from './crop-area';
 
+// React Native's View has this prop, but its default type definitions omit it.
+declare module 'react-native' {
+  interface ViewProps {
+    onKeyDown?: (event: NativeSyntheticEvent<{ key: string }>) => void;
+  }
+}
+
 const MAX_STAGE_WIDTH = 440;
 const CORNERS: Corner[] = [
   { xEdge: 'left', yEdge: 'top' },
@@ -16,6 +23,13 @@ const CORNERS: Corner[] = [
   { xEdge: 'left', yEdge: 'bottom' },
   { xEdge: 'right', yEdge: 'bottom' },
 ];
+const KEY_STEP_FRACTION = 0.02;
+const DELTAS_BY_KEY: Partial<Record<string, [deltaX: number, deltaY: number]>> = {
+  ArrowLeft: [-KEY_STEP_FRACTION, 0],
+  ArrowRight: [KEY_STEP_FRACTION, 0],
+  ArrowUp: [0, -KEY_STEP_FRACTION],
+  ArrowDown: [0, KEY_STEP_FRACTION],
+};
 
 interface CropStageProps {
   uri: string;
@@ -50,6 +64,14 @@ function CropStage({ uri, aspectRatio, area, onChange }: CropStageProps): ReactN
           role="img"
           aria-label={`Crop handle, ${corner.yEdge} ${corner.xEdge}`}
           style={[styles.handle, { left: area[corner.xEdge] * width, top: area[corner.yEdge] * height }]}
+          tabIndex={0}
+          onKeyDown={(event) => {
+            const deltas = DELTAS_BY_KEY[event.nativeEvent.key];
+            if (!deltas) return;
+            // Otherwise the key also scrolls the sheet.
+            event.preventDefault();
+            onChange(moveCorner(area, corner, ...deltas));
+          }}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
           onResponderGrant={({ nativeEvent: { pageX, pageY } }) => {
@@ -99,7 +121,7 @@ export function CropSheet({ uri, onCrop, onClose }: CropSheetProps): ReactNode {
         {(aspectRatio) => <CropStage uri={uri} aspectRatio={aspectRatio} area={area} onChange={setArea} />}
       </QueryView>
       <Text variant="caption" color="muted" align="center">
-        Drag the handles. Keep all four corners of the card in view.
+        Drag the handles, or move them with the arrow keys. Keep all four corners of the card in view.
       </Text>
     </Sheet>
   );

@@ -52,7 +52,7 @@ async function prepareColumns(
   await assertPhotosOwned(tx, sellerId, details.photos);
   const card = details.cardId ? (await findCards(tx, [details.cardId])).get(details.cardId) : null;
   if (card === undefined) throw createFieldError('cardId', "That card isn't in the price guide.");
-  const searchText = [details.title, details.grade, card && formatCardTitle(card)].join(' ');
+  const searchText = [details.title, details.grade, card && formatCardTitle(card), card?.sport].join(' ');
   await addSearchWords(tx, 'listings', [searchText]);
   return { ...details, sellerId, priceCents: price, searchVector: buildSearchVector(searchText) };
 }

@@ -55,6 +55,7 @@ test('a seller is owed the items and shipping that were not refunded', async () 
     refundCents: 1116,
     netCents: 2603,
     withheldTaxCents: 153,
+    heldRefundCents: 0,
     owedCents: 2450,
   });
 });

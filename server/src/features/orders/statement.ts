@@ -5,16 +5,19 @@ import type { Queryable } from '../../platform/database/database';
 export type SellerTotals = StatementTotals & { sellerId: string; handle: string; email: string | null };
 
 /**
- * One entry per charge and one per refund. A refund belongs to the month in which it was made, so that a past
- * month's figures do not change after it was paid out.
+ * One entry per charge and one per refund. A refund belongs to the month in which it was ordered, and is held until
+ * the processor makes it, so that the amount owed for a past month does not change after it was paid out.
  */
 const LEDGER = sql<{ sellerId: string; showId: string | null; month: string }>`(
   select seller_id, show_id, to_char(created_at, 'YYYY-MM') as month, 1 as order_count,
-    item_cents, shipping_cents, tax_cents, 0 as refund_cents, total_cents as net_cents, tax_cents as withheld_tax_cents
+    item_cents, shipping_cents, tax_cents, total_cents, tax_cents as withheld_tax_cents,
+    0 as refund_cents, 0 as held_refund_cents
   from orders where charge_id is not null
   union all
   select seller_id, show_id, to_char(refunds.created_at, 'YYYY-MM'), 0,
-    0, 0, 0, refunds.amount_cents, -refunds.amount_cents, -tax_cents
+    0, 0, 0, 0, -tax_cents,
+    case when refunds.status = 'succeeded' then refunds.amount_cents else 0 end,
+    case when refunds.status = 'succeeded' then 0 else refunds.amount_cents end
   from orders join payment_attempts refunds on refunds.refunded_charge_id = orders.charge_id
 )`.as('ledger');
 
@@ -24,9 +27,10 @@ const TOTALS = [
   sql<number>`sum(shipping_cents)`.as('shippingCents'),
   sql<number>`sum(tax_cents)`.as('taxCents'),
   sql<number>`sum(refund_cents)`.as('refundCents'),
-  sql<number>`sum(net_cents)`.as('netCents'),
+  sql<number>`sum(total_cents - refund_cents)`.as('netCents'),
   sql<number>`sum(withheld_tax_cents)`.as('withheldTaxCents'),
-  sql<number>`sum(net_cents - withheld_tax_cents)`.as('owedCents'),
+  sql<number>`sum(held_refund_cents)`.as('heldRefundCents'),
+  sql<number>`sum(total_cents - refund_cents - withheld_tax_cents - held_refund_cents)`.as('owedCents'),
 ] as const;
 
 async function listRowsByMonth(db: Queryable, sellerId: string): Promise<StatementRow[]> {
@@ -69,6 +73,7 @@ function sumRows(rows: StatementRow[]): StatementTotals {
     refundCents: sumField('refundCents'),
     netCents: sumField('netCents'),
     withheldTaxCents: sumField('withheldTaxCents'),
+    heldRefundCents: sumField('heldRefundCents'),
     owedCents: sumField('owedCents'),
   };
 }

@@ -26,15 +26,18 @@ test('a photo is turned upright by its EXIF orientation', async () => {
   expect(await fetchMetadata(photoUrl)).toMatchObject({ width: 300, height: 400 });
 });
 
-test('a HEIC is stored as a JPEG with the same picture', async () => {
-  const photoUrl = await uploadPhoto(seller, await readFile(new URL('red-above-blue.heic', import.meta.url)));
-  expect(await fetchMetadata(photoUrl)).toMatchObject({ format: 'jpeg', width: 128, height: 192 });
-  const pixels = await sharp(await (await fetch(url + photoUrl)).arrayBuffer())
-    .threshold(128, { greyscale: false })
-    .raw()
-    .toBuffer();
-  expect([...pixels.subarray(0, 3), ...pixels.subarray(-3)]).toEqual([255, 0, 0, 0, 0, 255]);
-});
+test.each(['red-above-blue.heic', 'rotated-by-exif.heic', 'rotated-by-irot-and-exif.heic'])(
+  '%s is stored as an upright JPEG',
+  async (fileName) => {
+    const photoUrl = await uploadPhoto(seller, await readFile(new URL(fileName, import.meta.url)));
+    expect(await fetchMetadata(photoUrl)).toMatchObject({ format: 'jpeg', width: 128, height: 192 });
+    const pixels = await sharp(await (await fetch(url + photoUrl)).arrayBuffer())
+      .threshold(128, { greyscale: false })
+      .raw()
+      .toBuffer();
+    expect([...pixels.subarray(0, 3), ...pixels.subarray(-3)]).toEqual([255, 0, 0, 0, 0, 255]);
+  },
+);
 
 test('a stored photo has no EXIF data', async () => {
   const upload = await createImage(40, 30)

@@ -9,7 +9,7 @@ const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 const MAX_QUEUED_PHOTOS = 64;
 /** One at a time: sharp shares the four libuv worker threads with password hashing, file access and DNS. */
 const resizeQueue = limitConcurrency(1);
-/** Converts a HEIC to an upright PNG. */
+/** Converts a HEIC to a PNG with an EXIF orientation. */
 const heicWorker = createWorkerProcess<Buffer, Buffer>(path.join(import.meta.dirname, 'heic-worker.ts'));
 
 export interface ResizedPhoto {

@@ -13,6 +13,11 @@ function OrderLabel({ order }: { order: ParcelOrder }): ReactNode {
   return (
     <Column grow>
       <Text numberOfLines={2}>{order.title}</Text>
+      {order.hitTitles.map((hitTitle, index) => (
+        <Text key={index} variant="captionStrong">
+          Hit: {hitTitle}
+        </Text>
+      ))}
       {order.cancellation === 'requested' && (
         <Text variant="caption" color="gold">
           Cancellation requested

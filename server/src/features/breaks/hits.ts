@@ -76,7 +76,11 @@ export async function saveHit(tx: Transaction, id: string, userId: string, input
   const hit = await getHit(tx, id);
   await changeBreak(tx, spot.breakId, { hit });
   await assertWithinHitLimit(tx, spot.breakId);
-  await alertOwner(tx, order, { eventKey: `break_hit:${id}`, title: 'You got a hit', body: hit.title });
+  await alertOwner(tx, order, {
+    eventKey: `break_hit:${order.id}:${id}`,
+    title: 'You got a hit',
+    body: hit.title,
+  });
   return hit;
 }
 
@@ -98,7 +102,7 @@ export async function removeHit(tx: Transaction, id: string, userId: string): Pr
     );
   await changeBreak(tx, spot.breakId, { removedHitId: id });
   await alertOwner(tx, order, {
-    eventKey: `break_hit_removed:${id}`,
+    eventKey: `break_hit_removed:${order.id}:${id}`,
     title: 'The host removed a hit from your spot',
     body: hit.title,
   });

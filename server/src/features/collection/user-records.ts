@@ -9,9 +9,19 @@ export async function removeCollectionRecords(
 ): Promise<void> {
   for (const table of ['collectionItems', 'collectionImports', 'collectionEdits'] as const)
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
+  const soldOrderIds = tx.selectFrom('orders').select('id').where('sellerId', '=', userId);
+  const loggedHitIds = tx.selectFrom('breakHits').select('id').where('orderId', 'in', soldOrderIds);
   await tx
     .updateTable('collectionItems')
     .set({ customTitle: redactTerms('customTitle', personalTerms) })
-    .where('orderId', 'in', tx.selectFrom('orders').select('id').where('sellerId', '=', userId))
+    .where(
+      'id',
+      'in',
+      tx
+        .selectFrom('collectionItems')
+        .select('id')
+        .where('orderId', 'in', soldOrderIds)
+        .unionAll(tx.selectFrom('collectionItems').select('id').where('hitId', 'in', loggedHitIds)),
+    )
     .execute();
 }

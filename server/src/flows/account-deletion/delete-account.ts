@@ -6,6 +6,7 @@ import {
   removeAppleIdentities,
 } from '../../features/accounts';
 import { removeAlertRecords } from '../../features/alerts';
+import { anonymizeBreaks } from '../../features/breaks';
 import { removeMessages } from '../../features/chat';
 import { removeCollectionRecords } from '../../features/collection';
 import { anonymizeGiveaways } from '../../features/giveaways';
@@ -57,6 +58,7 @@ export async function eraseUserRecords(tx: Transaction, showHooks: ShowHooks, us
   const personalTerms = await listPersonalTerms(tx, userId);
   await endHostedShows(tx, showHooks, userId);
   await anonymizeShows(tx, userId);
+  await anonymizeBreaks(tx, userId);
   await anonymizeGiveaways(tx, userId, personalTerms);
   await anonymizeOrders(tx, userId, personalTerms);
   // Before the listings and trades, whose rows identify the alerts about them.

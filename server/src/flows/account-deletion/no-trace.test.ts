@@ -3,6 +3,7 @@ import path from 'node:path';
 import { accountDeletionEndpoints } from '@lca/contract/account-deletion';
 import { alertEndpoints } from '@lca/contract/alerts';
 import { appleSignInEndpoints } from '@lca/contract/apple-sign-in';
+import { breakEndpoints } from '@lca/contract/breaks';
 import { collectionEndpoints } from '@lca/contract/collection';
 import { giveawayEndpoints } from '@lca/contract/giveaways';
 import { listingEndpoints } from '@lca/contract/listings';
@@ -12,6 +13,7 @@ import { showBuyingEndpoints } from '@lca/contract/show-buying';
 import { showEndpoints } from '@lca/contract/shows';
 import { socialEndpoints } from '@lca/contract/social';
 import { bidOnLot, completeCheckoutSetup, startShow, uploadPhoto } from '@lca/dev/api-actions';
+import { buySpot, createBreak, logHit } from '@lca/dev/break-actions';
 import { drawGiveaway, enterGiveaway, openGiveaway } from '@lca/dev/giveaway-actions';
 import { buildAuctionTerms, buyListing, publishListing } from '@lca/dev/listing-actions';
 import { renderSlabPhoto } from '@lca/dev/samples/slab-art';
@@ -79,6 +81,21 @@ async function sellListings(seller, buyer, title, photoUrl) {
   await buyer.call(collectionEndpoints.addPurchase, { body: { orderId: order.id } });
 }
 
+async function runBreak(host, viewer, showId, { title, photoUrl }) {
+  const teams = [host.handle, 'Cubs'];
+  const { id, spots } = await createBreak(host, showId, {
+    title: host.handle,
+    format: 'random',
+    teams,
+    priceCents: 100,
+  });
+  for (const spot of spots) await buySpot(viewer, spot.id);
+  await host.call(breakEndpoints.dealTeams, { params: { id } });
+  await host.call(breakEndpoints.openBreak, { params: { id } });
+  const hit = await logHit(host, spots[0].id, { title, photoUrl });
+  await viewer.call(breakEndpoints.addHitToCollection, { params: { id: hit.id } });
+}
+
 async function hostShows(host, viewer, title, photoUrl) {
   const lots = [{ title, photoUrl, startCents: 100, durationSec: 60 }];
   const showInput = { title, category: 'tcg', thumbnailUrl: photoUrl, lots };
@@ -92,6 +109,7 @@ async function hostShows(host, viewer, title, photoUrl) {
   const lot = await host.call(showEndpoints.openNextLot, { params });
   await bidOnLot(viewer, lot.id, 100);
   await closeLot(environment, lot);
+  await runBreak(host, viewer, show.id, { title, photoUrl });
   const giveaway = await openGiveaway(host, show.id, { prize: title });
   await enterGiveaway(viewer, giveaway.id);
   await drawGiveaway(host, giveaway.id);
@@ -176,6 +194,7 @@ test("only the market's records keep the user's id", async () => {
     'alerts',
     'auctions',
     'bids',
+    'breaks',
     'giveaway_entries',
     'giveaways',
     'jobs',

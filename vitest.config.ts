@@ -9,12 +9,17 @@ const timeouts = {
 
 export default defineConfig({
   test: {
+    // Tests spend much of their time waiting, so three workers also suit two cores. More could exhaust PostgreSQL's
+    // default of 100 connections.
+    maxWorkers: 3,
     projects: [
       {
         test: {
           name: 'default',
           include: [`${sourceDirectories}/**/*.test.ts`],
           exclude: ['**/*.services.test.ts'],
+          // Files share a worker's loaded modules, which saves loading the server for each. Each has its own database.
+          isolate: false,
           setupFiles: ['dev/src/testing/seed-property-tests.ts'],
           ...timeouts,
         },

@@ -29,7 +29,12 @@ export const MAX_COST_CENTS = 10 * MAX_PRICE_CENTS;
 const MAX_CARD_TEXT_LENGTH = 1000;
 const INVALID_QUANTITY = `Enter a whole number from 1 to ${MAX_ITEM_QUANTITY}.`;
 
-function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string | null | undefined> {
+function createOptionalTextSchema(
+  maxLength: number,
+): z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodTransform<string | null, string | null | undefined>
+> {
   return z
     .string()
     .trim()

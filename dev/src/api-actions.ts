@@ -71,10 +71,14 @@ export async function signUpBuyer(
   return account;
 }
 
-export async function uploadPhoto(account: Account, bytes: Buffer): Promise<string> {
+export function createFileForm(bytes: Buffer): FormData {
   const formData = new FormData();
-  formData.append('file', new Blob([bytes]), 'photo');
-  return (await account.call(photoEndpoints.uploadPhoto, { formData })).url;
+  formData.append('file', new Blob([bytes]), 'upload');
+  return formData;
+}
+
+export async function uploadPhoto(account: Account, bytes: Buffer): Promise<string> {
+  return (await account.call(photoEndpoints.uploadPhoto, { formData: createFileForm(bytes) })).url;
 }
 
 export async function startShow(

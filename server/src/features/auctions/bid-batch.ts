@@ -6,6 +6,7 @@ import { NOW, type Queryable, type Transaction } from '../../platform/database/d
 import type { AuctionKind, Bids } from '../../platform/database/schema.generated';
 import { createNotFoundError } from '../../platform/http/errors';
 import { lockAuction, publishAuctionEvent, saveAuction, type Auction } from './auction';
+import { createBatchBidderCheck, type LoadBidderCheck } from './bidder-check';
 import {
   createBidRefusal,
   decideBid,
@@ -15,16 +16,6 @@ import {
 } from './decide-bid';
 
 export type BidOutcome = { receipt: BidReceipt } | { refusal: BidRefusal };
-
-/** Returns why `bidderId` may not commit to paying up to `maxCents`, or null. */
-export type BidderCheck = (bidderId: string, maxCents: number) => BidRefusal | null;
-
-/** Loads, once per batch, what other features know about the bidders. */
-export type LoadBidderCheck = (
-  tx: Transaction,
-  auction: Auction,
-  bidderIds: string[],
-) => Promise<BidderCheck>;
 
 export interface BidHooks {
   loadBidderCheck: LoadBidderCheck;
@@ -98,21 +89,17 @@ export async function placeBids(
         .as('initialLeaderHandle'),
     ])
     .executeTakeFirstOrThrow();
-  const checkBidder = await hooks.loadBidderCheck(
-    tx,
-    lockedAuction,
-    requests.map((request) => request.bidderId),
-  );
+  const checkBidder = createBatchBidderCheck(tx, hooks.loadBidderCheck, lockedAuction, requests);
 
   let auction = lockedAuction;
   let leaderHandle = initialLeaderHandle;
   const rows: Insertable<Bids>[] = [];
   const formerLeaderIds = new Set<string>();
 
-  function placeBid(request: BidRequest): BidOutcome {
+  async function placeBid(request: BidRequest): Promise<BidOutcome> {
     const decision = decideBid(auction, request, now);
     if ('refusal' in decision) return decision;
-    const refusal = checkBidder(request.bidderId, request.maxCents ?? request.amountCents);
+    const refusal = await checkBidder(request);
     if (refusal) return { refusal };
 
     if (auction.leaderId) formerLeaderIds.add(auction.leaderId);
@@ -127,7 +114,9 @@ export async function placeBids(
     return { receipt };
   }
 
-  const outcomes = requests.map((request) => findRepeatOutcome(receipts, request) ?? placeBid(request));
+  const outcomes: BidOutcome[] = [];
+  for (const request of requests)
+    outcomes.push(findRepeatOutcome(receipts, request) ?? (await placeBid(request)));
   if (rows.length === 0) return outcomes;
 
   await tx.insertInto('bids').values(rows).execute();

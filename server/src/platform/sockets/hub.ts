@@ -33,6 +33,7 @@ export interface SocketHub {
   /** The ids of the channels of `kind` that have a subscriber in this process. */
   listChannelIds: (kind: ChannelKind) => string[];
   listSubscribers: (channel: ChannelName) => Connection[];
+  listChannelKinds: () => string[];
   countConnections: () => number;
   listSessionIds: () => string[];
   closeSessions: (sessionIds: ReadonlySet<string>) => void;
@@ -74,6 +75,7 @@ export function createSocketHub(): SocketHub {
         .filter((channel) => channel.kind === kind)
         .map((channel) => channel.id),
     listSubscribers: (channel) => [...(rooms.get(channel)?.cursors.keys() ?? [])],
+    listChannelKinds: () => [...policies.keys()],
     countConnections: () => connections.size,
     listSessionIds: () => [...connections].flatMap(({ session }) => (session ? [session.id] : [])),
     closeSessions(sessionIds) {

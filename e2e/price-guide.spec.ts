@@ -1,7 +1,10 @@
+import { MARKET_IMPORTS_CHANNEL } from '@lca/contract/price-guide';
 import { signUp } from '@lca/dev/api-actions';
+import { publishListing } from '@lca/dev/listing-actions';
 import { loadSampleMarket } from '@lca/dev/samples/market/index';
 import { addCatalogCard } from '@lca/dev/testing/market-data';
 import { grantVip } from '@lca/dev/testing/vip';
+import { importDataset } from '@lca/server/features/price-guide/index';
 import { captureScreen, getButton, getVisibleText } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -36,6 +39,30 @@ test('the chosen grade survives a reload', async ({ environment, openApp }) => {
   await expect(page).toHaveURL(/grade=PSA/);
   await page.reload();
   await expect(page.getByTestId('card-value')).toHaveText('$900');
+});
+
+test('an open card shows imported sales', async ({ environment, openApp }) => {
+  const card = await addCatalogCard(environment, {}, SALES);
+  const page = await openApp(`/cards/${card.id}`);
+  await expect(page.getByTestId('card-value')).toHaveText('$182');
+  await expect
+    .poll(() => [...environment.server.sockets.listSubscribers(MARKET_IMPORTS_CHANNEL)].length)
+    .toBe(1);
+
+  const sale = { lineNumber: 1, cardId: card.id, gradeKey: 'PSA 9', priceCents: 21_800, soldAt: new Date() };
+  const dataset = { cards: [], sales: [sale], isSample: false };
+  await importDataset(environment.server.db, dataset, { onLineSkipped: () => undefined });
+  await expect(page.getByTestId('card-value')).toHaveText('$200');
+});
+
+test("a card's bell adds an alert for its listings", async ({ environment, openApp }) => {
+  const card = await addCatalogCard(environment, {}, SALES);
+  const page = await openApp(`/cards/${card.id}`, await signUp(environment.url));
+  await getButton(page, 'Alert me about this card').click();
+  await expect(getButton(page, 'Stop alerts for this card')).toBeVisible();
+
+  await publishListing(await signUp(environment.url), { cardId: card.id });
+  await expect(getVisibleText(page, 'New listing for your alert')).toBeVisible();
 });
 
 test('the chart can be scrubbed by pointer and by keyboard', async ({ environment, openApp }) => {

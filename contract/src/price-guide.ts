@@ -144,6 +144,12 @@ export interface CardEvent {
   cardId: string;
 }
 
+/** An import can change every card, so it publishes one event here in place of one per card. */
+export const MARKET_IMPORTS_CHANNEL: ChannelName = 'card:*imports';
+export interface MarketImportEvent {
+  type: 'market_sales_imported';
+}
+
 export const priceGuideEndpoints = defineEndpoints({
   searchCards: {
     method: 'GET',

@@ -7,6 +7,8 @@ import { defineEndpoints } from './endpoint';
 import { itemSearchQuerySchema, sharedItemSchema, slugSchema } from './sharing';
 
 export const MAX_ITEMS_PER_SIDE = 20;
+/** Counted from the first confirmation of receipt. */
+export const AUTOMATIC_COMPLETION_DAYS = 21;
 const MAX_MESSAGE_LENGTH = 500;
 
 function createItemIdsSchema(missingMessage: string): z.ZodType<string[], string[]> {
@@ -46,6 +48,9 @@ const tradeSchema = z.object({
     .describe('Set when the server withdrew the offer.'),
   hasSenderReceived: z.boolean(),
   hasRecipientReceived: z.boolean(),
+  completesAt: timestampSchema
+    .nullable()
+    .describe('Set by the first confirmation of receipt: when the trade completes without the second.'),
   viewer: z.enum(['sender', 'recipient']),
   partner: publicUserSchema,
   createdAt: timestampSchema,

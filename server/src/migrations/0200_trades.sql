@@ -23,12 +23,15 @@ create table trade_offers (
   withdrawal_reason trade_withdrawal_reason,
   has_sender_received boolean not null default false,
   has_recipient_received boolean not null default false,
+  -- Set by the first confirmation of receipt: when the trade completes without the second.
+  completes_at timestamptz(3),
   created_at timestamptz(3) not null default now(),
   check (from_id <> to_id)
 );
 create index on trade_offers (from_id, created_at, id);
 create index on trade_offers (to_id, created_at, id);
 create index on trade_offers (created_at) where status = 'pending';
+create index on trade_offers (completes_at) where status = 'accepted';
 
 -- One copy of an item, with its description when the offer was made.
 create table trade_items (

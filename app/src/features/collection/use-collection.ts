@@ -1,5 +1,10 @@
 import { collectionEndpoints, type CollectionEvent, type CollectionItem } from '@lca/contract/collection';
-import { ALL_CARDS_CHANNEL, type CardEvent } from '@lca/contract/price-guide';
+import {
+  ALL_CARDS_CHANNEL,
+  MARKET_IMPORTS_CHANNEL,
+  type CardEvent,
+  type MarketImportEvent,
+} from '@lca/contract/price-guide';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -50,6 +55,7 @@ export function useCollection(): Collection {
       if (getCachedItems(queryClient).some((item) => item.cardId === cardId)) refreshSelection({ cardId });
     },
   });
+  useChannel<MarketImportEvent>(MARKET_IMPORTS_CHANNEL, { market_sales_imported: () => void refetch() });
 
   const items = useMemo(
     () => (data || edits.length > 0 ? applyEdits(data ?? [], edits) : undefined),

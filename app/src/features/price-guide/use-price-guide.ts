@@ -1,5 +1,11 @@
 import { parseGrade } from '@lca/contract/grades';
-import { priceGuideEndpoints, type CardEvent, type Estimate } from '@lca/contract/price-guide';
+import {
+  MARKET_IMPORTS_CHANNEL,
+  priceGuideEndpoints,
+  type CardEvent,
+  type Estimate,
+  type MarketImportEvent,
+} from '@lca/contract/price-guide';
 import { getQueryKey, useApiQuery } from '../../api/queries';
 import { useRuntime } from '../../api/runtime';
 import { useChannel } from '../../api/use-channel';
@@ -19,6 +25,9 @@ export function useLiveCard(cardId: string | null): void {
   useChannel<CardEvent>(cardId ? `card:${cardId}` : null, {
     subscribed: refetchCard,
     card_sales_changed: refetchCard,
+  });
+  useChannel<MarketImportEvent>(cardId ? MARKET_IMPORTS_CHANNEL : null, {
+    market_sales_imported: refetchCard,
   });
 }
 

@@ -1,4 +1,10 @@
-import { canApplyTradeAction, tradeEndpoints, type Trade, type TradeAction } from '@lca/contract/trades';
+import {
+  AUTOMATIC_COMPLETION_DAYS,
+  canApplyTradeAction,
+  tradeEndpoints,
+  type Trade,
+  type TradeAction,
+} from '@lca/contract/trades';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { useApiMutation } from '../../api/queries';
@@ -58,7 +64,7 @@ const ACTION_BUTTONS: ActionButton[] = [
     question: 'Has everything arrived?',
     confirmLabel: 'It arrived',
     describeOutcome: () =>
-      "The trade can't be cancelled after this. Both collections update once you have both confirmed.",
+      `The trade can't be cancelled after this. Both collections update once you have both confirmed, or after ${AUTOMATIC_COMPLETION_DAYS} days.`,
   },
 ];
 

@@ -1,5 +1,6 @@
 import type { DescribedItem } from '@lca/contract/collection';
-import { hasViewerReceived, type Trade } from '@lca/contract/trades';
+import { AUTOMATIC_COMPLETION_DAYS, hasViewerReceived, type Trade } from '@lca/contract/trades';
+import { formatDate } from '../../ui/format';
 import type { ColorName } from '../../ui/theme';
 
 export const STATUS_BADGES: Record<Trade['status'], { label: string; color: ColorName }> = {
@@ -30,11 +31,11 @@ export function getTradeSides({
 
 function describeAcceptedTrade(trade: Trade): string {
   const { handle } = trade.partner;
-  if (hasViewerReceived(trade))
-    return `You confirmed receipt. Both collections update when ${handle} does too.`;
-  if (trade.hasSenderReceived || trade.hasRecipientReceived)
-    return `${handle} has your items. Confirm receipt when theirs arrive.`;
-  return `Ship your items to ${handle}, and confirm receipt when theirs arrive.`;
+  if (!trade.completesAt) return `Ship your items to ${handle}, and confirm receipt when theirs arrive.`;
+  const date = formatDate(trade.completesAt);
+  return hasViewerReceived(trade)
+    ? `You confirmed receipt. Both collections update when ${handle} does too, or on ${date}.`
+    : `${handle} has your items. Confirm receipt when theirs arrive. The trade completes by itself on ${date}.`;
 }
 
 /** What happened last, or what to do next. */
@@ -47,7 +48,9 @@ export function describeTradeStatus(trade: Trade): string {
     case 'accepted':
       return describeAcceptedTrade(trade);
     case 'completed':
-      return 'Both parcels arrived, and both collections are up to date.';
+      return trade.hasSenderReceived && trade.hasRecipientReceived
+        ? 'Both parcels arrived, and both collections are up to date.'
+        : `This trade completed by itself ${AUTOMATIC_COMPLETION_DAYS} days after the first parcel arrived.`;
     case 'declined':
       return `${isSender ? handle : 'You'} declined this offer.`;
     case 'withdrawn':

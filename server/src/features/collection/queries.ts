@@ -11,8 +11,8 @@ import type { ItemSearchQuery } from '@lca/contract/sharing';
 import type { Queryable } from '../../platform/database/database';
 import { fetchNewestFirstPage } from '../../platform/database/pagination';
 import { createNotFoundError } from '../../platform/http/errors';
-import { assertRangeAllowed, estimateValues, findCards, valueHoldings } from '../price-guide';
-import { isVip } from '../vip';
+import { estimateValues, findCards, valueHoldings } from '../price-guide';
+import { assertRangeAllowed, isVip } from '../vip';
 import { matchSearchText } from './item-search';
 
 export async function listItems(

@@ -9,10 +9,10 @@ import { isStorableText } from '../../platform/http/storable-input';
 import { searchRows } from '../../platform/search/search';
 import { fetchSortedMatches } from '../../platform/search/sorted-matches';
 import { CARD_COLUMNS, CARD_SEARCH_SCOPE } from './cards';
+import { parseSearchTerms } from './search-terms';
 import { estimateValues } from './valuation';
 
-/** The "/102" of "4/102" is the size of the set, which catalogues leave out of a card's number. */
-const SET_SIZE_PATTERN = /(?<=\d) ?\/ ?[a-z]{0,3}(\d{1,4})\b/i;
+const ROOKIE_PATTERN = /\b(?:rookie(?: card)?|rc)\b/gi;
 const cursorSchema = z.tuple([z.int32(), cardIdSchema.refine(isStorableText)]);
 
 type SearchQuery = PageQuery & { q: string; category?: Category };
@@ -20,7 +20,8 @@ type SearchQuery = PageQuery & { q: string; category?: Category };
 /** Up to `limit + 1` matches, most traded first. */
 async function findMatches(
   db: Queryable,
-  { q, category, cursor, limit }: SearchQuery,
+  text: string,
+  { category, cursor, limit }: SearchQuery,
 ): Promise<{ id: string; sortKey: number }[]> {
   let candidates = db
     .selectFrom('cards')
@@ -30,7 +31,6 @@ async function findMatches(
     const [sortKey, id] = decodeCursor(cursor, cursorSchema);
     candidates = candidates.where(sql<SqlBool>`(-sale_count, id) > (${sortKey}, ${id})`);
   }
-  const text = q.replace(SET_SIZE_PATTERN, '').trim();
   if (text === '')
     return candidates
       .orderBy('sortKey')
@@ -62,22 +62,25 @@ function loadResults(
 }
 
 export async function searchCards(db: Queryable, query: SearchQuery): Promise<Page<ValuedCard>> {
-  const { items: matches, nextCursor } = buildPage(await findMatches(db, query), query.limit, (match) => [
-    match.sortKey,
-    match.id,
-  ]);
+  const { text, setSize, grade } = parseSearchTerms(query.q);
+  let rows = await findMatches(db, text, query);
+  // "Rookie" is in the names of some sets, but catalogues do not mark a player's rookie card.
+  const textWithoutRookie = text.replace(ROOKIE_PATTERN, '').trim();
+  if (rows.length === 0 && textWithoutRookie !== text) rows = await findMatches(db, textWithoutRookie, query);
+
+  const { items: matches, nextCursor } = buildPage(rows, query.limit, (match) => [match.sortKey, match.id]);
   const cards = await loadResults(
     db,
     matches.map((match) => match.id),
-    SET_SIZE_PATTERN.exec(query.q)?.[1],
+    setSize,
   );
   const estimates = await estimateValues(
     db,
-    cards.map((card) => ({ cardId: card.id, grade: card.topGradeKey })),
+    cards.map((card) => ({ cardId: card.id, grade: grade ?? card.topGradeKey })),
   );
   const items = cards.map(({ topGradeKey, ...card }, index) => ({
     ...card,
-    gradeKey: topGradeKey ?? ALL_GRADES_KEY,
+    gradeKey: estimates[index]?.isAllGrades ? ALL_GRADES_KEY : (grade ?? topGradeKey ?? ALL_GRADES_KEY),
     estimate: estimates[index] ?? null,
   }));
   return { items, nextCursor };

@@ -7,4 +7,3 @@ export { addInternalSale, removeInternalSale } from './internal-sales';
 export { appendSales, DAY_MS, estimateOnDay, toEpochDay, type PriceHistory } from './price-history';
 export { registerPriceGuide } from './register';
 export { estimateValues, valueHoldings } from './valuation';
-export { assertRangeAllowed } from './vip-access';

@@ -24,9 +24,26 @@ describe('search', () => {
   const searchIds = async (q) =>
     (await collector.call(searchCards, { query: { q } })).items.map((card) => card.id);
 
-  test.each(['89 upper deck griffey', 'GRIFFEY #1', 'grifey 1989'])('"%s" finds the card', async (q) => {
+  test.each([
+    '89 upper deck griffey',
+    'GRIFFEY #1',
+    'grifey 1989',
+    '1989-90 griffey',
+    '89-90 griffey',
+    '1989 griffey rookie card',
+    '1989 griffey RC psa10',
+  ])('"%s" finds the card', async (q) => {
     await addCatalogCard(environment, { year: 1990, number: '156' });
     expect(await searchIds(q)).toEqual([griffey.id]);
+  });
+
+  test.each([
+    ['psa 10', 'PSA 10'],
+    ['sgc 3', 'All'],
+  ])('a search with the grade "%s" values the card as its %s tab does', async (grade, gradeKey) => {
+    const { items } = await collector.call(searchCards, { query: { q: `1989 griffey ${grade}` } });
+    const { estimate } = await collector.call(getCard, { params, query: { grade: gradeKey } });
+    expect(items).toMatchObject([{ gradeKey, estimate: { valueCents: estimate.valueCents } }]);
   });
 
   test('"2/3" finds card 2, first in the set of 3 cards', async () => {

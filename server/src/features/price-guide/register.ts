@@ -1,12 +1,12 @@
 import { priceGuideEndpoints } from '@lca/contract/price-guide';
 import type { Platform } from '../../platform/platform';
+import { assertRangeAllowed, assertVip } from '../vip';
 import { searchCards } from './card-search';
 import { refreshCard, refreshCardJob } from './internal-sales';
 import { registerNightlyRefresh, type NightlyRefreshDependencies } from './nightly-refresh';
 import { compareGrades, getCard, getCardChart, getCardProfile } from './profile';
 import { getMarketTrends } from './trends';
 import { estimateValues } from './valuation';
-import { assertRangeAllowed, assertVip } from './vip-access';
 
 export function registerPriceGuide(
   dependencies: NightlyRefreshDependencies & Pick<Platform, 'router' | 'sockets'>,

@@ -1,5 +1,12 @@
-import { canApplyTradeAction, type Trade, type TradeAction } from '@lca/contract/trades';
-import type { Queryable, Transaction } from '../../platform/database/database';
+import {
+  AUTOMATIC_COMPLETION_DAYS,
+  canApplyTradeAction,
+  type Trade,
+  type TradeAction,
+} from '@lca/contract/trades';
+import type { UpdateObject } from 'kysely';
+import { addSecondsToNow, NOW, type Queryable, type Transaction } from '../../platform/database/database';
+import type { DB } from '../../platform/database/schema.generated';
 import { createConflictError, createNotFoundError } from '../../platform/http/errors';
 import { findAddress } from '../accounts';
 import {
@@ -13,6 +20,9 @@ import { assertHasAddress } from './propose';
 import { getPartnerId, getViewer, matchParticipant, type TradeRow } from './queries';
 import { announceTradeUpdate, type TradeUpdate } from './updates';
 
+const AUTOMATIC_COMPLETION_SEC = AUTOMATIC_COMPLETION_DAYS * 86_400;
+const SWEEP_BATCH_SIZE = 100;
+
 /** A locked trade, and the side that acts on it. */
 type LockedTrade = TradeRow & Pick<Trade, 'viewer'>;
 
@@ -24,7 +34,11 @@ function listCopies(db: Queryable, tradeId: string): Promise<Copy[]> {
     .execute();
 }
 
-function updateTrade(tx: Transaction, tradeId: string, changes: Partial<TradeRow>): Promise<TradeRow> {
+function updateTrade(
+  tx: Transaction,
+  tradeId: string,
+  changes: UpdateObject<DB, 'tradeOffers'>,
+): Promise<TradeRow> {
   return tx
     .updateTable('tradeOffers')
     .set(changes)
@@ -63,18 +77,24 @@ async function cancelTrade(tx: Transaction, trade: LockedTrade): Promise<TradeUp
   return 'cancelled';
 }
 
-async function confirmReceipt(tx: Transaction, trade: LockedTrade): Promise<TradeUpdate> {
-  const receipt = trade.viewer === 'sender' ? { hasSenderReceived: true } : { hasRecipientReceived: true };
-  const { hasSenderReceived, hasRecipientReceived } = await updateTrade(tx, trade.id, receipt);
-  if (!hasSenderReceived || !hasRecipientReceived) return 'received';
-
+async function completeTrade(tx: Transaction, trade: TradeRow): Promise<void> {
   const copies = await listCopies(tx, trade.id);
   for (const ownerId of [trade.fromId, trade.toId]) {
     const ownedCopies = copies.filter((copy) => copy.ownerId === ownerId);
     await moveReservedCopies(tx, ownedCopies, getPartnerId(trade, ownerId));
   }
   await updateTrade(tx, trade.id, { status: 'completed' });
-  return 'completed';
+}
+
+async function confirmReceipt(tx: Transaction, trade: LockedTrade): Promise<TradeUpdate> {
+  const receipt = trade.viewer === 'sender' ? { hasSenderReceived: true } : { hasRecipientReceived: true };
+  const { hasSenderReceived, hasRecipientReceived } = await updateTrade(tx, trade.id, receipt);
+  if (hasSenderReceived && hasRecipientReceived) {
+    await completeTrade(tx, trade);
+    return 'completed';
+  }
+  await updateTrade(tx, trade.id, { completesAt: addSecondsToNow(AUTOMATIC_COMPLETION_SEC) });
+  return 'received';
 }
 
 const ACTION_HANDLERS: Record<TradeAction, (tx: Transaction, trade: LockedTrade) => Promise<TradeUpdate>> = {
@@ -111,4 +131,21 @@ export async function applyTradeAction(
 
   const update = await ACTION_HANDLERS[action](tx, trade);
   await announceTradeUpdate(tx, trade, update, userId);
+}
+
+/** Completes the trades whose second confirmation of receipt did not come by `completesAt`. */
+export async function completeOverdueTrades(tx: Transaction): Promise<void> {
+  const trades = await tx
+    .selectFrom('tradeOffers')
+    .selectAll()
+    .where('status', '=', 'accepted')
+    .where('completesAt', '<=', NOW)
+    .limit(SWEEP_BATCH_SIZE)
+    .forUpdate()
+    .skipLocked()
+    .execute();
+  for (const trade of trades) {
+    await completeTrade(tx, trade);
+    await announceTradeUpdate(tx, trade, 'completed', null);
+  }
 }

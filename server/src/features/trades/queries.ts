@@ -68,6 +68,7 @@ async function loadTradeBuilder(
       requestedItemIds: requestedItems.map((item) => item.id),
       viewer: getViewer(row, userId),
       partner: getUser(getPartnerId(row, userId)),
+      completesAt: row.completesAt?.toISOString() ?? null,
       createdAt: row.createdAt.toISOString(),
     };
   };

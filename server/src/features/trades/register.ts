@@ -2,7 +2,7 @@ import { sharingEndpoints } from '@lca/contract/sharing';
 import { tradeEndpoints } from '@lca/contract/trades';
 import type { Platform } from '../../platform/platform';
 import { getSummary, listItems } from '../collection';
-import { applyTradeAction } from './actions';
+import { applyTradeAction, completeOverdueTrades } from './actions';
 import { proposeTrade } from './propose';
 import { getTrade, listTrades } from './queries';
 import { deleteShare, findShare, getSharedCollection, startSharing } from './shares';
@@ -46,6 +46,7 @@ function registerOffers({ db, router, scheduler }: Dependencies): void {
   const refreshOffers = (userId?: string): Promise<void> =>
     db.transact((tx) => withdrawUnavailableOffers(tx, userId));
   scheduler.addSweep('withdraw-unavailable-offers', SWEEP_INTERVAL_MS, () => refreshOffers());
+  scheduler.addSweep('complete-overdue-trades', SWEEP_INTERVAL_MS, () => db.transact(completeOverdueTrades));
 
   router.handle(tradeEndpoints.listOwnItems, ({ session, query }) => listItems(db, session.userId, query));
   router.handle(tradeEndpoints.propose, ({ session: { userId }, body }) =>

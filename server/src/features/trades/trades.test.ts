@@ -11,6 +11,7 @@ import { addCatalogCard } from '@lca/dev/testing/market-data';
 import { startTestEnvironment } from '@lca/dev/testing/test-environment';
 import { proposeTrade, signUpTrader } from '@lca/dev/testing/trades';
 import { expireVip } from '@lca/dev/testing/vip';
+import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { suspendAccount } from '../accounts';
 import { hasAcceptedTrade, removeTradeRecords } from './user-records';
@@ -36,6 +37,14 @@ const editItem = (owner, changes) =>
 const deleteItem = (owner) =>
   owner.call(collectionEndpoints.deleteItem, { params: { id: owner.item.id }, query: {} });
 const blockSender = () => recipient.call(socialEndpoints.blockUser, { params: { id: sender.id } });
+async function sweepAfterDays(dayCount) {
+  await db
+    .updateTable('tradeOffers')
+    .set({ completesAt: sql`completes_at - make_interval(days => ${dayCount})` })
+    .where('id', '=', trade.id)
+    .execute();
+  await scheduler.runSweep('complete-overdue-trades');
+}
 const expectRefusal = (promise, code) => expect(promise).rejects.toMatchObject({ body: { code } });
 
 async function listAlertTitles(account) {
@@ -203,6 +212,26 @@ describe('an accepted trade', () => {
     expect(await listCollectionItems(recipient)).toMatchObject([
       { cardId: card.id, grade: 'PSA 9', quantity: 1, reservedQuantity: 0, costCents: null },
     ]);
+  });
+
+  test.each([
+    [20, 'accepted'],
+    [21, 'completed'],
+  ])('%i days after the only confirmation of receipt, is %s', async (dayCount, expectedStatus) => {
+    await callTrade(sender, 'confirmReceipt');
+    await sweepAfterDays(dayCount);
+    expect((await callTrade(recipient, 'getTrade')).status).toBe(expectedStatus);
+  });
+
+  test('moves its copies when it completes automatically', async () => {
+    await callTrade(sender, 'confirmReceipt');
+    await sweepAfterDays(21);
+    expect(await listCollectionItems(recipient)).toMatchObject([{ cardId: card.id, reservedQuantity: 0 }]);
+  });
+
+  test('does not complete automatically without a confirmation of receipt', async () => {
+    await sweepAfterDays(365);
+    expect((await callTrade(recipient, 'getTrade')).status).toBe('accepted');
   });
 
   test('releases its copies when cancelled', async () => {

@@ -1,3 +1,3 @@
-export { assertVip, isVip } from './gate';
+export { assertRangeAllowed, assertVip, isVip } from './gate';
 export { registerVip } from './register';
 export { removeVipRecords } from './subscriptions';

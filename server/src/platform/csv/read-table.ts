@@ -43,23 +43,30 @@ async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
+/** Numbers the parsed `records`, and yields the non-empty rows below the header. */
+export async function* selectDataRows(
+  records: AsyncIterable<string[]>,
+  headerRowNumber: number,
+): AsyncGenerator<TableRow> {
+  let rowNumber = 0;
+  let headers: string[] | undefined;
+  for await (const record of records) {
+    const cells = record.map((cell) => cell.trim().normalize());
+    if (++rowNumber === headerRowNumber) headers = cells;
+    // Concatenated exports repeat the header.
+    const isHeader = headers?.every((header, index) => header === cells[index]) ?? false;
+    if (rowNumber > headerRowNumber && !isHeader && cells.some(Boolean)) yield { rowNumber, cells };
+  }
+}
+
 async function* parseRows(
   text: string,
   separator: string,
   headerRowNumber: number,
 ): AsyncGenerator<TableRow> {
   const parser = parse({ ...PARSER_OPTIONS, delimiter: separator, max_record_size: MAX_ROW_BYTES });
-  const records: AsyncIterable<string[]> = Readable.from(splitIntoChunks(Buffer.from(text))).pipe(parser);
-  let rowNumber = 0;
-  let headers: string[] | undefined;
   try {
-    for await (const record of records) {
-      const cells = record.map((cell) => cell.trim());
-      if (++rowNumber === headerRowNumber) headers = cells;
-      // Concatenated exports repeat the header.
-      const isHeader = headers?.every((header, index) => header === cells[index]) ?? false;
-      if (rowNumber > headerRowNumber && !isHeader && cells.some(Boolean)) yield { rowNumber, cells };
-    }
+    yield* selectDataRows(Readable.from(splitIntoChunks(Buffer.from(text))).pipe(parser), headerRowNumber);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const message = `Row ${parser.info.records + 1} has a quotation mark that is never closed, or is too long.`;

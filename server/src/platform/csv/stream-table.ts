@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { detect } from 'chardet';
 import { parse } from 'csv-parse';
 import iconv from 'iconv-lite';
-import type { Table, TableRow } from './read-table';
+import { selectDataRows, type Table, type TableRow } from './read-table';
 import {
   detectLayout,
   findColumns,
@@ -22,13 +22,9 @@ async function* streamRows(
   headerRowNumber: number,
 ): AsyncGenerator<TableRow> {
   const parser = parse({ ...PARSER_OPTIONS, delimiter: separator, max_record_size: HEAD_BYTES });
-  // An error in any stage destroys the parser, and so is thrown by the loop.
+  // An error in any stage destroys the parser, and so is thrown to the reader of the rows.
   pipeline(createReadStream(filePath), iconv.decodeStream(encoding), parser, () => undefined);
-  let rowNumber = 0;
-  for await (const record of parser as AsyncIterable<string[]>) {
-    const cells = record.map((cell) => cell.trim().normalize());
-    if (++rowNumber > headerRowNumber && cells.some(Boolean)) yield { rowNumber, cells };
-  }
+  yield* selectDataRows(parser, headerRowNumber);
 }
 
 /**

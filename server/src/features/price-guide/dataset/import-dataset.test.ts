@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { MARKET_IMPORTS_CHANNEL } from '@lca/contract/price-guide';
+import { connectSocket } from '@lca/dev/socket-client';
 import { addCatalogCard } from '@lca/dev/testing/market-data';
 import { startTestEnvironment } from '@lca/dev/testing/test-environment';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -46,6 +48,18 @@ test('an imported sale values its card in the standard spelling of its grade', a
   expect(await estimateValues(db, [{ cardId, grade: 'PSA 9' }])).toMatchObject([
     { valueCents: 4150, isAllGrades: false, isSample: false },
   ]);
+});
+
+test('an import that adds sales is announced', async () => {
+  const cardId = randomUUID();
+  const socket = await connectSocket(environment.url, { channel: MARKET_IMPORTS_CHANNEL });
+  await importFiles(buildCatalog(cardId), [buildSaleLine(cardId)]);
+  expect(await socket.waitForEvent('market_sales_imported')).toMatchObject({ type: 'market_sales_imported' });
+});
+
+test('the repeated header of concatenated catalogues is not read as a card', async () => {
+  const result = await importFiles(buildCatalog(randomUUID()) + buildCatalog(randomUUID()));
+  expect(result).toMatchObject({ readCardCount: 2, skippedLines: [] });
 });
 
 test('identical lines are separate sales, also across batches', async () => {

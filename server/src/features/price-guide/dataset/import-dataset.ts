@@ -1,5 +1,6 @@
+import { MARKET_IMPORTS_CHANNEL, type MarketImportEvent } from '@lca/contract/price-guide';
 import { sql } from 'kysely';
-import type { Database } from '../../../platform/database/database';
+import type { Database, Transaction } from '../../../platform/database/database';
 import { saveCards } from '../cards';
 import { SALES_FILE_NAME, type MarketDataset, type OnLineSkipped } from './dataset';
 import { createStagingTable, dropStagingTable, mergeStagedSales, stageSales } from './staged-sales';
@@ -29,6 +30,12 @@ async function* splitIntoBatches<Item>(items: AsyncIterable<Item> | Iterable<Ite
     batch = [];
   }
   if (batch.length > 0) yield batch;
+}
+
+async function finishSalesImport(tx: Transaction): Promise<void> {
+  await sql`analyze card_sales, card_stats, card_trends`.execute(tx);
+  const event: MarketImportEvent = { type: 'market_sales_imported' };
+  tx.publish(MARKET_IMPORTS_CHANNEL, event);
 }
 
 /** Adds what the guide lacks of `dataset`, on one connection at a time. After an interruption, run it again. */
@@ -70,6 +77,6 @@ export async function importDataset(
       await dropStagingTable(connection);
     }
   });
-  if (progress.addedSaleCount > 0) await sql`analyze card_sales, card_stats, card_trends`.execute(db);
+  if (progress.addedSaleCount > 0) await db.transact(finishSalesImport);
   return progress;
 }

@@ -10,6 +10,7 @@ const RECONNECT_DELAY_MS = 500;
 export function createPostgresTransport(databaseUrl: string, logger: Logger): BusTransport {
   let client: pg.Client | undefined;
   let reconnectTimer: NodeJS.Timeout | undefined;
+  let isListening = false;
   let isClosed = false;
   const logFailure = (error: unknown): void => logger.warn({ err: error }, 'bus connection failed');
 
@@ -26,17 +27,21 @@ export function createPostgresTransport(databaseUrl: string, logger: Logger): Bu
       if (payload) onPayload(payload);
     });
     client.once('end', () => {
+      isListening = false;
       if (!isClosed)
         reconnectTimer = setTimeout(() => void listen(onPayload).catch(logFailure), RECONNECT_DELAY_MS);
     });
     await client.connect();
     await client.query(`listen ${NOTIFY_CHANNEL}`);
+    isListening = true;
   }
 
   return {
     maxPayloadBytes: MAX_NOTIFY_BYTES,
     listen,
     async send(payloads) {
+      // `pg` has deprecated queueing a query behind another, as a send during a reconnect would.
+      if (!isListening) throw new Error('The bus connection is not established');
       await client?.query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [
         NOTIFY_CHANNEL,
         payloads,

@@ -63,7 +63,7 @@ test('a cancellation that the seller agrees to is refunded and appears on the st
   const download = seller.waitForEvent('download');
   await getButton(seller, 'Export as CSV').click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
-    ',2,2.00,5.00,0.00,1.50,5.50,0.00,5.50',
+    ',2,2.00,5.00,0.00,1.50,5.50,0.00,0.00,5.50',
   );
 });
 

@@ -19,15 +19,26 @@ const PARCEL_PAGE_SIZE = 100;
 
 type OrderEndpoints = typeof orderEndpoints;
 
+interface RefetchableQuery {
+  data: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+/** Until a query has data, `refetch` joins the request in flight, whose response may predate the change. */
+async function refetchLatest(query: RefetchableQuery): Promise<void> {
+  if (query.data === undefined) await query.refetch();
+  await query.refetch();
+}
+
 /** Shipping a parcel publishes an event per order, so the events of a burst share one refetch. */
-function useRefetchOnOrderChange<Query extends { refetch: () => Promise<unknown> }>(query: Query): Query {
+function useRefetchOnOrderChange<Query extends RefetchableQuery>(query: Query): Query {
   const isRefetchScheduled = useRef(false);
   function scheduleRefetch(): void {
     if (isRefetchScheduled.current) return;
     isRefetchScheduled.current = true;
     setTimeout(() => {
       isRefetchScheduled.current = false;
-      void query.refetch();
+      void refetchLatest(query);
     }, REFETCH_DELAY_MS);
   }
   useUserChannel<OrderEvent>({ subscribed: scheduleRefetch, order_changed: scheduleRefetch });

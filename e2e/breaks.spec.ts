@@ -139,9 +139,12 @@ test('the host auctions spots, then carries the unopened break from the summary'
   await expect(getButton(page, 'Cubs, In auction')).toBeVisible();
   await expect(getButton(page, 'Save price')).toBeHidden();
   await getButton(page, 'Close').click();
+  await expect(getButton(page, /^Next lot/)).toContainText('Cubs');
 
-  await host.call(showEndpoints.endShow, { params: { id: show.id } });
-  await getButton(page, /Not opened yet/).click();
+  await getButton(page, 'End').click();
+  await expect(getVisibleText(page, "A break isn't opened yet.")).toBeVisible();
+  await getButton(page, 'End show').click();
+  await getButton(page, /Not opened yet.*0 of 30 spots sold/).click();
   await getButton(page, 'Carry to another show').click();
   await getButton(page, /Saturday/).click();
   await expect(getButton(page, 'Cubs, $25')).toBeEnabled();

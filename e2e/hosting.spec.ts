@@ -151,6 +151,18 @@ test('the keyboard runs the console, except while the host types', async ({ envi
   ]);
 });
 
+test('Q and Enter start a quick lot in a narrow window', async ({ environment, openApp }) => {
+  const host = await signUp(environment.url);
+  const show = await startShow(host);
+  const page = await openApp(`/shows/${show.id}`, host);
+  await expect(getButton(page, /^Next lot/)).toBeEnabled();
+
+  await page.keyboard.press('q');
+  await expect(page.getByLabel('Item', { exact: true })).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(getCurrentLot(page)).toContainText('Lot #1');
+});
+
 test('the console totals the sales, and offers to run a lot again after a failed payment', async ({
   environment,
   openApp,

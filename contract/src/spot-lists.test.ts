@@ -14,6 +14,9 @@ test.each([
     'Friday\r\n\r\nTeam\tPrice\r\nRed Sox\t1250\r\n\t\r\n49ers\t$7.50\r\n',
   ],
   ['quoted CSV cells', '"Red Sox","$1,250.00",\n,,\n49ers,7.50,'],
+  ['a dash or a colon', 'Red Sox - 1,250\n49ers: 7.50'],
+  ['parentheses', 'Red Sox ($1,250)\n49ers ($7.50)'],
+  ['longer column names', 'Team Name\tSpot Price\nRed Sox\t1250\n49ers\t7.5'],
   ['semicolons', 'TEAM;PRICE\nRed Sox;1250\n49ers;7.5'],
 ])('a list with %s gives the same spots', (_name, text) => {
   expect(spotListSchema.parse(text)).toEqual([
@@ -27,6 +30,17 @@ test('a number or comma inside a name is no price', () => {
     { name: 'Pack 12', priceCents: null },
     { name: 'Griffey, Ken', priceCents: null },
   ]);
+});
+
+test('the end of a range is no price', () => {
+  expect(spotListSchema.parse('Packs 1 - 4\nPacks 5-8')).toEqual([
+    { name: 'Packs 1 - 4', priceCents: null },
+    { name: 'Packs 5-8', priceCents: null },
+  ]);
+});
+
+test('a third column is refused', () => {
+  expect(getError('Cubs,40\nMets,20,slabby')).toBe('Line 2: Put only a name and a price on each line.');
 });
 
 test('an ambiguous price is refused with its line number', () => {

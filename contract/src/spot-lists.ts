@@ -5,7 +5,13 @@ import { parseAmount } from './money';
 const MAX_LINE_LENGTH = 200;
 /** A name, then a price that starts with "$" or follows a tab, comma or semicolon. */
 const PRICED_LINE_PATTERN = /^(.*?)(?:[\s,;:–-]*("?\$.*)|[\t,;]\s*("?\d[\d.,]*"?))$/;
-const HEADER_PATTERN = /^(team|spot|name|player|pack)s?([\t,;]\s*(price|cost).*)?$/i;
+/** "Yankees ($40)". */
+const PARENTHESIZED_PRICE_PATTERN = /\((\$[^)]*)\)$/;
+/** "Yankees - 40" and "Yankees: 40", but not the range "Packs 1 - 4". */
+const PUNCTUATED_PRICE_PATTERN = /([^\d\s])(?::|\s+[-–])\s+(\d[\d.,]*)$/;
+/** A cell that holds only a number. In a name, it shows that the line has more than two columns. */
+const NUMERIC_CELL_PATTERN = /[\t,;]\s*[\d.]+\s*([\t,;]|$)/;
+const HEADER_PATTERN = /^(team|spot|name|player|pack)s?( names?)?([\t,;]\s*(\w+ )?(price|cost).*)?$/i;
 
 function unquoteCell(cell: string): string {
   return cell
@@ -16,8 +22,12 @@ function unquoteCell(cell: string): string {
 
 function parseLine(line: string): SpotInput | { error: string } {
   if (line.length > MAX_LINE_LENGTH) return { error: 'Put one spot on each line.' };
-  const [, name = line, dollarPrice, barePrice] =
-    PRICED_LINE_PATTERN.exec(line.replace(/[\s,;]+$/, '')) ?? [];
+  const normalizedLine = line
+    .replace(/[\s,;]+$/, '')
+    .replace(PARENTHESIZED_PRICE_PATTERN, '$1')
+    .replace(PUNCTUATED_PRICE_PATTERN, '$1\t$2');
+  const [, name = line, dollarPrice, barePrice] = PRICED_LINE_PATTERN.exec(normalizedLine) ?? [];
+  if (NUMERIC_CELL_PATTERN.test(name)) return { error: 'Put only a name and a price on each line.' };
   const priceText = dollarPrice ?? barePrice;
   const amount = priceText === undefined ? { cents: null } : parseAmount(unquoteCell(priceText));
   if ('error' in amount) return amount;

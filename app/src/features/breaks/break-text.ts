@@ -5,10 +5,11 @@ export const FORMAT_LABELS: Record<Break['format'], string> = {
   random: 'Random team',
 };
 
-export function formatBreakStatus({ status, soldCount, spotCount }: Break): string {
+export function formatBreakStatus({ status, showStatus, soldCount, spotCount }: Break): string {
   if (status === 'called_off') return 'Called off and refunded';
   if (status === 'opened') return 'Opened';
   if (status === 'dealt') return 'Teams dealt';
+  if (showStatus === 'ended') return `${soldCount} of ${spotCount} spots sold`;
   return soldCount === spotCount ? 'Full' : `${spotCount - soldCount} of ${spotCount} spots left`;
 }
 

@@ -1,3 +1,4 @@
+import { CARRY_DEADLINE_DAYS } from '@lca/contract/breaks';
 import { formatCents } from '@lca/contract/money';
 import { showEndpoints } from '@lca/contract/shows';
 import type { ReactNode } from 'react';
@@ -68,7 +69,10 @@ export function LotControls({ onAddLot }: { onAddLot: () => void }): ReactNode {
   );
 }
 
-export function EndShowButton(): ReactNode {
+const END_MESSAGE = 'A lot that has bids runs out first. Lots still in the queue stay unsold.';
+const UNOPENED_BREAK_WARNING = `A break isn't opened yet. Unless you carry it to another show within ${CARRY_DEADLINE_DAYS} days, its spots are refunded.`;
+
+export function EndShowButton({ hasUnopenedBreak }: { hasUnopenedBreak: boolean }): ReactNode {
   const { id, status, isEnding } = useRoomShow();
   const { dispatch } = useRoomStore();
   const confirm = useConfirm();
@@ -80,7 +84,7 @@ export function EndShowButton(): ReactNode {
   function confirmEnd(): void {
     confirm({
       title: status === 'live' ? 'End the show?' : 'Call off this show?',
-      message: 'A lot that has bids runs out first. Lots still in the queue stay unsold.',
+      message: hasUnopenedBreak ? `${UNOPENED_BREAK_WARNING}\n\n${END_MESSAGE}` : END_MESSAGE,
       confirmLabel: 'End show',
       isDestructive: true,
       onConfirm: () => endShow.mutate({ params: { id } }),

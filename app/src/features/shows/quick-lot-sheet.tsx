@@ -5,7 +5,6 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useRuntime } from '../../api/runtime';
 import { createSubmitHandler, FormTextField, SubmitButton } from '../../ui/form';
 import { Sheet } from '../../ui/sheet';
-import { useIsWide } from '../../ui/theme';
 import { LotTermsFields, lotTermsSchema, toTypedTerms } from './lot-terms';
 
 const quickLotSchema = lotTermsSchema.extend({ title: lotInputSchema.shape.title });
@@ -13,13 +12,14 @@ const quickLotSchema = lotTermsSchema.extend({ title: lotInputSchema.shape.title
 interface QuickLotSheetProps {
   showId: string;
   currentLot: Lot | null;
+  /** Lets Enter start the lot. Leave it off where focus would raise an on-screen keyboard. */
+  autoFocus: boolean;
   onClose: () => void;
 }
 
 /** Opens filled in, so that a lot takes two taps and no typing. */
-export function QuickLotSheet({ showId, currentLot, onClose }: QuickLotSheetProps): ReactNode {
+export function QuickLotSheet({ showId, currentLot, autoFocus, onClose }: QuickLotSheetProps): ReactNode {
   const { api, device } = useRuntime();
-  const isWide = useIsWide();
   const [requestId] = useState(device.createId);
   const form = useForm({
     resolver: zodResolver(quickLotSchema),
@@ -44,7 +44,7 @@ export function QuickLotSheet({ showId, currentLot, onClose }: QuickLotSheetProp
         control={form.control}
         name="title"
         label="Item"
-        autoFocus={isWide}
+        autoFocus={autoFocus}
         selectTextOnFocus
         onSubmitEditing={submit}
       />

@@ -20,3 +20,14 @@ test('a successful retry restores all three retries', () => {
 test('a restart leaves playing HLS alone', () => {
   expect(getPhaseAfter('unreachable', 'playing', 'restart')).toBe('hls');
 });
+
+test.each([
+  { actions: ['refused'], hasPlayed: false },
+  { actions: ['playing', 'dropped'], hasPlayed: true },
+])('a stream that never started differs from one that dropped: %o', ({ actions, hasPlayed }) => {
+  const allActions = [actions, FAILED_RETRY, FAILED_RETRY, FAILED_RETRY].flat();
+  expect(allActions.reduce(reducePlayback, INITIAL_PLAYBACK_STATE)).toMatchObject({
+    phase: 'ended',
+    hasPlayed,
+  });
+});

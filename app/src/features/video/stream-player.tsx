@@ -19,7 +19,10 @@ function ActivePlayer({
   isMuted,
 }: StreamPlayerProps): ReactNode {
   const { media } = useRuntime().device;
-  const [{ phase, isPlaying, retryCount }, dispatch] = useReducer(reducePlayback, INITIAL_PLAYBACK_STATE);
+  const [{ phase, isPlaying, hasPlayed, retryCount }, dispatch] = useReducer(
+    reducePlayback,
+    INITIAL_PLAYBACK_STATE,
+  );
   const [stream, setStream] = useState<MediaStream | null>(null);
   const [isSoundBlocked, setIsSoundBlocked] = useState(false);
   const isConnected = useIsSocketConnected();
@@ -61,7 +64,7 @@ function ActivePlayer({
         />
       )}
       {phase === 'ended' && (
-        <VideoNotice message="Stream ended.">
+        <VideoNotice message={hasPlayed ? 'Stream ended.' : "Waiting for the host's video."}>
           <Button isCompact variant="secondary" label="Try again" onPress={() => dispatch('restart')} />
         </VideoNotice>
       )}

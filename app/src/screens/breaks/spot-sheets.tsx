@@ -9,11 +9,13 @@ import { optionalPriceSchema } from '../../features/breaks/break-form';
 import { BREAK_QUERIES, useBreakMutation } from '../../features/breaks/use-breaks';
 import { LotTermsFields, lotTermsSchema, toTypedTerms } from '../../features/shows/lot-terms';
 import { Button } from '../../ui/button';
-import { createSubmitHandler, FormAmountField, SubmitButton } from '../../ui/form';
+import { createSubmitHandler, FormAmountField, FormSwitchField, SubmitButton } from '../../ui/form';
 import { formatCount } from '../../ui/format';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Heading, Text } from '../../ui/text';
+
+const auctionFormSchema = lotTermsSchema.extend({ runNext: z.boolean() });
 
 interface SpotSheetProps {
   breakId: string;
@@ -25,7 +27,10 @@ function AuctionForm({ breakId, spots, onClose }: SpotSheetProps & { spots: Spot
     invalidates: BREAK_QUERIES,
     onSuccess: onClose,
   });
-  const form = useForm({ resolver: zodResolver(lotTermsSchema), defaultValues: toTypedTerms() });
+  const form = useForm({
+    resolver: zodResolver(auctionFormSchema),
+    defaultValues: { ...toTypedTerms(), runNext: true },
+  });
   const submit = createSubmitHandler(form, (terms) =>
     queueLots.mutateAsync({
       params: { id: breakId },
@@ -35,6 +40,12 @@ function AuctionForm({ breakId, spots, onClose }: SpotSheetProps & { spots: Spot
   return (
     <FormProvider {...form}>
       <LotTermsFields />
+      <FormSwitchField
+        control={form.control}
+        name="runNext"
+        label="Run next"
+        hint="Ahead of the lots already in the queue."
+      />
       <SubmitButton
         control={form.control}
         label={`Add ${formatCount(spots.length, 'lot')} to the queue`}

@@ -6,8 +6,8 @@ import { SoldList } from '../../features/shows/sold-list';
 import { Sheet } from '../../ui/sheet';
 
 /** Separate from the console, so that a bid redraws only this sheet. */
-export function ConsoleQuickLotSheet({ onClose }: { onClose: () => void }): ReactNode {
-  return <QuickLotSheet showId={useRoomShow().id} currentLot={useCurrentLot()} onClose={onClose} />;
+export function ConsoleQuickLotSheet(props: { autoFocus: boolean; onClose: () => void }): ReactNode {
+  return <QuickLotSheet showId={useRoomShow().id} currentLot={useCurrentLot()} {...props} />;
 }
 
 export function SoldSheet({ onClose }: { onClose: () => void }): ReactNode {

@@ -1,3 +1,4 @@
+import { isUnopened } from '@lca/contract/breaks';
 import { showEndpoints } from '@lca/contract/shows';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
@@ -12,6 +13,7 @@ import { useIsOnline } from '../../api/connectivity';
 import { useApiMutation } from '../../api/queries';
 import { BreakOverlay } from '../../features/breaks/break-overlay';
 import { useOpenBreak } from '../../features/breaks/show-breaks';
+import { useShowBreaks } from '../../features/breaks/use-breaks';
 import { ChatFeed } from '../../features/chat/chat-feed';
 import { ChatInput } from '../../features/chat/chat-input';
 import { PinSheet } from '../../features/chat/pin-sheet';
@@ -45,7 +47,16 @@ import { AddLotToShowSheet, HostLots } from './host-lots';
 import { ShowSummary } from './show-summary';
 import { ShowVideo } from './show-video';
 
-type SheetName = 'lots' | 'add-lot' | 'quick-lot' | 'sold' | 'edit-show' | 'giveaway' | 'pin' | 'encoder';
+type SheetName =
+  | 'lots'
+  | 'add-lot'
+  | 'quick-lot'
+  | 'quick-lot-by-key'
+  | 'sold'
+  | 'edit-show'
+  | 'giveaway'
+  | 'pin'
+  | 'encoder';
 
 function Broadcast({ camera }: { camera: Camera }): ReactNode {
   const { status, ingestUrl } = useRoomShow();
@@ -127,8 +138,9 @@ function Console(): ReactNode {
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheet(null);
   const openBreak = useOpenBreak(show.id);
+  const hasUnopenedBreak = useShowBreaks(show.id)?.some(isUnopened) ?? false;
   useHostShortcut('break', openBreak);
-  useHostShortcut('quickLot', () => setSheet('quick-lot'), isLive);
+  useHostShortcut('quickLot', () => setSheet('quick-lot-by-key'), isLive);
   useHostShortcut('giveaway', () => setSheet('giveaway'), isLive);
   useHostShortcut('sold', () => setSheet('sold'));
   useHostShortcut('pin', () => setSheet('pin'));
@@ -142,7 +154,7 @@ function Console(): ReactNode {
           <CameraControls camera={camera} />
         </Row>
       )}
-      <EndShowButton />
+      <EndShowButton hasUnopenedBreak={hasUnopenedBreak} />
     </>
   );
   const toolbar = (
@@ -219,7 +231,8 @@ function Console(): ReactNode {
         </Sheet>
       )}
       {sheet === 'add-lot' && <AddLotToShowSheet onClose={closeSheet} />}
-      {sheet === 'quick-lot' && <ConsoleQuickLotSheet onClose={closeSheet} />}
+      {sheet === 'quick-lot' && <ConsoleQuickLotSheet autoFocus={isWide} onClose={closeSheet} />}
+      {sheet === 'quick-lot-by-key' && <ConsoleQuickLotSheet autoFocus onClose={closeSheet} />}
       {sheet === 'sold' && <SoldSheet onClose={closeSheet} />}
       {sheet === 'edit-show' && <EditShowSheet show={show} onClose={closeSheet} />}
       {sheet === 'giveaway' && <StartGiveawaySheet showId={show.id} onClose={closeSheet} />}

@@ -1,11 +1,13 @@
 import type { Queryable, Transaction } from '../../platform/database/database';
 import type { Bid } from './standing';
 
+export type StoredBid = Bid & { id: string; createdAt: Date };
+
 /** The bids that can still win, in the order that they were accepted. */
-export function listValidBids(db: Queryable, auctionId: string): Promise<(Bid & { id: string })[]> {
+export function listValidBids(db: Queryable, auctionId: string): Promise<StoredBid[]> {
   return db
     .selectFrom('bids')
-    .select(['id', 'kind', 'bidderId', 'amountCents', 'maxCents'])
+    .select(['id', 'kind', 'bidderId', 'amountCents', 'maxCents', 'createdAt'])
     .where('auctionId', '=', auctionId)
     .where('isVoid', '=', false)
     .orderBy('sequence')

@@ -3,8 +3,8 @@ import { readDatabaseTime, type Transaction } from '../../platform/database/data
 import { createConflictError, createNotFoundError } from '../../platform/http/errors';
 import { lockAuction, saveAuction, type Auction } from './auction';
 import type { BidHooks } from './bid-batch';
-import { listValidBids, voidBids } from './bids';
-import { replayBids, type Bid } from './standing';
+import { listValidBids, voidBids, type StoredBid } from './bids';
+import { replayBids } from './standing';
 
 type AuctionTerms = Pick<Auction, 'startCents' | 'hasAntiSnipe'>;
 
@@ -41,19 +41,47 @@ export async function deleteAuction(tx: Transaction, auction: Auction): Promise<
 }
 
 /** Keeps each bidder's latest pre-bid if that bidder may still bid, and voids the rest. */
-async function selectPreBids(tx: Transaction, hooks: BidHooks, auction: Auction): Promise<Bid[]> {
+async function selectPreBids(tx: Transaction, hooks: BidHooks, auction: Auction): Promise<StoredBid[]> {
   if (auction.bidCount === 0) return [];
   const preBids = await listValidBids(tx, auction.id);
   const latestByBidder = new Map(preBids.map((bid) => [bid.bidderId, bid]));
   const checkBidder = await hooks.loadBidderCheck(tx, auction, [...latestByBidder.keys()]);
 
-  const selected: Bid[] = [];
+  const selected: StoredBid[] = [];
   for (const bid of preBids) {
     const isLatest = latestByBidder.get(bid.bidderId) === bid;
     if (isLatest && !checkBidder(bid.bidderId, bid.maxCents ?? bid.amountCents)) selected.push(bid);
     else await voidBids(tx, { auctionId: auction.id, id: bid.id });
   }
   return selected;
+}
+
+/**
+ * Starts the public history: each beaten pre-bid at its maximum, then the leader's at the opening price. Each keeps the
+ * time at which it was placed, since that decides a tie.
+ */
+async function insertOpeningBids(
+  tx: Transaction,
+  auctionId: string,
+  preBids: StoredBid[],
+  { leaderId, currentCents }: { leaderId: string; currentCents: number },
+): Promise<void> {
+  const rows = preBids.map(({ bidderId, amountCents, maxCents, createdAt }) => ({
+    auctionId,
+    id: randomUUID(),
+    kind: 'automatic' as const,
+    bidderId,
+    amountCents: bidderId === leaderId ? currentCents : (maxCents ?? amountCents),
+    createdAt,
+  }));
+  const beatenRows = rows
+    .filter((row) => row.bidderId !== leaderId)
+    .sort((first, second) => first.amountCents - second.amountCents);
+  const leaderRows = rows.filter((row) => row.bidderId === leaderId);
+  await tx
+    .insertInto('bids')
+    .values([...beatenRows, ...leaderRows])
+    .execute();
 }
 
 /** Opens a queued auction for `durationSec` and applies its pre-bids. The caller announces it. */
@@ -75,24 +103,13 @@ export async function openAuction(
     status: 'open',
     version: queued.version + 1,
     endsAt: new Date(now.getTime() + durationSec * 1000),
-    bidCount: Math.min(preBids.length, 1),
+    bidCount: preBids.length,
   };
   await saveAuction(tx, auction);
 
   const { leaderId, currentCents } = auction;
   if (leaderId !== null && currentCents !== null) {
-    // The pre-bids stay secret; the public history starts with the one bid that they result in.
-    await tx
-      .insertInto('bids')
-      .values({
-        auctionId,
-        id: randomUUID(),
-        kind: 'automatic',
-        bidderId: leaderId,
-        amountCents: currentCents,
-        createdAt: now,
-      })
-      .execute();
+    await insertOpeningBids(tx, auctionId, preBids, { leaderId, currentCents });
     await hooks.onPriceChanged(
       tx,
       auction,

@@ -5,7 +5,13 @@ import type { Transaction } from '../../platform/database/database';
 import { createConflictError } from '../../platform/http/errors';
 import { lockAuction, markAuctionUnsold, withdrawBidder, type Auction } from '../auctions';
 import type { SaleItem } from '../orders';
-import { appendLots, deleteQueuedLot, describeLotForSale, lockHostedShow } from '../shows';
+import {
+  appendLots,
+  deleteQueuedLot,
+  describeLotForSale,
+  lockHostedShow,
+  moveLastLotsToFront,
+} from '../shows';
 import { changeBreak } from './changes';
 import {
   assertSelling,
@@ -17,12 +23,15 @@ import {
   type SpotRow,
 } from './spots';
 
-type SpotLotsInput = Pick<LotInput, 'startCents' | 'durationSec' | 'suddenDeath'> & { spotIds: string[] };
+type SpotLotsInput = Pick<LotInput, 'startCents' | 'durationSec' | 'suddenDeath'> & {
+  spotIds: string[];
+  runNext: boolean;
+};
 
 export async function queueSpotLots(
   tx: Transaction,
   locked: LockedBreak,
-  { spotIds, ...terms }: SpotLotsInput,
+  { spotIds, runNext, ...terms }: SpotLotsInput,
 ): Promise<void> {
   const show = await lockHostedShow(tx, locked.showId, locked.hostId);
   assertSelling(locked);
@@ -38,6 +47,7 @@ export async function queueSpotLots(
     show,
     spots.map((spot) => ({ ...sharedFields, id: spot.lotId, title: formatSpotTitle(spot, locked) })),
   );
+  if (runNext) await moveLastLotsToFront(tx, show.id, spots.length);
   for (const { id, lotId } of spots)
     await tx.updateTable('breakSpots').set({ lotId }).where('id', '=', id).execute();
   await changeBreak(tx, locked.id, { spotIds: spots.map((spot) => spot.id) });

@@ -1,5 +1,5 @@
 export type { ShowHooks } from './lifecycle';
-export { appendLots, deleteQueuedLot } from './lot-queue';
+export { appendLots, deleteQueuedLot, moveLastLotsToFront } from './lot-queue';
 export { describeLotForSale } from './lots';
 export { registerShows } from './register';
 export { getShowRow, lockHostedShow, type ShowRow } from './show-state';

@@ -139,6 +139,25 @@ export async function moveLot(
   await updateShow(tx, lot.showId);
 }
 
+/** Moves the last `movedCount` lots of a locked show to the front of its queue, in their order. */
+export async function moveLastLotsToFront(
+  tx: Transaction,
+  showId: string,
+  movedCount: number,
+): Promise<void> {
+  const { lotCount, openedCount } = await countLots(tx, showId);
+  const overtakenCount = lotCount - openedCount - movedCount;
+  await tx
+    .updateTable('lots')
+    .set({
+      position: sql`case when position > ${lotCount - movedCount} then position - ${overtakenCount} else position + ${movedCount} end`,
+    })
+    .where('showId', '=', showId)
+    .where('position', '>', openedCount)
+    .execute();
+  await updateShow(tx, showId);
+}
+
 export async function removeLot(tx: Transaction, lotId: string, userId: string): Promise<void> {
   assertNotSpot(await lockQueuedLot(tx, lotId, userId));
   await deleteQueuedLot(tx, lotId);

@@ -46,7 +46,9 @@ async function listShowSales(db: Queryable, showId: string, pageQuery: PageQuery
     .selectFrom('sales')
     .innerJoin('users', 'users.id', 'sales.buyerId')
     .leftJoin('orders', 'orders.id', 'sales.id')
-    .select(['sales.id', 'sales.createdAt', 'sales.title', 'sales.photoUrl', 'sales.itemCents'])
+    .select(['sales.id', 'sales.createdAt', 'sales.photoUrl', 'sales.itemCents'])
+    // The order of a random spot is renamed to its team at the deal.
+    .select((eb) => eb.fn.coalesce('orders.title', 'sales.title').as('title'))
     .select(['users.handle as buyerHandle', SALE_STATUS.as('status')])
     .select(
       sql<ShowSale['lot']>`(

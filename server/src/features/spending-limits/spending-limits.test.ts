@@ -6,6 +6,7 @@ import { showEndpoints } from '@lca/contract/shows';
 import { bidOnLot, signUpBuyer, TAX_FREE_ADDRESS } from '@lca/dev/api-actions';
 import { buyListing, publishListing } from '@lca/dev/listing-actions';
 import { getBuyerState, setSpendingLimit } from '@lca/dev/show-buying-actions';
+import { connectSocket } from '@lca/dev/socket-client';
 import { TEST_CARDS } from '@lca/dev/stand-ins/gateway/test-cards';
 import { closeLot, openLiveLot } from '@lca/dev/testing/live-lot';
 import { setAuctionTimeLeft, startTestEnvironment } from '@lca/dev/testing/test-environment';
@@ -123,11 +124,13 @@ test('a win that reaches the limit exactly is charged', async () => {
   expect(await getBuyerState(buyer, show.id)).toMatchObject({ totalCents: 2603 });
 });
 
-test('a winner whose new address takes the cost over the limit is passed over', async () => {
+test('a winner whose new address takes the cost over the limit is passed over, and told why', async () => {
   const { buyer, lot } = await joinWithLimit(2000);
+  const userSocket = await connectSocket(url, { channel: `user:${buyer.id}`, token: buyer.token });
   await bidOnLot(buyer, lot.id, 2000);
   await buyer.call(checkoutSetupEndpoints.saveAddress, { body: { ...TAX_FREE_ADDRESS, ...TEXAS } });
   expect(await closeLot(environment, lot)).toMatchObject({ winnerHandle: null });
+  expect((await userSocket.waitForEvent('win_passed_over')).reason).toContain('$1.25 over your $20 limit');
 });
 
 test("one buyer's limit does not bind another", async () => {

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { breakEndpoints } from '@lca/contract/breaks';
 import { orderEndpoints } from '@lca/contract/orders';
 import { showBuyingEndpoints } from '@lca/contract/show-buying';
+import { showResultEndpoints } from '@lca/contract/show-results';
 import { showEndpoints } from '@lca/contract/shows';
 import { socialEndpoints } from '@lca/contract/social';
 import { bidOnLot, signUp, signUpBuyer, startShow } from '@lca/dev/api-actions';
 import { buySpot, createBreak } from '@lca/dev/break-actions';
 import { TEST_CARDS } from '@lca/dev/stand-ins/gateway/test-cards';
-import { closeLot } from '@lca/dev/testing/live-lot';
+import { closeLot, openLiveLot } from '@lca/dev/testing/live-lot';
 import { assignShowRole } from '@lca/dev/testing/moderation';
 import { startTestEnvironment } from '@lca/dev/testing/test-environment';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
@@ -75,6 +76,22 @@ describe('at a fixed price', () => {
     const results = await Promise.allSettled(buyers.map((account) => buySpot(account, spotId)));
     expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
     expect(await listPaymentKinds(2501)).toEqual(['charge']);
+  });
+
+  test("a purchase waits for the same buyer's earlier charges", async () => {
+    const { callBreak } = await startBreak({ teams: ['Cubs', 'Mets', 'Reds', 'Rays'] });
+    const { spots } = await callBreak('getBoard');
+    const orders = await Promise.all(spots.map((spot) => buySpot(buyer, spot.id)));
+    expect(orders.map((order) => order.status)).toEqual(['paid', 'paid', 'paid', 'paid']);
+  });
+
+  test("the sold list names a random spot's team after the deal", async () => {
+    const { host, show, spotId, otherSpotId, callBreak } = await startBreak({ format: 'random' });
+    await buySpot(buyer, spotId);
+    await buySpot(otherBuyer, otherSpotId);
+    await callBreak('dealTeams');
+    const { items } = await host.call(showResultEndpoints.listSales, { params: { id: show.id }, query: {} });
+    expect(items.map((sale) => sale.title).sort()).toEqual(['Cubs · Hobby box', 'Mets · Hobby box']);
   });
 
   test('a repeated request charges once', async () => {
@@ -150,6 +167,24 @@ describe('as a lot', () => {
     await bidOnLot(buyer, lot.id, 100);
     await closeLot(environment, lot);
     expect(await getSpot()).toMatchObject({ status: 'sold', ownerHandle: buyer.handle });
+  });
+
+  test.each([
+    {
+      runNext: true,
+      expectedTitles: ['Card #1', 'Cubs · Box', 'Mets · Box', 'Reds · Box', 'Card #2', 'Card #3'],
+    },
+    {
+      runNext: false,
+      expectedTitles: ['Card #1', 'Card #2', 'Card #3', 'Cubs · Box', 'Mets · Box', 'Reds · Box'],
+    },
+  ])('runNext: $runNext decides where spots join the queue', async ({ runNext, expectedTitles }) => {
+    const { host, show } = await openLiveLot(environment);
+    const { id, spots } = await createBreak(host, show.id, { title: 'Box', teams: ['Cubs', 'Mets', 'Reds'] });
+    const body = { spotIds: spots.map((spot) => spot.id), startCents: 100, durationSec: 30, runNext };
+    await host.call(breakEndpoints.queueSpotLots, { params: { id }, body });
+    const { lots } = await host.call(showEndpoints.getShow, { params: { id: show.id } });
+    expect(lots.map((lot) => lot.title)).toEqual(expectedTitles);
   });
 
   test('a spot in auction cannot be bought at its fixed price', async () => {

@@ -2,7 +2,7 @@ import type { PurchaseInput } from '@lca/contract/listings';
 import type { Order } from '@lca/contract/orders';
 import { isSuspended } from '../../features/accounts';
 import { isRemovedFromShow, REMOVED_FROM_SHOW } from '../../features/moderation';
-import { findSale, getOrder, type NewSale } from '../../features/orders';
+import { findNextSaleIdInShow, findSale, getOrder, type NewSale, type Sale } from '../../features/orders';
 import { isBlockedBy } from '../../features/social';
 import type { Database, Transaction } from '../../platform/database/database';
 import { isUniqueViolation } from '../../platform/database/errors';
@@ -15,6 +15,8 @@ import type { Settlement } from './settlement';
 
 /** How many other buyers' charges one request waits for. */
 const MAX_RESERVATION_ATTEMPTS = 10;
+/** How many of the buyer's own earlier charges one request waits for. */
+const MAX_EARLIER_SALES = 10;
 
 type Offer = Omit<NewSale, 'id' | 'buyerId'>;
 
@@ -86,12 +88,24 @@ async function acquireReservation(db: Database, settlement: Settlement, purchase
   );
 }
 
+/** A buyer's charges in one show run in turn, so a spot bought just after a win waits for that win's charge. */
+async function settleAfterEarlierSales(db: Database, settlement: Settlement, saleId: string): Promise<Sale> {
+  let sale = await settlement.settleSale(saleId);
+  for (let attempt = 0; attempt < MAX_EARLIER_SALES; attempt++) {
+    if (sale.status !== 'waiting' || sale.showId === null) break;
+    const nextSaleId = await findNextSaleIdInShow(db, sale.buyerId, sale.showId);
+    if (nextSaleId && (await settlement.settleSale(nextSaleId)).status === 'charging') break;
+    sale = await settlement.settleSale(saleId);
+  }
+  return sale;
+}
+
 /** Reserves, charges, then sells. A repeat of `purchase.id` gets the outcome of the first request. */
 export async function purchaseItem(db: Database, settlement: Settlement, purchase: Purchase): Promise<Order> {
   await acquireReservation(db, settlement, purchase).catch((error: unknown) => {
     throw isUniqueViolation(error, 'sales_pkey') ? createIdInUseError() : error;
   });
-  const { status, failureCode, failureMessage } = await settlement.settleSale(purchase.id);
+  const { status, failureCode, failureMessage } = await settleAfterEarlierSales(db, settlement, purchase.id);
   if (status === 'paid') return getOrder(db, purchase.id);
   if (failureCode && failureMessage !== null) throw createConflictError(failureCode, failureMessage);
   throw createUnavailableError(

@@ -3,7 +3,7 @@ import { createApiClient } from '@lca/contract/client';
 import { calculatePrice } from '@lca/contract/pricing';
 import { showBuyingEndpoints } from '@lca/contract/show-buying';
 import { showEndpoints } from '@lca/contract/shows';
-import { bidOnLot, signUp, signUpBuyer, TAX_FREE_ADDRESS } from '@lca/dev/api-actions';
+import { bidOnLot, signUp, signUpBuyer, startShow, TAX_FREE_ADDRESS } from '@lca/dev/api-actions';
 import { buildAuctionTerms, publishListing } from '@lca/dev/listing-actions';
 import { getBuyerState } from '@lca/dev/show-buying-actions';
 import { closeLot, openLiveLot } from '@lca/dev/testing/live-lot';
@@ -100,7 +100,35 @@ describe("a lot's history", () => {
     ]);
   });
 
-  test('reveals no pre-bid', async () => {
+  async function openLotWithPreBids(firstMaxCents, secondMaxCents) {
+    const host = await signUp(url);
+    const show = await startShow(host);
+    const preBids = [];
+    for (const maxCents of [firstMaxCents, secondMaxCents]) {
+      const bidder = await signUpBuyer(url);
+      const { createdAt } = await bidOnLot(bidder, show.lots[0].id, 100, maxCents);
+      preBids.push({ bidderHandle: bidder.handle, createdAt });
+    }
+    return { preBids, lot: await host.call(showEndpoints.openNextLot, { params: { id: show.id } }) };
+  }
+
+  test('shows which of two equal pre-bids came first', async () => {
+    const { lot, preBids } = await openLotWithPreBids(2000, 2000);
+    expect((await listLotBids(lot.id)).items).toMatchObject([
+      { ...preBids[0], amountCents: 2000 },
+      { ...preBids[1], amountCents: 2000 },
+    ]);
+  });
+
+  test("shows the pre-bid that set the opening price, but not the leader's maximum", async () => {
+    const { lot, preBids } = await openLotWithPreBids(700, 5000);
+    expect((await listLotBids(lot.id)).items).toMatchObject([
+      { ...preBids[1], amountCents: 800 },
+      { ...preBids[0], amountCents: 700 },
+    ]);
+  });
+
+  test('reveals no pre-bid before the lot opens', async () => {
     const { show, buyer } = await joinShow();
     await bidOnLot(buyer, show.lots[1].id, 100, 5000);
     expect((await listLotBids(show.lots[1].id)).items).toEqual([]);

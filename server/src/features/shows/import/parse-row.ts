@@ -6,6 +6,8 @@ import { getCell, type Table, type TableRow } from '../../../platform/csv/read-t
 import type { LotField } from './columns';
 
 const MAX_QUOTED_LENGTH = 30;
+/** What follows the comma in an amount such as $1,250.50. */
+const THOUSANDS_GROUP_PATTERN = /^\d{3}(\.\d+)?$/;
 
 type LotCells = Partial<Record<LotField, string>>;
 
@@ -20,20 +22,35 @@ function isTitlePart(cell: string): boolean {
   return /[\p{L}#]/u.test(cell) && parseAmountCell(cell) === null;
 }
 
+/** Reads "Trout RC $5", where no separator precedes the price. A `priceCell` that is not empty takes precedence. */
+function splitTrailingPrice(title: string, priceCell: string): Pick<LotCells, 'title' | 'price'> {
+  const [suffix, trailingPrice] = /(?::| [-–])? (\$[\d.,]+)$/.exec(title) ?? [];
+  if (suffix === undefined || trailingPrice === undefined) return { title, price: priceCell };
+  if (THOUSANDS_GROUP_PATTERN.test(priceCell))
+    throw createCellError(
+      `${trailingPrice},${priceCell}`,
+      'could be one price. Remove the comma, or put “$” after it.',
+    );
+  return priceCell
+    ? { title, price: priceCell }
+    : { title: title.slice(0, -suffix.length), price: trailingPrice };
+}
+
 /** Without a header the order is title, price, seconds, grade. The title may itself contain commas. */
 function labelCellsByPosition(cells: string[]): LotCells {
   const priceIndex = [...cells, ''].findIndex((cell, index) => index > 0 && !isTitlePart(cell));
   const [price = '', duration = '', grade, ...extraCells] = cells.slice(priceIndex);
   if (/^(19|20)\d\d$/.test(price))
     throw createCellError(price, `could be a year. For a price, write $${price}.`);
-  if (/^\$?\d{1,3}$/.test(price) && /^\d{3}(\.\d+)?$/.test(duration))
+  if (/^\$?\d{1,3}$/.test(price) && THOUSANDS_GROUP_PATTERN.test(duration))
     throw createCellError(
       `${price},${duration}`,
       'could be one price. Remove the comma, or put “s” after the seconds.',
     );
   if (extraCells.some(Boolean))
     throw new InvalidRowError('Without column names, a row holds an item, a price, seconds and a grade.');
-  return { title: cells.slice(0, priceIndex).filter(Boolean).join(', '), price, duration, grade };
+  const title = cells.slice(0, priceIndex).filter(Boolean).join(', ');
+  return { ...splitTrailingPrice(title, price), duration, grade };
 }
 
 function labelCells({ headers, columns }: Table<LotField>, row: TableRow): LotCells {

@@ -74,6 +74,9 @@ describe('rows without column names', () => {
   test.each([
     ['Mystery pack', ['Mystery pack', undefined, undefined]],
     ['Griffey #1, $5, 20', ['Griffey #1', 500, 20]],
+    ['Trout RC $500', ['Trout RC', 50_000, undefined]],
+    ['Trout RC - $7.50', ['Trout RC', 750, undefined]],
+    ['Gift card $25, $5', ['Gift card $25', 500, undefined]],
     ['Griffey #1\t\t20', ['Griffey #1', undefined, 20]],
     ['Jace, the Mind Sculptor', ['Jace, the Mind Sculptor', undefined, undefined]],
     ['Jace, the Mind Sculptor, 12.50, 120s', ['Jace, the Mind Sculptor', 1250, 120]],
@@ -84,6 +87,7 @@ describe('rows without column names', () => {
   test.each([
     ['Griffey, 1989', 'could be a year'],
     ['Mantle, $1,100', 'could be one price'],
+    ['Jordan $1,250', 'could be one price'],
   ])('are not guessed at when ambiguous: %s', async (row, message) => {
     expect((await readLots(row)).problems).toEqual([
       { rowNumber: 1, message: expect.stringContaining(message) },

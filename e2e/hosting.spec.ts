@@ -208,9 +208,10 @@ test.describe("a past show's summary", () => {
     await expect(page).toHaveURL(`/to-ship?showId=${show.id}`);
   });
 
-  test('carries its unsold lots to a new show', async ({ environment, openApp }) => {
+  test('carries its unsold lots to a new show with the same shipping', async ({ environment, openApp }) => {
     const { page, host } = await openSummary(environment, openApp);
     await getButton(page, 'Carry 2 unsold lots').click();
+    await expect(page.getByLabel('Shipping, first item')).toHaveValue('$4.50');
     expect(await scheduleShow(page, host)).toMatchObject([{ title: 'Card #2' }, { title: 'Card #3' }]);
     await getButton(page, 'Back').click();
     await expect(getButton(page, 'Ship 1 parcel')).toBeVisible();

@@ -6,7 +6,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '../../api/queries';
 import { useRuntime, useUser } from '../../api/runtime';
-import { ShowFields, useShowForm, type DraftLot } from '../../features/shows/show-form';
+import { ShowFields, useShowForm } from '../../features/shows/show-form';
 import { useCameraShowId } from '../../features/video/camera-role';
 import { CameraView } from '../../features/video/camera-view';
 import { useCamera } from '../../features/video/use-camera';
@@ -21,10 +21,14 @@ import { showErrorToast } from '../../ui/toast';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { DraftLots } from './draft-lots';
 
-function GoLiveForm({ initialLots }: { initialLots?: DraftLot[] }): ReactNode {
+function GoLiveForm({
+  initialValues = {},
+}: {
+  initialValues?: Parameters<typeof useShowForm>[0];
+}): ReactNode {
   const { api } = useRuntime();
   const navigation = useNavigation();
-  const form = useShowForm({ lots: initialLots });
+  const form = useShowForm(initialValues);
   const cover = usePhotoUploads(1);
   const startsNow = !useWatch({ control: form.control, name: 'scheduledAt' });
   const [usesOtherCamera, setUsesOtherCamera] = useState(false);
@@ -90,12 +94,21 @@ function GoLiveForm({ initialLots }: { initialLots?: DraftLot[] }): ReactNode {
 
 function GoLiveFormWithUnsoldLots({ showId }: { showId: string }): ReactNode {
   const query = useApiQuery(showResultEndpoints.listUnsoldLots, { params: { id: showId } }, { staleTime: 0 });
+  const showQuery = useApiQuery(showEndpoints.getShow, {
+    params: { id: showId },
+    query: { lots: 'current' },
+  });
   // A cached list may hold lots that have been carried since.
-  if (query.isFetchedAfterMount && query.data)
-    return <GoLiveForm initialLots={query.data.items.map((lot) => ({ ...copyLot(lot), id: lot.id }))} />;
+  if (query.isFetchedAfterMount && query.data && showQuery.data) {
+    const { category, firstItemShippingCents, furtherItemShippingCents } = showQuery.data;
+    const lots = query.data.items.map((lot) => ({ ...copyLot(lot), id: lot.id }));
+    return (
+      <GoLiveForm initialValues={{ category, firstItemShippingCents, furtherItemShippingCents, lots }} />
+    );
+  }
   return (
     <Screen title="Go live">
-      <QueryPlaceholder query={query} />
+      <QueryPlaceholder query={showQuery.data ? query : showQuery} />
     </Screen>
   );
 }

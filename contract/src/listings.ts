@@ -134,7 +134,6 @@ export type ListingQuery = z.output<typeof listingQuerySchema>;
 const quoteSchema = priceBreakdownSchema.extend({
   taxRate: z.number().describe('A fraction, such as 0.0725.'),
 });
-export type Quote = z.infer<typeof quoteSchema>;
 
 export const purchaseInputSchema = z.object({
   id: idSchema.describe("Made by the client, and becomes the order's id. A repeat gets the first outcome."),

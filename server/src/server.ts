@@ -139,7 +139,7 @@ function wireFeatures(platform: Platform, outside: Outside): void {
   registerAlerts({ ...platform, notifier });
   registerBreaks({ ...platform, onOrderStatusChanged });
   registerChat(platform);
-  registerCheckoutSetup({ ...platform, ...outside });
+  registerCheckoutSetup({ ...platform, gateway, taxService });
   registerCollection(platform);
   registerEncoderSettings({ ...platform, streamProvider });
   registerGiveaways({ ...platform, onOrderStatusChanged });

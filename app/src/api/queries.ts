@@ -2,14 +2,17 @@ import type { ApiClient } from '@lca/contract/client';
 import type { Page } from '@lca/contract/common';
 import type { Endpoint, EndpointInput, EndpointOutput } from '@lca/contract/endpoint';
 import {
+  hashKey,
   useInfiniteQuery,
   useMutation,
   useQuery,
   type QueryClient,
+  type RefetchOptions,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useRuntime, useUser } from './runtime';
 
 interface QueryOptions {
@@ -59,19 +62,43 @@ function useIsCallable(endpoint: Endpoint): boolean {
   return useUser() !== null || endpoint.access === 'public';
 }
 
+/** Until a query has data, the library's `refetch` joins the request in flight, whose response may predate an event. */
+function useRestartingRefetch<Query extends { refetch: (options?: RefetchOptions) => Promise<unknown> }>(
+  queryKey: unknown[],
+  query: Query,
+): Query {
+  const { queryClient } = useRuntime();
+  const queryHash = hashKey(queryKey);
+  const { refetch } = query;
+  const restartAndRefetch = useCallback(
+    async (options?: RefetchOptions) => {
+      if (options?.cancelRefetch !== false) {
+        await queryClient.cancelQueries({
+          predicate: (cached) => cached.queryHash === queryHash && cached.state.data === undefined,
+        });
+      }
+      return refetch(options);
+    },
+    [queryClient, queryHash, refetch],
+  );
+  return { ...query, refetch: restartAndRefetch };
+}
+
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
   { enabled = true, keepPrevious, ...options }: QueryOptions = {},
 ): UseQueryResult<EndpointOutput<E>> {
   const { api } = useRuntime();
-  return useQuery({
+  const queryKey = getQueryKey(endpoint, input);
+  const query = useQuery({
     ...options,
-    queryKey: getQueryKey(endpoint, input),
+    queryKey,
     queryFn: () => callEndpoint(api, endpoint, input),
     enabled: useIsCallable(endpoint) && enabled,
     placeholderData: (previous) => (keepPrevious ? previous : undefined),
   });
+  return useRestartingRefetch(queryKey, query);
 }
 
 function selectItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
@@ -85,9 +112,10 @@ export function useApiPages<E extends Endpoint>(
   { enabled = true, keepPrevious, ...options }: QueryOptions = {},
 ): UseInfiniteQueryResult<PageItem<E>[]> {
   const { api } = useRuntime();
-  return useInfiniteQuery({
+  const queryKey = [...getQueryKey(endpoint, input), 'pages'];
+  const query = useInfiniteQuery({
     ...options,
-    queryKey: [...getQueryKey(endpoint, input), 'pages'],
+    queryKey,
     queryFn: ({ pageParam: cursor }) =>
       callEndpoint(api, endpoint, { ...input, query: { ...input.query, cursor } }) as Promise<
         Page<PageItem<E>>
@@ -98,6 +126,7 @@ export function useApiPages<E extends Endpoint>(
     enabled: useIsCallable(endpoint) && enabled,
     placeholderData: (previous) => (keepPrevious ? previous : undefined),
   });
+  return useRestartingRefetch(queryKey, query);
 }
 
 export function useApiMutation<E extends Endpoint>(

@@ -12,7 +12,10 @@ interface TypedBid {
 export function useConfirmHighBid(): (bid: TypedBid, placeBid: () => void) => void {
   const confirm = useConfirm();
   return ({ typedCents, minimumCents, isMaximum }, placeBid) => {
-    if (!isUnusuallyHighBid(typedCents, minimumCents)) return placeBid();
+    if (!isUnusuallyHighBid(typedCents, minimumCents)) {
+      placeBid();
+      return;
+    }
     const consequence = isMaximum
       ? 'We bid only what keeps you ahead.'
       : 'If you win, you pay your whole bid.';

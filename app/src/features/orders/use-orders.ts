@@ -20,14 +20,7 @@ const PARCEL_PAGE_SIZE = 100;
 type OrderEndpoints = typeof orderEndpoints;
 
 interface RefetchableQuery {
-  data: unknown;
   refetch: () => Promise<unknown>;
-}
-
-/** Until a query has data, `refetch` joins the request in flight, whose response may predate the change. */
-async function refetchLatest(query: RefetchableQuery): Promise<void> {
-  if (query.data === undefined) await query.refetch();
-  await query.refetch();
 }
 
 /** Shipping a parcel publishes an event per order, so the events of a burst share one refetch. */
@@ -38,7 +31,7 @@ function useRefetchOnOrderChange<Query extends RefetchableQuery>(query: Query): 
     isRefetchScheduled.current = true;
     setTimeout(() => {
       isRefetchScheduled.current = false;
-      void refetchLatest(query);
+      void query.refetch();
     }, REFETCH_DELAY_MS);
   }
   useUserChannel<OrderEvent>({ subscribed: scheduleRefetch, order_changed: scheduleRefetch });

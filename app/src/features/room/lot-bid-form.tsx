@@ -1,4 +1,4 @@
-import { createTypedAmountSchema, formatCents, priceCentsSchema } from '@lca/contract/money';
+import { createTypedAmountSchema, priceCentsSchema } from '@lca/contract/money';
 import type { Lot } from '@lca/contract/shows';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';

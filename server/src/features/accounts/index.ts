@@ -1,7 +1,7 @@
 export { findAddress, removeAddress, saveAddress } from './addresses';
 export { createAuthenticator } from './authenticator';
 export { registerAccounts } from './register';
-export { endSessions, startSession } from './sessions';
+export { startSession } from './sessions';
 export { getPublicUser, getUser, loadPublicUsers, promoteToModerator } from './users';
 export { getActiveUserId, setAvatar } from './profile';
 export { removeAppleIdentities } from './apple-identities';

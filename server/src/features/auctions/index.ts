@@ -1,6 +1,6 @@
 export { lockAuction, toAuctionState, type Auction } from './auction';
 export type { BidHooks } from './bid-batch';
-export type { BidderCheck, LoadBidderCheck } from './bidder-check';
+export type { LoadBidderCheck } from './bidder-check';
 export { createBidQueue, type PlaceBid } from './bid-queue';
 export { hasChargeableBid } from './bids';
 export { registerAuctionCloser } from './closer';

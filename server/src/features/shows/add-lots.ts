@@ -17,7 +17,7 @@ export type OnCardsOffered = (
 /** Appends a host's lots to their locked show, once per `requestId`. Returns the lots' ids. */
 export async function addLots(
   tx: Transaction,
-  onCardsOffered: OnCardsOffered | undefined,
+  onCardsOffered: OnCardsOffered,
   show: ShowRow,
   { lots, requestId }: AddLotsInput,
 ): Promise<string[]> {
@@ -41,7 +41,7 @@ export async function addLots(
     show,
     lots.map((lot) => ({ ...lot, requestId })),
   );
-  await onCardsOffered?.(tx, { showId, hostId, cardIds: lots.flatMap((lot) => lot.cardId ?? []) });
+  await onCardsOffered(tx, { showId, hostId, cardIds: lots.flatMap((lot) => lot.cardId ?? []) });
   return lotIds;
 }
 
@@ -57,7 +57,7 @@ async function expediteLot(tx: Transaction, bidHooks: BidHooks, show: ShowRow, l
 
 export async function addQuickLot(
   tx: Transaction,
-  { bidHooks, onCardsOffered }: { bidHooks: BidHooks; onCardsOffered: OnCardsOffered | undefined },
+  { bidHooks, onCardsOffered }: { bidHooks: BidHooks; onCardsOffered: OnCardsOffered },
   show: ShowRow,
   { requestId, ...lot }: LotInput & Pick<AddLotsInput, 'requestId'>,
 ): Promise<Lot> {

@@ -18,7 +18,7 @@ const MAX_SCHEDULE_AHEAD_MS = 366 * 24 * 3_600_000;
 
 export interface ShowHooks {
   /** Lots were added or edited. `cardIds` may be empty. */
-  onCardsOffered?: OnCardsOffered;
+  onCardsOffered: OnCardsOffered;
   onShowStarted: (tx: Transaction, show: ShowRow) => Promise<void>;
   onShowEnded: (tx: Transaction, show: ShowRow) => Promise<void>;
 }

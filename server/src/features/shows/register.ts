@@ -106,7 +106,7 @@ function registerLotRoutes({ db, router, placeBid, bidHooks, showHooks }: ShowDe
   router.handle(showEndpoints.updateLot, async ({ params, body, session }) => {
     await db.transact(async (tx) => {
       const showId = await updateLot(tx, params.id, session.userId, body);
-      if (body.cardId) await onCardsOffered?.(tx, { showId, hostId: session.userId, cardIds: [body.cardId] });
+      if (body.cardId) await onCardsOffered(tx, { showId, hostId: session.userId, cardIds: [body.cardId] });
     });
     return {};
   });

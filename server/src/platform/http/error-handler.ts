@@ -35,7 +35,8 @@ export function convertToApiError(error: unknown): ApiError {
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const apiError = convertToApiError(error);
-  if (apiError.status >= 500) request.log.error({ err: error, req: request }, 'request failed');
+  if (apiError.status >= 500 && apiError !== error)
+    request.log.error({ err: error, req: request }, 'request failed');
   if (apiError.status === 503) reply.header('retry-after', 1);
   if (apiError instanceof RateLimitError) reply.header('retry-after', apiError.retryAfterSec);
   void reply.status(apiError.status).type('application/json').send(apiError.body);

@@ -1,17 +1,10 @@
+import { buildStorageState } from '@lca/dev/testing/storage-state';
 import { startTestEnvironment } from '@lca/dev/testing/test-environment';
 import { expect, test as base } from '@playwright/test';
 import { WEB_DIRECTORY } from './build-app';
 
 /** Chromium itself logs refused requests and lost connections, which many tests cause on purpose. */
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
-
-function buildStorageState(origin, account) {
-  if (!account) return undefined;
-  const localStorage = [
-    { name: 'credentials', value: JSON.stringify({ token: account.token, user: account }) },
-  ];
-  return { cookies: [], origins: [{ origin, localStorage }] };
-}
 
 export const test = base.extend({
   environmentOptions: [{}, { option: true }],
@@ -33,7 +26,7 @@ export const test = base.extend({
     await use(async (path, account, preparePage) => {
       const context = await browser.newContext({
         baseURL: environment.url,
-        storageState: buildStorageState(environment.url, account),
+        storageState: account && buildStorageState(account),
       });
       contexts.push(context);
       const page = await context.newPage();

@@ -4,3 +4,7 @@ html {
   scrollbar-color: #2a3040 transparent;
   -webkit-font-smoothing: antialiased;
 }
+
+[role='dialog'] {
+  outline: none;
+}

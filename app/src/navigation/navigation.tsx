@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useRuntime } from '../api/runtime';
 import { NotFoundScreen } from '../screens/not-found-screen';
-import { ScreenErrorBoundary } from '../ui/error-boundary';
 import { colors } from '../ui/theme';
 import { accountRoutes } from './routes/accounts';
 import { orderRoutes } from './routes/orders';
@@ -16,13 +15,14 @@ import { socialRoutes } from './routes/social';
 import { vipRoutes } from './routes/vip';
 import { moderationRoutes } from './routes/moderation';
 import { tradeRoutes } from './routes/trades';
+import { ScreenLayout } from './screen-layout';
 import { Tabs } from './tabs';
 
 const RootStack = createNativeStackNavigator({
   // A screen opened from a link has the tabs beneath it, so Back stays in the app.
   initialRouteName: 'Tabs',
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>,
+  screenLayout: ({ children }) => <ScreenLayout>{children}</ScreenLayout>,
   screens: {
     Tabs,
     ...accountRoutes,

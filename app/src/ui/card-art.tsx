@@ -55,6 +55,14 @@ const styles = StyleSheet.create({
   },
   smallSlab: { padding: 2, borderRadius: 4 },
   face: { flex: 1, borderRadius: 4, overflow: 'hidden', justifyContent: 'flex-end' },
-  nameplate: { margin: 6, padding: 4, borderRadius: 4, overflow: 'hidden', backgroundColor: colors.text },
+  // A border, because a browser would draw the truncated third line inside padding.
+  nameplate: {
+    margin: 6,
+    borderWidth: 4,
+    borderColor: colors.text,
+    borderRadius: 4,
+    overflow: 'hidden',
+    backgroundColor: colors.text,
+  },
   initials: { backgroundColor: colors.text },
 });

@@ -1,5 +1,5 @@
 import { getGridPhotoUrl } from '@lca/contract/photos';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useRuntime } from '../api/runtime';
 import { CardArt } from './card-art';
@@ -38,10 +38,10 @@ export function Photo({ url, name, size = 'grid', style }: PhotoProps): ReactNod
   );
 }
 
-/** The photo at the start of a list row. */
-export function Thumbnail({ url, name }: Pick<PhotoProps, 'url' | 'name'>): ReactNode {
+/** The photo at the start of a list row. Memoized, because a lot's row re-renders with every bid. */
+export const Thumbnail = memo(function Thumbnail({ url, name }: Pick<PhotoProps, 'url' | 'name'>): ReactNode {
   return <Photo url={url} name={name} size="thumbnail" style={styles.thumbnail} />;
-}
+});
 
 export function Avatar({
   handle,

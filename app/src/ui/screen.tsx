@@ -65,7 +65,7 @@ export function Screen({
       <ConfirmHost />
       <View role="main" style={[styles.frame, frame]}>
         <OfflineBanner />
-        <Row style={[styles.header, isTab && styles.tabHeader]}>
+        <Row style={[styles.header, isTab && styles.tabHeader, !actions && styles.headerWithoutActions]}>
           {!isTab && <BackButton />}
           <Text
             grow
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, width: '100%' },
   header: { minHeight: 60, paddingHorizontal: 4 },
   tabHeader: { paddingLeft: EDGE },
+  headerWithoutActions: { paddingRight: EDGE },
   toolbar: { paddingHorizontal: EDGE, paddingBottom: 8 },
   content: { flexGrow: 1, padding: EDGE, paddingTop: 0, gap: 16 },
 });

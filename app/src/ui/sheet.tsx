@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRuntime } from '../api/runtime';
 import { IconButton } from './button';
 import { ConfirmHost } from './confirm';
 import { Column, Row } from './layout';
@@ -23,8 +25,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A sheet that has its own URL. Its route must use `createSheetOptions`. */
-export function SheetScreen({ title, onClose, footer, holdsList, children }: SheetProps): ReactNode {
+function SheetContent({ title, onClose, footer, holdsList, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   return (
@@ -72,6 +73,23 @@ export function SheetScreen({ title, onClose, footer, holdsList, children }: She
   );
 }
 
+/** A sheet that has its own URL. Its route must use `createSheetOptions`. */
+export function SheetScreen(props: SheetProps): ReactNode {
+  const { keyboard } = useRuntime().device;
+  const isFocused = useIsFocused();
+  const dialogId = useId();
+  const closeSheet = useEffectEvent(props.onClose);
+  useEffect(
+    () => (isFocused ? keyboard?.focusDialog(dialogId, () => closeSheet()) : undefined),
+    [keyboard, dialogId, isFocused],
+  );
+  return (
+    <Column grow id={dialogId} role="dialog" aria-label={props.title} aria-modal={isFocused}>
+      <SheetContent {...props} />
+    </Column>
+  );
+}
+
 /** A bottom sheet, or a centred dialog on a wide screen. Mount it to open it. */
 export function Sheet(props: SheetProps): ReactNode {
   return (
@@ -83,7 +101,7 @@ export function Sheet(props: SheetProps): ReactNode {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      <SheetScreen {...props} />
+      <SheetContent {...props} />
     </Modal>
   );
 }

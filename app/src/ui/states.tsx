@@ -59,7 +59,7 @@ export function SignInPrompt({ title, leadsHome }: { title: string; leadsHome?: 
 
 /** A placeholder block in the shape of what is loading. */
 export function Skeleton(shape: Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'flex'>): ReactNode {
-  return <View style={[styles.skeleton, shape]} />;
+  return <View testID="skeleton" style={[styles.skeleton, shape]} />;
 }
 
 export function SkeletonRows({ count = 5 }: { count?: number }): ReactNode {

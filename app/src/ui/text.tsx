@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { colors, textVariants, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -25,10 +30,11 @@ export function Text({
     <NativeText
       {...props}
       style={[
-        textVariants[variant],
-        { color: colors[color], textAlign: align },
-        isNumeric && { fontVariant: ['tabular-nums'] },
-        grow && { flex: 1 },
+        variantStyles[variant],
+        colorStyles[color],
+        align && { textAlign: align },
+        isNumeric && styles.numeric,
+        grow && styles.grow,
         style,
       ]}
     />
@@ -51,3 +57,14 @@ export function ErrorText({ message }: { message: string | null | undefined }): 
     </Text>
   ) : null;
 }
+
+// A browser compiles these to classes once, whereas it converts an inline style on every render.
+const variantStyles = StyleSheet.create(textVariants);
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+const styles = StyleSheet.create({
+  numeric: { fontVariant: ['tabular-nums'] },
+  // Without minWidth, a browser does not shrink the text below its longest word.
+  grow: { flex: 1, minWidth: 0 },
+});

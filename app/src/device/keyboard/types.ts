@@ -4,4 +4,9 @@ export interface Keyboard {
    * Returns a function that removes the shortcut.
    */
   addShortcut: (key: string, action: () => void) => () => void;
+  /**
+   * Moves the focus into the view whose `id` is `dialogId`, and runs `onEscape` on Escape while it is the topmost
+   * dialog. Returns a function that stops listening and restores the focus.
+   */
+  focusDialog: (dialogId: string, onEscape: () => void) => () => void;
 }

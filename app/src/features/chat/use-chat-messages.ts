@@ -3,6 +3,10 @@ import { socialEndpoints } from '@lca/contract/social';
 import { useMemo, useState } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useChannel } from '../../api/use-channel';
+import { createBatchQueue } from './batch-queue';
+
+/** Limits how often a busy chat is redrawn. */
+const BATCH_INTERVAL_MS = 400;
 
 /**
  * The latest messages, oldest first: the fetched history plus what the socket has delivered since.
@@ -16,13 +20,18 @@ export function useChatMessages(showId: string): ChatMessage[] {
   const blockedIds = useApiQuery(socialEndpoints.getRelations, {}, { staleTime: Infinity }).data?.blockedIds;
   const [liveMessages, setLiveMessages] = useState<ChatMessage[]>([]);
   const [hiddenIds, setHiddenIds] = useState<ReadonlySet<string>>(new Set());
+  const [enqueueMessage] = useState(() =>
+    createBatchQueue<ChatMessage>(BATCH_INTERVAL_MS, (batch) =>
+      setLiveMessages((current) => [...current, ...batch].slice(-MAX_VISIBLE_MESSAGES)),
+    ),
+  );
 
   useChannel<ChatEvent>(`show:${showId}`, {
     subscribed() {
       setLiveMessages([]);
       void refetch();
     },
-    chat: (message) => setLiveMessages((current) => [...current, message].slice(-MAX_VISIBLE_MESSAGES)),
+    chat: enqueueMessage,
     chat_hidden: ({ messageId }) => setHiddenIds((current) => new Set(current).add(messageId)),
   });
 

@@ -1,6 +1,6 @@
 import type { ListingSummary } from '@lca/contract/listings';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Photo, Thumbnail } from '../../ui/photo';
 import { PhotoViewerButton } from '../../ui/photo-viewer';
@@ -12,7 +12,9 @@ export function ListingGallery({ listing: { photos, title } }: { listing: Listin
   const pager = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [visibleIndex, setVisibleIndex] = useState(0);
-  const height = useIsWide() ? 560 : 320;
+  // Leaves room for the title and the price on a short phone.
+  const phoneHeight = Math.min(320, useWindowDimensions().height * 0.38);
+  const height = useIsWide() ? 560 : phoneHeight;
   return (
     <Column gap={8}>
       <ScrollView

@@ -55,9 +55,9 @@ export function CardAverages({ stats }: { stats: CardStats }): ReactNode {
     { label: '365 days', averageCents: stats.avg365, saleCount: stats.saleCount365 },
   ];
   return (
-    <Row gap={8} align="stretch" role="group" aria-label="Average prices">
+    <Row wrap gap={8} align="stretch" role="group" aria-label="Average prices">
       {averages.map(({ label, averageCents, saleCount }) => (
-        <Panel key={label} grow gap={2} padding={12}>
+        <Panel key={label} gap={2} padding={12} style={{ flexGrow: 1, minWidth: '30%' }}>
           <Text variant="caption" color="muted">
             {label}
           </Text>

@@ -70,7 +70,7 @@ function PhoneForeground(props: RoomLayoutProps): ReactNode {
       <LinearGradient colors={[colors.page, colors.scrim]} style={{ paddingTop: insets.top }}>
         <HeaderBar {...props} />
       </LinearGradient>
-      <View style={styles.foreground}>
+      <View style={[styles.foreground, styles.aboveChat]}>
         <LinearGradient colors={[colors.scrim, colors.transparent]} style={[styles.fade, { top: 0 }]} />
         <LinearGradient colors={[colors.transparent, colors.scrim]} style={[styles.fade, { bottom: 0 }]} />
         <View style={styles.overlay}>{overlay}</View>
@@ -117,6 +117,8 @@ const styles = StyleSheet.create({
   pane: { width: '26%', maxWidth: 400 },
   centerPane: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.line },
   foreground: { flex: 1, pointerEvents: 'box-none' },
+  // On a short phone, two overlay cards reach into the chat.
+  aboveChat: { zIndex: 1 },
   header: { minHeight: 64, paddingLeft: 4, paddingRight: EDGE },
   fade: {
     position: 'absolute',

@@ -40,7 +40,7 @@ export function LiveShowTile({ show }: { show: ShowSummary }): ReactNode {
       <View style={styles.badge}>
         <LiveBadge viewerCount={show.viewerCount} />
       </View>
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" numberOfLines={2}>
         {show.title}
       </Text>
       <Row gap={8}>

@@ -15,7 +15,7 @@ export function ProfileHeader({ user, avatar }: { user: PublicUser; avatar: Reac
     <Row gap={16}>
       {avatar}
       <Column grow gap={2}>
-        <Row gap={8}>
+        <Row wrap style={styles.name}>
           <Text variant="heading" role="heading" numberOfLines={1} style={styles.handle}>
             {user.handle}
           </Text>
@@ -59,6 +59,7 @@ export function FollowCounts({ profile }: { profile: Profile }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  name: { columnGap: 8 },
   handle: { flexShrink: 1 },
   count: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { colors, RADIUS } from '../../ui/theme';
 
-/** A message over the upper part of the video, clear of the chat and the lot. */
+/** A message over the upper part of the video, between the giveaway and break cards and the chat. */
 export function VideoNotice({ message, children }: { message?: string; children?: ReactNode }): ReactNode {
   return (
     <Column role="status" gap={12} align="center" style={styles.notice}>
@@ -19,7 +19,7 @@ export function VideoNotice({ message, children }: { message?: string; children?
 }
 
 const styles = StyleSheet.create({
-  notice: { position: 'absolute', top: '20%', left: 24, right: 24 },
+  notice: { position: 'absolute', top: '26%', left: 24, right: 24 },
   message: {
     maxWidth: 360,
     padding: 12,

@@ -13,6 +13,8 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 /** Public routes that are not endpoints of the contract. */
 const PLAIN_ROUTES = [
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
   'GET /api/health',
   'GET /api/ready',
   'GET /api/openapi.json',

@@ -17,3 +17,10 @@ export function formatBreakStatus({ status, showStatus, soldCount, spotCount }: 
 export function selectCurrentBreak(breaks: Break[]): Break | undefined {
   return breaks.find(isUnopened) ?? breaks.at(-1);
 }
+
+/** The break that the host works on. An opened one stays in front, for its hits, until the next is full. */
+export function selectHostBreak(breaks: Break[]): Break | undefined {
+  const fullBreak = breaks.find((summary) => isUnopened(summary) && summary.soldCount === summary.spotCount);
+  const lastOpenedBreak = breaks.filter(({ status }) => status === 'opened').at(-1);
+  return fullBreak ?? lastOpenedBreak ?? selectCurrentBreak(breaks);
+}

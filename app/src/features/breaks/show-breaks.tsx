@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { ChipGroup } from '../../ui/chips';
 import { ListRow } from '../../ui/list-row';
 import { useIsWide } from '../../ui/theme';
-import { formatBreakStatus, selectCurrentBreak } from './break-text';
+import { formatBreakStatus, selectHostBreak } from './break-text';
 import { useShowBreaks } from './use-breaks';
 
 /** For the host: opens the show's current break, or the form for its first. */
 export function useOpenBreak(showId: string): () => void {
   const navigation = useNavigation();
-  const current = selectCurrentBreak(useShowBreaks(showId) ?? []);
+  const current = selectHostBreak(useShowBreaks(showId) ?? []);
   return () => {
     if (current) navigation.navigate('Break', { breakId: current.id });
     else navigation.navigate('NewBreak', { showId });

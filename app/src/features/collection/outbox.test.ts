@@ -17,6 +17,7 @@ const openOutbox = (userId = 'owner') =>
 const listSentTitles = () => sendEdit.mock.calls.map(([edit]) => edit.item.customTitle);
 const createError = (status) => new ApiError(status, { code: 'test', message: 'Refused.' });
 
+/** Devices hold unsent edits in this shape. A new field of an item needs a default in its schema, not a value here. */
 function createItem(customTitle) {
   const input = itemInputSchema.parse({ customTitle });
   return {
@@ -26,6 +27,7 @@ function createItem(customTitle) {
     card: null,
     estimate: null,
     gainCents: null,
+    reservedQuantity: 0,
   };
 }
 

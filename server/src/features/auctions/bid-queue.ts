@@ -10,12 +10,21 @@ import {
   type BidHooks,
   type BidOutcome,
 } from './bid-batch';
-import type { BidRequest } from './decide-bid';
+import type { BidRefusal, BidRequest } from './decide-bid';
 
 const MAX_QUEUED_BIDS_PER_AUCTION = 2000;
 
 /** Resolves after the bid has committed. Rejects with an `ApiError` when it is refused. */
 export type PlaceBid = (key: AuctionKey, request: BidRequest) => Promise<BidReceipt>;
+
+/** Most bids in a contest are refused, and capturing a stack trace costs more than deciding one. */
+function createRefusalError({ status, body }: BidRefusal): ApiError {
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = 0;
+  const error = new ApiError(status, body);
+  Error.stackTraceLimit = stackTraceLimit;
+  return error;
+}
 
 /** Keeps one transaction in flight per auction. Bids that arrive meanwhile form its next batch. */
 export function createBidQueue(db: Database, hooks: BidHooks): PlaceBid {
@@ -40,7 +49,7 @@ export function createBidQueue(db: Database, hooks: BidHooks): PlaceBid {
 
   return async ({ kind, id }, request) => {
     const outcome = await queues[kind](id, request);
-    if ('refusal' in outcome) throw new ApiError(outcome.refusal.status, outcome.refusal.body);
+    if ('refusal' in outcome) throw createRefusalError(outcome.refusal);
     lastMinimumCents.set(id, outcome.receipt.minimumCents);
     return outcome.receipt;
   };

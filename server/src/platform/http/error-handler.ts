@@ -39,5 +39,5 @@ export function sendError(error: unknown, request: FastifyRequest, reply: Fastif
     request.log.error({ err: error, req: request }, 'request failed');
   if (apiError.status === 503) reply.header('retry-after', 1);
   if (apiError instanceof RateLimitError) reply.header('retry-after', apiError.retryAfterSec);
-  void reply.status(apiError.status).type('application/json').send(apiError.body);
+  void reply.status(apiError.status).type('application/json').send(JSON.stringify(apiError.body));
 }

@@ -1,9 +1,9 @@
 import { chatEndpoints, MAX_VISIBLE_MESSAGES, type ChatEvent, type ChatMessage } from '@lca/contract/chat';
 import { socialEndpoints } from '@lca/contract/social';
 import { useMemo, useState } from 'react';
+import { createBatchQueue } from '../../api/batch-queue';
 import { useApiQuery } from '../../api/queries';
 import { useChannel } from '../../api/use-channel';
-import { createBatchQueue } from './batch-queue';
 
 /** Limits how often a busy chat is redrawn. */
 const BATCH_INTERVAL_MS = 400;

@@ -3,6 +3,7 @@ import { showEndpoints, type Lot, type Show, type ShowEvent } from '@lca/contrac
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { createBatchQueue } from '../../api/batch-queue';
 import { useApiQuery } from '../../api/queries';
 import { useRuntime } from '../../api/runtime';
 import { useChannel } from '../../api/use-channel';
@@ -20,6 +21,8 @@ import {
 
 /** An event may still be in transit when a heartbeat already names its version. */
 export const HEARTBEAT_GRACE_MS = 750;
+/** A lone bid is drawn at once. A burst is drawn at most this often, which a slow phone can sustain. */
+const BID_RENDER_INTERVAL_MS = 150;
 
 type RoomStore = StoreApi<RoomState> & { dispatch: (action: RoomAction) => void };
 
@@ -35,6 +38,9 @@ export function RoomProvider({ showId, children }: { showId: string; children: R
   const { keepAwake } = useRuntime().device;
   const [store] = useState(createRoomStore);
   const { dispatch } = store;
+  const [queueBid] = useState(() =>
+    createBatchQueue<RoomAction>(BID_RENDER_INTERVAL_MS, (bids) => bids.forEach(dispatch)),
+  );
   const query = useApiQuery(showEndpoints.getShow, { params: { id: showId }, query: { lots: 'current' } });
   // A snapshot cached on an earlier visit would show a lot that has long closed.
   const snapshot = query.isFetchedAfterMount ? query.data : undefined;
@@ -48,7 +54,7 @@ export function RoomProvider({ showId, children }: { showId: string; children: R
     subscribed: () => void query.refetch(),
     show_updated: dispatch,
     lot_open: dispatch,
-    bid: dispatch,
+    bid: queueBid,
     lot_updated: dispatch,
     lot_settling: dispatch,
     lot_closed: dispatch,

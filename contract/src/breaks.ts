@@ -17,7 +17,7 @@ import { cardIdSchema } from './price-guide';
 import { priceBreakdownSchema } from './pricing';
 import { lotInputSchema } from './shows';
 
-export const MAX_SPOTS_PER_BREAK = 500;
+const MAX_SPOTS_PER_BREAK = 500;
 export const HIT_REMOVAL_WINDOW_MINUTES = 5;
 /** A break that stays unopened this long after its show is called off by the server. */
 export const CARRY_DEADLINE_DAYS = 7;

@@ -199,15 +199,13 @@ export const breakEndpoints = defineEndpoints({
     ...action,
     path: '/api/breaks/:id/lots',
     summary: 'Queue a lot for each of the spots that is available',
-    body: lotInputSchema
-      .pick({ startCents: true, durationSec: true, suddenDeath: true })
-      .extend({
-        spotIds: z.array(idSchema).min(1).max(MAX_SPOTS_PER_BREAK),
-        runNext: z
-          .boolean()
-          .default(false)
-          .describe('Puts the lots at the front of the queue instead of its end.'),
-      }),
+    body: lotInputSchema.pick({ startCents: true, durationSec: true, suddenDeath: true }).extend({
+      spotIds: z.array(idSchema).min(1).max(MAX_SPOTS_PER_BREAK),
+      runNext: z
+        .boolean()
+        .default(false)
+        .describe('Puts the lots at the front of the queue instead of its end.'),
+    }),
   },
   withdrawSpotLot: {
     ...action,

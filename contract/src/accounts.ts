@@ -19,6 +19,31 @@ export const handleSchema = z
   .max(20, 'Use 3 to 20 characters.')
   .regex(/^\w*$/, 'Use only letters, numbers and underscores.');
 
+/** Handles that could be mistaken for the service's own. Letter case, digits and underscores are ignored. */
+const RESERVED_HANDLES = new Set([
+  'admin',
+  'administrator',
+  'customerservice',
+  'customersupport',
+  'deleted',
+  'help',
+  'helpdesk',
+  'livecardauction',
+  'mod',
+  'moderator',
+  'official',
+  'security',
+  'staff',
+  'support',
+  'supportteam',
+  'system',
+]);
+
+export const newHandleSchema = handleSchema.refine(
+  (handle) => !RESERVED_HANDLES.has(handle.toLowerCase().replace(/[\d_]/g, '')),
+  'That handle is reserved. Choose another.',
+);
+
 const passwordSchema = z
   .string('Enter your password.')
   .refine(
@@ -65,7 +90,7 @@ export const accountEndpoints = defineEndpoints({
     path: '/api/auth/sign-up',
     summary: 'Create an account and sign in',
     access: 'public',
-    body: z.object({ email: emailSchema, password: newPasswordSchema, handle: handleSchema }),
+    body: z.object({ email: emailSchema, password: newPasswordSchema, handle: newHandleSchema }),
     response: credentialsSchema,
   },
   signIn: {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { credentialsSchema, handleSchema } from './accounts';
+import { credentialsSchema, newHandleSchema } from './accounts';
 import { defineEndpoints } from './endpoint';
 
 export const appleCredentialSchema = z.object({
@@ -36,7 +36,7 @@ export const appleSignInEndpoints = defineEndpoints({
     path: '/api/auth/apple/sign-up',
     summary: 'Choose a handle and create the account of a new Apple user',
     access: 'public',
-    body: z.object({ signUpToken: z.string().max(4000), handle: handleSchema }),
+    body: z.object({ signUpToken: z.string().max(4000), handle: newHandleSchema }),
     response: credentialsSchema,
   },
 });

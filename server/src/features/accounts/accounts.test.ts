@@ -45,6 +45,17 @@ describe('sign-up', () => {
     },
   );
 
+  test.each(['admin', 'Support', 'MODERATOR', '_admin_1'])('the handle %s is reserved', async (handle) => {
+    await expect(submitSignUp({ handle })).rejects.toMatchObject({
+      status: 400,
+      body: { fields: { handle: 'That handle is reserved. Choose another.' } },
+    });
+  });
+
+  test('a handle that only contains a reserved one is accepted', async () => {
+    expect((await signUp(url, 'badminton_cards')).handle).toBe('badminton_cards');
+  });
+
   test.each([
     ['handle', 'ab'],
     ['handle', 'a'.repeat(21)],

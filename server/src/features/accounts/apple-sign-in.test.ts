@@ -37,6 +37,11 @@ test('a taken handle can be corrected without signing in again', async () => {
   await expect(chooseHandle(result)).resolves.toHaveProperty('token');
 });
 
+test('a reserved handle is refused', async () => {
+  const result = await signIn(await authorize(createEmail()));
+  await expect(chooseHandle(result, 'Admin')).rejects.toHaveProperty('body.fields.handle');
+});
+
 test('a sign-up token works once', async () => {
   const result = await signIn(await authorize(createEmail()));
   await chooseHandle(result);

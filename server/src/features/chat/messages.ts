@@ -23,7 +23,7 @@ export async function sendMessage(
 ): Promise<ChatMessage> {
   const show = await getShowRow(tx, showId);
   if (show.status === 'ended') throw createConflictError('show_ended', 'This show has ended.');
-  await assertCanChat(tx, showId, userId);
+  await assertCanChat(tx, show, userId);
   assertNoBlockedWord('text', text);
   await consumeRateLimit(tx, MESSAGES_PER_USER, userId);
 

@@ -10,6 +10,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Queryable, Transaction } from '../../platform/database/database';
 import { fetchNewestFirstPage } from '../../platform/database/pagination';
 import { createForbiddenError } from '../../platform/http/errors';
+import { isBlockedBy } from '../social';
 
 export const REMOVED_FROM_SHOW = createForbiddenError(
   "You've been removed from this show.",
@@ -48,10 +49,20 @@ async function getShowRole(db: Queryable, showId: string, userId: string): Promi
   return role;
 }
 
-export async function assertCanChat(db: Queryable, showId: string, userId: string): Promise<void> {
-  const role = await getShowRole(db, showId, userId);
+export async function assertCanChat(
+  db: Queryable,
+  show: { id: string; hostId: string },
+  userId: string,
+): Promise<void> {
+  const { role, isBlocked } = await db
+    .selectFrom('users')
+    .leftJoin('showRoles', (join) => join.onRef('userId', '=', 'users.id').on('showId', '=', show.id))
+    .select(['showRoles.role', isBlockedBy(show.hostId, 'users.id').as('isBlocked')])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow();
   if (role === 'removed') throw REMOVED_FROM_SHOW;
   if (role === 'muted') throw createForbiddenError("You've been muted in this show.", 'muted');
+  if (isBlocked) throw createForbiddenError("You can't chat in this host's shows.", 'blocked');
 }
 
 export async function assertHostOrModerator(db: Queryable, showId: string, userId: string): Promise<void> {

@@ -180,6 +180,23 @@ describe('a user whom the seller has blocked', () => {
     await expect(bidOnLot(buyer, lot.id, 100)).rejects.toMatchObject({ body: { code: 'blocked' } });
   });
 
+  test("cannot chat in the seller's show", async () => {
+    const host = await signUp(url);
+    const show = await startShow(host);
+    await blockBuyer(host);
+    await expect(sendChatMessage(buyer, show.id, 'hello')).rejects.toMatchObject({
+      status: 403,
+      body: { code: 'blocked' },
+    });
+  });
+
+  test("can still chat in another host's show", async () => {
+    const [blocker, viewer] = [await signUp(url), await signUp(url)];
+    await blocker.call(socialEndpoints.blockUser, { params: { id: viewer.id } });
+    const show = await startShow(await signUp(url));
+    await expect(sendChatMessage(viewer, show.id, 'hello')).resolves.toHaveProperty('id');
+  });
+
   test('cannot buy', async () => {
     const blocker = await signUp(url);
     const listing = await publishListing(blocker);

@@ -7,7 +7,7 @@ import type { Users } from '../../platform/database/schema.generated';
 import { createNotFoundError } from '../../platform/http/errors';
 import { assertNoBlockedWord } from '../moderation';
 
-async function selectUsers(db: Queryable, userIds: string[]): Promise<User[]> {
+async function fetchUsers(db: Queryable, userIds: string[]): Promise<User[]> {
   const rows = await db
     .selectFrom('users')
     .leftJoin('sellerRatings', 'sellerRatings.userId', 'users.id')
@@ -41,9 +41,9 @@ async function selectUsers(db: Queryable, userIds: string[]): Promise<User[]> {
   }));
 }
 
-/** Includes private fields: for the user's own eyes only. */
+/** Includes private fields: send the result only to that user. */
 export async function getUser(db: Queryable, userId: string): Promise<User> {
-  const [user] = await selectUsers(db, [userId]);
+  const [user] = await fetchUsers(db, [userId]);
   if (!user) throw createNotFoundError('user');
   return user;
 }
@@ -62,7 +62,7 @@ export async function loadPublicUsers(
   userIds: string[],
 ): Promise<(userId: string) => PublicUser> {
   const usersById = new Map(
-    (await selectUsers(db, userIds)).map((user) => [user.id, omitPrivateFields(user)]),
+    (await fetchUsers(db, userIds)).map((user) => [user.id, omitPrivateFields(user)]),
   );
   return (userId) => {
     const user = usersById.get(userId);

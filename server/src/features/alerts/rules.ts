@@ -5,8 +5,9 @@ import { sql, type ExpressionOrFactory, type SqlBool } from 'kysely';
 import { NOW, type Queryable, type Transaction } from '../../platform/database/database';
 import type { DB } from '../../platform/database/schema.generated';
 import { createConflictError, createFieldError, createNotFoundError } from '../../platform/http/errors';
-import { splitWords, stripLeadingZeros } from '../../platform/search/words';
+import { listIndexWords } from '../../platform/search/words';
 import { getPublicUser } from '../accounts';
+import { getCard } from '../price-guide';
 import { fetchUserIds } from './id-batch';
 
 /** Without VIP, only a user's oldest enabled rules fire. Evaluated on read, so it holds from the instant VIP ends. */
@@ -18,11 +19,6 @@ const IS_OVER_LIMIT = sql<boolean>`(
   ) >= ${FREE_RULE_LIMIT}
   and not exists (select from vip_memberships where user_id = alert_rules.user_id and expires_at > ${NOW})
 )`;
-
-/** The words of `text` as the search indexes them, sorted. */
-function tokenizeText(text: string): string[] {
-  return splitWords(text).map(stripLeadingZeros).sort();
-}
 
 export async function getRuleLimit(db: Queryable, userId: string): Promise<number> {
   const { vip } = await getPublicUser(db, userId);
@@ -55,24 +51,16 @@ async function assertBelowRuleLimit(db: Queryable, userId: string): Promise<void
   throw createConflictError('too_many_alert_rules', `You can have ${ruleLimit} alerts. ${remedy}`);
 }
 
-async function assertCardExists(db: Queryable, cardId: string): Promise<void> {
-  await db
-    .selectFrom('cards')
-    .select('id')
-    .where('id', '=', cardId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('card'));
-}
-
 /** Enables an identical rule instead of adding a second one, so a repeated request is harmless. */
 export async function createRule(
   tx: Transaction,
   userId: string,
   { keyword, category = null, cardId = null }: AlertRuleInput,
 ): Promise<{ id: string }> {
-  const keywordTokens = tokenizeText(keyword ?? '');
+  const keywordTokens = listIndexWords(keyword ?? '').sort();
   if (keyword && keywordTokens.length === 0)
     throw createFieldError('keyword', 'Use at least one letter or number.');
-  if (cardId) await assertCardExists(tx, cardId);
+  if (cardId) await getCard(tx, cardId);
 
   // Serializes one user's requests, so that concurrent ones cannot exceed the limit.
   await sql`select pg_advisory_xact_lock(hashtextextended(${`alert-rules:${userId}`}, 0))`.execute(tx);
@@ -143,7 +131,7 @@ export function listUserIdsWatchingListing(
       eb('cardId', '=', listing.cardId),
       eb.and([
         eb('cardId', 'is', null),
-        eb('keywordTokens', '<@', sql.val(tokenizeText(listing.title))),
+        eb('keywordTokens', '<@', sql.val(listIndexWords(listing.title))),
         eb('category', 'is', null).or('category', '=', listing.category),
       ]),
     ]),

@@ -7,18 +7,14 @@ import {
   type Transaction,
 } from '../../platform/database/database';
 import { createConflictError } from '../../platform/http/errors';
-import { refundOrder, type OnOrderStatusChanged } from '../orders';
+import { refundOrder, type OrderHooks } from '../orders';
 import { changeBreak } from './changes';
 import { cancelSpotLots } from './spot-lots';
 import { lockBreak, updateSpots, type LockedBreak } from './spots';
 
-export interface RefundHooks {
-  onOrderStatusChanged: OnOrderStatusChanged;
-}
-
 async function refundBreak(
   tx: Transaction,
-  hooks: RefundHooks,
+  hooks: OrderHooks,
   locked: LockedBreak,
   actor: 'seller' | 'system',
 ): Promise<void> {
@@ -32,7 +28,7 @@ async function refundBreak(
   }
 }
 
-export async function callOffBreak(tx: Transaction, hooks: RefundHooks, locked: LockedBreak): Promise<void> {
+export async function callOffBreak(tx: Transaction, hooks: OrderHooks, locked: LockedBreak): Promise<void> {
   if (locked.status === 'called_off') return;
   if (locked.status !== 'selling')
     throw createConflictError('break_closed', "A break can't be called off once it is dealt or opened.");
@@ -60,7 +56,7 @@ async function listAbandonedBreakIds(db: Queryable): Promise<string[]> {
   return breaks.map(({ id }) => id);
 }
 
-export async function refundAbandonedBreaks(db: Database, hooks: RefundHooks): Promise<void> {
+export async function refundAbandonedBreaks(db: Database, hooks: OrderHooks): Promise<void> {
   for (const breakId of await listAbandonedBreakIds(db)) {
     await db.transact(async (tx) => {
       const locked = await lockBreak(tx, breakId);

@@ -3,7 +3,7 @@ import { sql, type UpdateObject } from 'kysely';
 import type { Transaction } from '../../platform/database/database';
 import type { DB } from '../../platform/database/schema.generated';
 import type { Platform } from '../../platform/platform';
-import { getBreak, selectBreaks, selectSpots } from './queries';
+import { getBreak, fetchBreaks, fetchSpots } from './queries';
 
 /** Keeps an event under the bus's size limit, whatever the names. */
 const MAX_SPOTS_PER_EVENT = 12;
@@ -28,7 +28,7 @@ export async function changeBreak(
     .where('id', '=', breakId)
     .execute();
   const summary = await getBreak(tx, breakId);
-  const spots = await selectSpots(tx, sql`break_spots.id = any(${spotIds})`);
+  const spots = await fetchSpots(tx, sql`break_spots.id = any(${spotIds})`);
 
   for (let version = summary.version - eventCount + 1; version <= summary.version; version++) {
     const event: BreakChange = {
@@ -75,7 +75,7 @@ export function registerBreakSync({
     const changedIds = rows
       .filter(({ id, version }) => readVersionsById.get(id) !== version)
       .map(({ id }) => id);
-    if (changedIds.length > 0) pendingBreaks = await selectBreaks(db, sql`id = any(${changedIds})`);
+    if (changedIds.length > 0) pendingBreaks = await fetchBreaks(db, sql`id = any(${changedIds})`);
     readVersionsById = new Map(rows.map(({ id, version }) => [id, version]));
   });
 }

@@ -7,11 +7,11 @@ import {
 } from '@lca/contract/breaks';
 import { formatCardTitle } from '@lca/contract/price-guide';
 import { addSecondsToNow, type Transaction } from '../../platform/database/database';
-import { createConflictError, createFieldError } from '../../platform/http/errors';
+import { createConflictError } from '../../platform/http/errors';
 import { queueAlert } from '../alerts';
 import { lockOrder, publishOrderChange, type OrderRow } from '../orders';
 import { assertPhotosOwned } from '../photos';
-import { findCards } from '../price-guide';
+import { getLinkedCards } from '../price-guide';
 import { changeBreak } from './changes';
 import { getHit } from './queries';
 import { getHostedBreak, getSpotRow, type SpotRow } from './spots';
@@ -31,8 +31,7 @@ async function lockUnshippedOrder(tx: Transaction, spot: SpotRow, userId: string
 }
 
 async function resolveHitTitle(tx: Transaction, spot: SpotRow, { title, cardId }: HitInput): Promise<string> {
-  const card = cardId === null ? null : (await findCards(tx, [cardId])).get(cardId);
-  if (card === undefined) throw createFieldError('cardId', "That card isn't in the price guide.");
+  const [card] = await getLinkedCards(tx, [cardId]);
   if (title !== '') return title;
   return card ? formatCardTitle(card).slice(0, MAX_HIT_TITLE_LENGTH) : `${formatSpotName(spot)} hit`;
 }

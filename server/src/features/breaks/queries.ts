@@ -23,7 +23,7 @@ export function getBreakRow(db: Queryable, breakId: string): Promise<BreakRow> {
 }
 
 /** Events are not stripped to a schema, so this lists the public fields: `seed` must stay out. */
-export async function selectBreaks(db: Queryable, condition: Expression<SqlBool>): Promise<Break[]> {
+export async function fetchBreaks(db: Queryable, condition: Expression<SqlBool>): Promise<Break[]> {
   const rows = await db
     .selectFrom('breaks')
     .select(['id', 'version', 'showId', 'hostId', 'title', 'format', 'status', 'createdAt'])
@@ -39,12 +39,12 @@ export async function selectBreaks(db: Queryable, condition: Expression<SqlBool>
 }
 
 export async function getBreak(db: Queryable, breakId: string): Promise<Break> {
-  const [summary] = await selectBreaks(db, sql`id = ${breakId}`);
+  const [summary] = await fetchBreaks(db, sql`id = ${breakId}`);
   if (!summary) throw createNotFoundError('break');
   return summary;
 }
 
-export function selectSpots(db: Queryable, condition: Expression<SqlBool>): Promise<Spot[]> {
+export function fetchSpots(db: Queryable, condition: Expression<SqlBool>): Promise<Spot[]> {
   return db
     .selectFrom('breakSpots')
     .leftJoin('orders', 'orders.id', 'breakSpots.orderId')
@@ -56,7 +56,7 @@ export function selectSpots(db: Queryable, condition: Expression<SqlBool>): Prom
     .execute();
 }
 
-async function selectHits(db: Queryable, condition: Expression<SqlBool>): Promise<Hit[]> {
+async function fetchHits(db: Queryable, condition: Expression<SqlBool>): Promise<Hit[]> {
   const rows = await db
     .selectFrom('breakHits as hits')
     .innerJoin('orders', 'orders.id', 'hits.orderId')
@@ -70,7 +70,7 @@ async function selectHits(db: Queryable, condition: Expression<SqlBool>): Promis
 }
 
 export async function getHit(db: Queryable, hitId: string): Promise<Hit> {
-  const [hit] = await selectHits(db, sql`hits.id = ${hitId}`);
+  const [hit] = await fetchHits(db, sql`hits.id = ${hitId}`);
   if (!hit) throw createNotFoundError('hit');
   return hit;
 }
@@ -84,8 +84,8 @@ export async function getBoard(db: Queryable, breakId: string): Promise<Board> {
     ...summary,
     teams,
     seedHash,
-    spots: await selectSpots(db, isInBreak),
-    hits: await selectHits(db, isInBreak),
+    spots: await fetchSpots(db, isInBreak),
+    hits: await fetchHits(db, isInBreak),
   };
 }
 
@@ -97,7 +97,7 @@ export async function getOrderBreak(db: Queryable, orderId: string, userId: stri
     .where('orderId', '=', orderId)
     .where((eb) => eb.or({ buyerId: userId, sellerId: userId }))
     .executeTakeFirstOrThrow(() => createNotFoundError('spot'));
-  const hits = await selectHits(db, sql`hits.order_id = ${orderId}`);
+  const hits = await fetchHits(db, sql`hits.order_id = ${orderId}`);
   const items = await db
     .selectFrom('collectionItems')
     .select('hitId')

@@ -4,23 +4,24 @@ import { createReadCoalescer } from '../../platform/batcher';
 import type { Transaction } from '../../platform/database/database';
 import type { RouteInput } from '../../platform/http/router';
 import type { Platform } from '../../platform/platform';
-import { callOffBreak, refundAbandonedBreaks, type RefundHooks } from './call-off';
+import type { OrderHooks } from '../orders';
+import { callOffBreak, refundAbandonedBreaks } from './call-off';
 import { registerBreakSync } from './changes';
 import { removeHit, saveHit } from './hits';
 import { carryBreak, createBreak, dealTeams, openBreak } from './lifecycle';
-import { getBoard, getDrawRecord, getOrderBreak, selectBreaks } from './queries';
+import { getBoard, getDrawRecord, getOrderBreak, fetchBreaks } from './queries';
 import { queueSpotLots, withdrawSpotLots } from './spot-lots';
 import { getSpotRow, lockHostedBreak, setSpotPrice, type LockedBreak } from './spots';
 
 const ABANDONMENT_SWEEP_INTERVAL_MS = 60_000;
 
-type BreakDependencies = Pick<Platform, 'db' | 'router' | 'scheduler' | 'sockets'> & RefundHooks;
+type BreakDependencies = Pick<Platform, 'db' | 'router' | 'scheduler' | 'sockets'> & OrderHooks;
 
 function registerReadRoutes({ db, router }: BreakDependencies): void {
   const coalesceListReads = createReadCoalescer<Break[]>();
   const coalesceBoardReads = createReadCoalescer<Board>();
   router.handle(breakEndpoints.listBreaks, async ({ params: { id } }) => ({
-    items: await coalesceListReads(id, () => selectBreaks(db, sql`show_id = ${id}`)),
+    items: await coalesceListReads(id, () => fetchBreaks(db, sql`show_id = ${id}`)),
     nextCursor: null,
   }));
   router.handle(breakEndpoints.getBoard, ({ params: { id } }) =>

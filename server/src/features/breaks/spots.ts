@@ -2,9 +2,9 @@ import { formatSpotName } from '@lca/contract/breaks';
 import { sql, type Selectable } from 'kysely';
 import type { Queryable, Transaction } from '../../platform/database/database';
 import type { BreakSpots } from '../../platform/database/schema.generated';
-import { createConflictError, createForbiddenError, createNotFoundError } from '../../platform/http/errors';
+import { createConflictError, createNotFoundError } from '../../platform/http/errors';
 import type { NewSale } from '../orders';
-import { getShowRow, type ShowRow } from '../shows';
+import { assertHost, getShowRow, lockShow, type ShowRow } from '../shows';
 import { changeBreak } from './changes';
 import { getBreakRow, type BreakRow } from './queries';
 
@@ -34,12 +34,7 @@ export function lockSpot(tx: Transaction, spotId: string): Promise<SpotRow> {
 /** No spot of the break is reserved, bid on, sold or released until the transaction ends. */
 export async function lockBreak(tx: Transaction, breakId: string): Promise<LockedBreak> {
   const { showId } = await getBreakRow(tx, breakId);
-  const show = await tx
-    .selectFrom('shows')
-    .selectAll()
-    .where('id', '=', showId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const show = await lockShow(tx, showId);
   const row = await getBreakRow(tx, breakId);
   const wasCarriedMeanwhile = row.showId !== showId;
   if (wasCarriedMeanwhile) return lockBreak(tx, breakId);
@@ -56,7 +51,7 @@ export async function lockBreak(tx: Transaction, breakId: string): Promise<Locke
 
 export async function getHostedBreak(db: Queryable, breakId: string, userId: string): Promise<BreakRow> {
   const row = await getBreakRow(db, breakId);
-  if (row.hostId !== userId) throw createForbiddenError('Only the host can do that.');
+  assertHost(row, userId);
   return row;
 }
 

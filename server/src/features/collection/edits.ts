@@ -9,7 +9,7 @@ import { gradeSchema } from '@lca/contract/grades';
 import { sql } from 'kysely';
 import { addSecondsToNow, type Queryable, type Transaction } from '../../platform/database/database';
 import { createConflictError, createFieldError, createNotFoundError } from '../../platform/http/errors';
-import { findCards } from '../price-guide';
+import { findCard, getLinkedCards } from '../price-guide';
 import { DESCRIPTION_COLUMNS, hasSameDescription } from './description';
 
 const EDIT_RETENTION_SEC = 365 * 86_400;
@@ -49,10 +49,6 @@ export async function deleteExpiredEdits(db: Queryable): Promise<void> {
     .execute();
 }
 
-async function isCardInCatalogue(db: Queryable, cardId: string): Promise<boolean> {
-  return (await findCards(db, [cardId])).has(cardId);
-}
-
 /** Locks the item, and throws unless `replacement` still holds its reserved copies. A deletion passes null. */
 async function assertKeepsReservedCopies(
   tx: Transaction,
@@ -76,9 +72,7 @@ async function assertKeepsReservedCopies(
 }
 
 export async function saveItem(tx: Transaction, userId: string, id: string, input: ItemInput): Promise<void> {
-  if (input.cardId && !(await isCardInCatalogue(tx, input.cardId))) {
-    throw createFieldError('cardId', "That card isn't in the price guide.");
-  }
+  await getLinkedCards(tx, [input.cardId]);
   await assertKeepsReservedCopies(tx, userId, id, input);
   const saved = await tx
     .insertInto('collectionItems')
@@ -112,7 +106,7 @@ export async function addPurchase(tx: Transaction, userId: string, orderId: stri
   }
 
   const id = randomUUID();
-  const isLinked = order.cardId !== null && (await isCardInCatalogue(tx, order.cardId));
+  const card = order.cardId && (await findCard(tx, order.cardId));
   await tx
     .insertInto('collectionItems')
     .values({
@@ -120,7 +114,7 @@ export async function addPurchase(tx: Transaction, userId: string, orderId: stri
       userId,
       orderId,
       quantity: 1,
-      ...(isLinked ? { cardId: order.cardId } : { customTitle: order.title }),
+      ...(card ? { cardId: card.id } : { customTitle: order.title }),
       grade: gradeSchema.safeParse(order.grade).data,
       costCents: order.totalCents,
     })

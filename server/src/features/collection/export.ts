@@ -30,7 +30,7 @@ const CELL_GETTERS: Record<string, (item: CollectionItem) => string | null> = {
   'Guide card ID': (item) => item.cardId ?? NO_CARD_ID,
 };
 
-/** A leading apostrophe is doubled, so that an import can tell it from the one that disarms a formula. */
+/** A leading apostrophe is doubled, so that an import can tell it from the one that escapes a formula. */
 function buildRow(item: CollectionItem): string[] {
   return Object.values(CELL_GETTERS).map((getCell) => (getCell(item) ?? '').replace(/^'/, "''"));
 }

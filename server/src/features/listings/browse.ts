@@ -8,7 +8,7 @@ import type { DB } from '../../platform/database/schema.generated';
 import { searchRows } from '../../platform/search/search';
 import { fetchSortedMatches } from '../../platform/search/sorted-matches';
 import { attachListings } from './listing-queries';
-import { IS_VISIBLE } from './listing-state';
+import { IS_VISIBLE, LISTING_SEARCH_SCOPE } from './listing-state';
 
 type SortKey = Date | number;
 
@@ -67,7 +67,7 @@ export async function browseListings(db: Database, query: ListingQuery): Promise
   const candidates = selectCandidates(db, query);
   const limit = query.limit + 1;
   const rows = query.q
-    ? await searchRows(db, { scope: 'listings', text: query.q }, (matchSearch) =>
+    ? await searchRows(db, { scope: LISTING_SEARCH_SCOPE, text: query.q }, (matchSearch) =>
         fetchSortedMatches(db, {
           candidates: candidates.select('searchVector'),
           direction,

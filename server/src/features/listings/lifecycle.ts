@@ -15,8 +15,8 @@ import {
   updateAuctionTerms,
 } from '../auctions';
 import { assertPhotosOwned } from '../photos';
-import { findCards } from '../price-guide';
-import { lockListing, updateListing, type ListingRow } from './listing-state';
+import { getLinkedCards } from '../price-guide';
+import { LISTING_SEARCH_SCOPE, lockListing, updateListing, type ListingRow } from './listing-state';
 
 const DAY_MS = 86_400_000;
 /** "One day from now" is slightly less by the time that the request arrives. */
@@ -50,10 +50,9 @@ async function prepareColumns(
   { id, price, ...details }: ListingInput,
 ): Promise<Omit<Insertable<Listings>, 'id'>> {
   await assertPhotosOwned(tx, sellerId, details.photos);
-  const card = details.cardId ? (await findCards(tx, [details.cardId])).get(details.cardId) : null;
-  if (card === undefined) throw createFieldError('cardId', "That card isn't in the price guide.");
+  const [card] = await getLinkedCards(tx, [details.cardId]);
   const searchText = [details.title, details.grade, card && formatCardTitle(card), card?.sport].join(' ');
-  await addSearchWords(tx, 'listings', [searchText]);
+  await addSearchWords(tx, LISTING_SEARCH_SCOPE, [searchText]);
   return { ...details, sellerId, priceCents: price, searchVector: buildSearchVector(searchText) };
 }
 

@@ -10,7 +10,7 @@ import { listBidderPositions } from '../auctions';
 import { IS_VISIBLE, PUBLIC_VERSION } from './listing-state';
 
 /** Omits hidden listings, except those that `viewerId` sells. */
-async function selectSummaries(
+async function fetchSummaries(
   db: Queryable,
   listingIds: string[],
   viewerId: string | null,
@@ -46,7 +46,7 @@ export async function attachListings<Item extends { id: string }>(
   page: Page<Item>,
   viewerId: string | null = null,
 ): Promise<Page<Omit<Item, keyof ListingSummary> & ListingSummary>> {
-  const summaries = await selectSummaries(
+  const summaries = await fetchSummaries(
     db,
     page.items.map((item) => item.id),
     viewerId,
@@ -80,7 +80,7 @@ export async function getListing(
   listingId: string,
   viewerId: string | null,
 ): Promise<Listing> {
-  const [summary] = await selectSummaries(db, [listingId], viewerId);
+  const [summary] = await fetchSummaries(db, [listingId], viewerId);
   if (!summary) throw createNotFoundError('listing');
   const watches = await db
     .selectFrom('listingWatches')

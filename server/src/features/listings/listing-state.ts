@@ -6,6 +6,8 @@ import { createNotFoundError } from '../../platform/http/errors';
 
 export type ListingRow = Selectable<Listings>;
 
+export const LISTING_SEARCH_SCOPE = 'listings';
+
 /** The version that clients see. It rises with every change to the listing or to its auction. */
 export const PUBLIC_VERSION = sql<number>`(
   listings.version + coalesce((select version from auctions where auctions.id = listings.id), 0)

@@ -1,7 +1,8 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../platform/database/database';
-import { splitWords } from '../../platform/search/words';
+import { listIndexWords } from '../../platform/search/words';
 import { deleteListingAuctions } from '../auctions';
+import { LISTING_SEARCH_SCOPE } from './listing-state';
 
 /** Removes the words of `texts` from the search vocabulary, unless an active listing has them. */
 export async function removeUnusedSearchWords(tx: Transaction, texts: string[]): Promise<void> {
@@ -9,8 +10,8 @@ export async function removeUnusedSearchWords(tx: Transaction, texts: string[]):
   await sql`lock table search_words in share row exclusive mode`.execute(tx);
   await tx
     .deleteFrom('searchWords')
-    .where('scope', '=', 'listings')
-    .where('word', '=', sql<string>`any(${texts.flatMap(splitWords)})`)
+    .where('scope', '=', LISTING_SEARCH_SCOPE)
+    .where('word', '=', sql<string>`any(${texts.flatMap(listIndexWords)})`)
     .where(
       sql<SqlBool>`not exists (select from listings where status = 'active' and search_vector @@ word::tsquery)`,
     )

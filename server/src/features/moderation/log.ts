@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@lca/contract/common';
 import type { ActionInput, LogEntry, ModerationTarget } from '@lca/contract/moderation';
 import type { Queryable, Transaction } from '../../platform/database/database';
 import { fetchNewestFirstPage } from '../../platform/database/pagination';
-import { loadTargets } from './targets';
+import { attachTargets } from './targets';
 
 export async function addLogEntry(
   tx: Transaction,
@@ -30,12 +30,5 @@ export async function listLogEntries(db: Queryable, pageQuery: PageQuery): Promi
     .innerJoin('users as targetUser', 'targetUser.id', 'targetUserId')
     .selectAll('moderationLogEntries')
     .select(['moderator.handle as moderatorHandle', 'targetUser.handle as targetHandle']);
-  const page = await fetchNewestFirstPage(query, 'moderationLogEntries', pageQuery);
-  const findTarget = await loadTargets(db, page.items);
-  const items = page.items.map((row) => ({
-    ...row,
-    target: findTarget(row),
-    createdAt: row.createdAt.toISOString(),
-  }));
-  return { ...page, items };
+  return attachTargets(db, await fetchNewestFirstPage(query, 'moderationLogEntries', pageQuery));
 }

@@ -4,7 +4,7 @@ import type { Queryable, Transaction } from '../../platform/database/database';
 import { fetchNewestFirstPage } from '../../platform/database/pagination';
 import { createConflictError, createNotFoundError } from '../../platform/http/errors';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
-import { getTarget, loadTargets } from './targets';
+import { attachTargets, getTarget } from './targets';
 
 const REPORTS_PER_USER: RateLimit = {
   name: 'reports-per-user',
@@ -37,14 +37,7 @@ export async function listOpenReports(db: Queryable, pageQuery: PageQuery): Prom
     .selectAll('reports')
     .select('handle as reporterHandle')
     .where('isOpen', '=', true);
-  const page = await fetchNewestFirstPage(query, 'reports', pageQuery);
-  const findTarget = await loadTargets(db, page.items);
-  const items = page.items.map((row) => ({
-    ...row,
-    target: findTarget(row),
-    createdAt: row.createdAt.toISOString(),
-  }));
-  return { ...page, items };
+  return attachTargets(db, await fetchNewestFirstPage(query, 'reports', pageQuery));
 }
 
 /** Closes one open report, and returns what it was about. */

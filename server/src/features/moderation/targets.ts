@@ -59,23 +59,29 @@ export async function getTarget(db: Queryable, type: TargetType, id: string): Pr
   );
 }
 
-interface TargetKey {
+interface TargetReference {
   targetType: TargetType;
   targetId: string;
+  createdAt: Date;
 }
 
-/** Loads the targets of a list with one query per type, and returns a lookup. */
-export async function loadTargets(
+/** Adds its target to each report or log entry of `page`, with one query per target type. */
+export async function attachTargets<Row extends TargetReference>(
   db: Queryable,
-  keys: TargetKey[],
-): Promise<(key: TargetKey) => ModerationTarget | null> {
-  const targetIds = keys.map((key) => key.targetId);
+  page: Page<Row>,
+): Promise<Page<Omit<Row, 'createdAt'> & { target: ModerationTarget | null; createdAt: string }>> {
+  const targetIds = page.items.map((row) => row.targetId);
   const targetsByKey = new Map<string, ModerationTarget>();
-  for (const type of new Set(keys.map((key) => key.targetType))) {
+  for (const type of new Set(page.items.map((row) => row.targetType))) {
     const rows = await selectTargets(db, type).where('targets.id', 'in', targetIds).execute();
     for (const row of rows) targetsByKey.set(`${type}:${row.id}`, toTarget(row));
   }
-  return ({ targetType, targetId }) => targetsByKey.get(`${targetType}:${targetId}`) ?? null;
+  const items = page.items.map((row) => ({
+    ...row,
+    target: targetsByKey.get(`${row.targetType}:${row.targetId}`) ?? null,
+    createdAt: row.createdAt.toISOString(),
+  }));
+  return { ...page, items };
 }
 
 async function fetchTargetPage(query: TargetQuery, pageQuery: PageQuery): Promise<Page<ModerationTarget>> {

@@ -7,10 +7,10 @@ export {
   type OnOrderStatusChanged,
   type OrderRow,
 } from './orders';
-export { calculateShippingCents, lockBuyerInShow } from './parcel-assignment';
+export { calculateShippingCents, isChargedInOpenParcel, lockBuyerInShow } from './parcel-assignment';
 export { registerOrders } from './register';
 export * from './sales';
 export { moveSpotOrder, updateSpotOrder } from './spot-orders';
 export { exportPayoutsCsv } from './statement-csv';
-export { refundOrder } from './transitions';
+export { refundOrder, type OrderHooks } from './transitions';
 export { anonymizeOrders } from './user-records';

@@ -1,6 +1,7 @@
 import { formatCardTitle, type Card } from '@lca/contract/price-guide';
 import { sql } from 'kysely';
 import type { Queryable, Transaction } from '../../platform/database/database';
+import { createFieldError, createNotFoundError } from '../../platform/http/errors';
 import { addSearchWords, buildSearchVector } from '../../platform/search/indexing';
 
 export const CARD_SEARCH_SCOPE = 'cards';
@@ -24,6 +25,26 @@ export async function findCards(db: Queryable, cardIds: readonly string[]): Prom
     .where('id', '=', sql<string>`any(${cardIds})`)
     .execute();
   return new Map(cards.map((card) => [card.id, card]));
+}
+
+export async function findCard(db: Queryable, cardId: string): Promise<Card | undefined> {
+  return (await findCards(db, [cardId])).get(cardId);
+}
+
+export async function getCard(db: Queryable, cardId: string): Promise<Card> {
+  const card = await findCard(db, cardId);
+  if (!card) throw createNotFoundError('card');
+  return card;
+}
+
+/** The cards that a request's `cardId` fields name. Nulls are ignored, and an unknown id is refused with 400. */
+export async function getLinkedCards(db: Queryable, cardIds: (string | null)[]): Promise<Card[]> {
+  const distinctIds = [...new Set(cardIds)].filter((cardId) => cardId !== null);
+  if (distinctIds.length === 0) return [];
+  const cardsById = await findCards(db, distinctIds);
+  if (cardsById.size < distinctIds.length)
+    throw createFieldError('cardId', "That card isn't in the price guide.");
+  return [...cardsById.values()];
 }
 
 function buildSearchText(card: Card): string {

@@ -1,5 +1,5 @@
 export { rebuildCardStats } from './card-stats';
-export { findCards, saveCards } from './cards';
+export { findCard, findCards, getCard, getLinkedCards, saveCards } from './cards';
 export type { DatasetSale, MarketDataset, OnLineSkipped } from './dataset/dataset';
 export { importDataset, type ImportProgress } from './dataset/import-dataset';
 export { openDataset } from './dataset/open-dataset';

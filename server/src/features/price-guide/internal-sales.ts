@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { NOW, type Transaction } from '../../platform/database/database';
 import { defineJob, enqueueJob } from '../../platform/jobs/job';
 import { rebuildCardStats } from './card-stats';
-import { findCards } from './cards';
+import { findCard } from './cards';
 
 /** A job, so that settling a payment never waits for an import that holds the card's lock. */
 export const refreshCardJob = defineJob('refresh-card-stats', z.object({ cardId: z.string() }));
@@ -27,7 +27,7 @@ export async function addInternalSale(
   tx: Transaction,
   { orderId, cardId, grade, priceCents }: InternalSale,
 ): Promise<void> {
-  if (!(await findCards(tx, [cardId])).has(cardId)) return;
+  if (!(await findCard(tx, cardId))) return;
   await tx
     .insertInto('cardSales')
     .values({ orderId, cardId, gradeKey: grade ?? UNGRADED_KEY, priceCents, soldAt: NOW })

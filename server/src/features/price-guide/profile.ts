@@ -9,9 +9,7 @@ import {
   type SaleRecord,
 } from '@lca/contract/price-guide';
 import { readDatabaseTime, type Queryable } from '../../platform/database/database';
-import { createNotFoundError } from '../../platform/http/errors';
 import { loadHistories } from './card-stats';
-import { findCards } from './cards';
 import { calculateStats, toEpochDay } from './price-history';
 import { buildEstimate, valueHoldings } from './valuation';
 
@@ -21,12 +19,6 @@ const COMPARED_GRADE_COUNT = 5;
 const STATS_DAYS = 365;
 
 const gradeCollator = new Intl.Collator('en', { numeric: true });
-
-export async function getCard(db: Queryable, cardId: string): Promise<Card> {
-  const card = (await findCards(db, [cardId])).get(cardId);
-  if (!card) throw createNotFoundError('card');
-  return card;
-}
 
 /** The grade keys in which the card has sold, most traded first. */
 async function listSoldGradeKeys(db: Queryable, cardId: string): Promise<string[]> {

@@ -2,9 +2,10 @@ import { priceGuideEndpoints } from '@lca/contract/price-guide';
 import type { Platform } from '../../platform/platform';
 import { assertRangeAllowed, assertVip } from '../vip';
 import { searchCards } from './card-search';
+import { getCard } from './cards';
 import { refreshCard, refreshCardJob } from './internal-sales';
 import { registerNightlyRefresh, type NightlyRefreshDependencies } from './nightly-refresh';
-import { compareGrades, getCard, getCardChart, getCardProfile } from './profile';
+import { compareGrades, getCardChart, getCardProfile } from './profile';
 import { getMarketTrends } from './trends';
 import { estimateValues } from './valuation';
 

@@ -46,7 +46,12 @@ export async function addLots(
 }
 
 /** Opens a queued lot of a locked show now. Before the show, or while another lot runs, it becomes the next. */
-async function expediteLot(tx: Transaction, bidHooks: BidHooks, show: ShowRow, lotId: string): Promise<Lot> {
+async function prioritizeLot(
+  tx: Transaction,
+  bidHooks: BidHooks,
+  show: ShowRow,
+  lotId: string,
+): Promise<Lot> {
   const lot = await getLot(tx, lotId);
   if (lot.status !== 'queued') return lot;
   await moveLot(tx, lotId, show.hostId, 0);
@@ -63,7 +68,7 @@ export async function addQuickLot(
 ): Promise<Lot> {
   const [lotId] = await addLots(tx, onCardsOffered, show, { requestId, lots: [lot] });
   if (!lotId) throw new Error('addLots returned no id for one lot');
-  return expediteLot(tx, bidHooks, show, lotId);
+  return prioritizeLot(tx, bidHooks, show, lotId);
 }
 
 /** A lot has at most one copy, so a repeated request returns the first one's. */
@@ -89,5 +94,5 @@ export async function runLotAgain(
     throw createConflictError('lot_carried', 'That lot has been carried to another show.');
   const copyId = copy?.id ?? randomUUID();
   if (!copy) await appendLots(tx, show, [{ ...copyLot(lot), id: copyId }]);
-  return expediteLot(tx, bidHooks, show, copyId);
+  return prioritizeLot(tx, bidHooks, show, copyId);
 }

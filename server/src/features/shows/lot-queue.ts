@@ -8,8 +8,8 @@ import {
   type ShowEvent,
 } from '@lca/contract/shows';
 import { sql } from 'kysely';
-import type { Transaction } from '../../platform/database/database';
-import { createConflictError, createFieldError } from '../../platform/http/errors';
+import { NOW, type Transaction } from '../../platform/database/database';
+import { createConflictError } from '../../platform/http/errors';
 import {
   createQueuedAuctions,
   deleteAuction,
@@ -19,7 +19,7 @@ import {
   type BidHooks,
 } from '../auctions';
 import { assertPhotosOwned } from '../photos';
-import { findCards } from '../price-guide';
+import { getLinkedCards } from '../price-guide';
 import { getLot } from './lots';
 import { lockHostedShow, updateShow, type ShowRow } from './show-state';
 
@@ -42,10 +42,10 @@ async function assertReferencesValid(tx: Transaction, hostId: string, inputs: Lo
     hostId,
     inputs.map((input) => input.photoUrl),
   );
-  const cardIds = inputs.flatMap((input) => input.cardId ?? []);
-  const cards = await findCards(tx, cardIds);
-  if (!cardIds.every((cardId) => cards.has(cardId)))
-    throw createFieldError('cardId', "That card isn't in the price guide.");
+  await getLinkedCards(
+    tx,
+    inputs.map((input) => input.cardId),
+  );
 }
 
 type AppendedLot = NewLot & { id?: string; isSpot?: boolean; requestId?: string };
@@ -220,6 +220,6 @@ export async function openNextLot(
   const lot = await getLot(tx, id);
   const event: ShowEvent = { type: 'lot_open', lotId: id, endsAt: lot.endsAt, lot };
   tx.publish(`show:${showId}`, event);
-  await updateShow(tx, showId, { currentLotId: id, hostSeenAt: sql`now()` });
+  await updateShow(tx, showId, { currentLotId: id, hostSeenAt: NOW });
   return lot;
 }

@@ -14,7 +14,7 @@ export function selectCurrentLotIds(
   return sql`(select ${currentLotId}::uuid union select id from auctions where show_id = ${showId} and status = 'settling')`;
 }
 
-export async function selectLots(db: Queryable, condition: Expression<SqlBool>): Promise<Lot[]> {
+export async function fetchLots(db: Queryable, condition: Expression<SqlBool>): Promise<Lot[]> {
   const rows = await db
     .selectFrom('lots')
     .innerJoin('auctions', 'auctions.id', 'lots.id')
@@ -51,7 +51,7 @@ export async function selectLots(db: Queryable, condition: Expression<SqlBool>):
 }
 
 export function listLots(db: Queryable, show: ShowRow, scope: 'all' | 'current'): Promise<Lot[]> {
-  return selectLots(
+  return fetchLots(
     db,
     scope === 'all'
       ? sql`lots.show_id = ${show.id}`
@@ -60,7 +60,7 @@ export function listLots(db: Queryable, show: ShowRow, scope: 'all' | 'current')
 }
 
 export async function getLot(db: Queryable, lotId: string): Promise<Lot> {
-  const [lot] = await selectLots(db, sql`lots.id = ${lotId}`);
+  const [lot] = await fetchLots(db, sql`lots.id = ${lotId}`);
   if (!lot) throw createNotFoundError('lot');
   return lot;
 }

@@ -53,8 +53,8 @@ export function lockShow(tx: Transaction, showId: string): Promise<ShowRow> {
     .executeTakeFirstOrThrow(() => createNotFoundError('show'));
 }
 
-export function assertHost(show: ShowRow, userId: string): void {
-  if (show.hostId !== userId) throw createForbiddenError('Only the host can do that.');
+export function assertHost({ hostId }: { hostId: string }, userId: string): void {
+  if (hostId !== userId) throw createForbiddenError('Only the host can do that.');
 }
 
 /** Locks a show that `userId` hosts and has not ended. */

@@ -3,7 +3,7 @@ import type { Lot } from '@lca/contract/shows';
 import { sql } from 'kysely';
 import type { Queryable, Transaction } from '../../platform/database/database';
 import { createConflictError } from '../../platform/http/errors';
-import { selectLots } from './lots';
+import { fetchLots } from './lots';
 
 const MAX_LISTED_SHOWS = 20;
 
@@ -14,7 +14,7 @@ export const IS_LEFT_UNSOLD = sql<boolean>`(
 )`;
 
 export function listUnsoldLots(db: Queryable, showId: string): Promise<Lot[]> {
-  return selectLots(db, sql`lots.show_id = ${showId} and ${IS_LEFT_UNSOLD}`);
+  return fetchLots(db, sql`lots.show_id = ${showId} and ${IS_LEFT_UNSOLD}`);
 }
 
 export async function listShowsWithUnsoldLots(db: Queryable, hostId: string): Promise<ShowWithUnsoldLots[]> {
@@ -43,7 +43,7 @@ export async function lockUnsoldLots(tx: Transaction, hostId: string, lotIds: st
   if (lotIds.length === 0) return;
   await tx.selectFrom('lots').select('id').where('id', 'in', lotIds).orderBy('id').forUpdate().execute();
   // A separate statement sees a copy that was committed during the wait for the locks.
-  const lots = await selectLots(
+  const lots = await fetchLots(
     tx,
     sql`lots.id = any(${lotIds}) and seller_id = ${hostId} and ${IS_LEFT_UNSOLD}`,
   );

@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 import type { Queryable } from '../../platform/database/database';
+import { isChargedInOpenParcel } from '../orders';
 import type { Commitment } from './committed-amount';
+
+const SAVED_ADDRESS = sql`(to_jsonb(addresses) - 'user_id')`;
 
 /**
  * The commitments of `buyerIds` in a show, in the order of their charges. It is one statement, and so one snapshot:
@@ -17,8 +20,7 @@ export async function listCommitments(
   const { rows } = await sql<Commitment & { buyerId: string }>`
     select
       orders.buyer_id, source_id, 'charged' as stage, total_cents as amount_cents,
-      (status = 'paid' and charge_id is not null and parcels.address = to_jsonb(addresses) - 'user_id') is true
-        as is_in_open_parcel,
+      ${isChargedInOpenParcel(SAVED_ADDRESS)} as is_in_open_parcel,
       1 as stage_index, orders.created_at
     from orders
     join parcels on parcels.id = parcel_id

@@ -18,7 +18,7 @@ import {
 } from '../collection';
 import { assertHasAddress } from './propose';
 import { getPartnerId, getViewer, matchParticipant, type TradeRow } from './queries';
-import { announceTradeUpdate, type TradeUpdate } from './updates';
+import { publishTradeUpdate, type TradeUpdate } from './updates';
 
 const AUTOMATIC_COMPLETION_SEC = AUTOMATIC_COMPLETION_DAYS * 86_400;
 const SWEEP_BATCH_SIZE = 100;
@@ -130,7 +130,7 @@ export async function applyTradeAction(
     throw createConflictError('trade_action_refused', describeState(trade));
 
   const update = await ACTION_HANDLERS[action](tx, trade);
-  await announceTradeUpdate(tx, trade, update, userId);
+  await publishTradeUpdate(tx, trade, update, userId);
 }
 
 /** Completes the trades whose second confirmation of receipt did not come by `completesAt`. */
@@ -146,6 +146,6 @@ export async function completeOverdueTrades(tx: Transaction): Promise<void> {
     .execute();
   for (const trade of trades) {
     await completeTrade(tx, trade);
-    await announceTradeUpdate(tx, trade, 'completed', null);
+    await publishTradeUpdate(tx, trade, 'completed', null);
   }
 }

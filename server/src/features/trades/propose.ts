@@ -8,7 +8,7 @@ import { assertNoBlockedWord } from '../moderation';
 import { isBlockedEitherWay } from '../social';
 import { assertVip } from '../vip';
 import { getSharedCollection } from './shares';
-import { announceTradeUpdate } from './updates';
+import { publishTradeUpdate } from './updates';
 
 const OFFERS_PER_USER: RateLimit = {
   name: 'trade-offers-per-user',
@@ -64,5 +64,5 @@ export async function proposeTrade(tx: Transaction, fromId: string, input: Trade
     .insertInto('tradeItems')
     .values(copies.map((copy, sortIndex) => ({ ...copy, sortIndex, tradeId: offer.id })))
     .execute();
-  await announceTradeUpdate(tx, offer, 'proposed', fromId);
+  await publishTradeUpdate(tx, offer, 'proposed', fromId);
 }

@@ -3,7 +3,7 @@ import { NOW, type Transaction } from '../../platform/database/database';
 import { DESCRIPTION_COLUMNS } from '../collection';
 import { matchParticipant, type TradeRow } from './queries';
 import { deactivateShare } from './shares';
-import { announceTradeUpdate } from './updates';
+import { publishTradeUpdate } from './updates';
 
 const CURRENT_DESCRIPTION = sql.join(
   DESCRIPTION_COLUMNS.map((column) => sql.ref(`collectionItems.${column}`)),
@@ -46,7 +46,7 @@ export async function withdrawUnavailableOffers(tx: Transaction, userId?: string
       .set({ status: 'withdrawn', withdrawalReason: offer.reason })
       .where('id', '=', offer.id)
       .execute();
-    await announceTradeUpdate(tx, offer, 'withdrawn', null);
+    await publishTradeUpdate(tx, offer, 'withdrawn', null);
   }
 }
 

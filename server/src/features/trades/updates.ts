@@ -19,7 +19,7 @@ const ALERT_TITLES = {
 export type TradeUpdate = keyof typeof ALERT_TITLES;
 
 /** Updates both sides' open apps, and alerts each side but `actorId`, which is null for the server's own changes. */
-export async function announceTradeUpdate(
+export async function publishTradeUpdate(
   tx: Transaction,
   { id: tradeId, fromId, toId }: TradeRow,
   update: TradeUpdate,

@@ -75,7 +75,7 @@ export async function eraseUserRecords(tx: Transaction, showHooks: ShowHooks, us
   await removeAppleIdentities(tx, userId);
   await anonymizeAccount(tx, userId);
   await enqueueJob(tx, removePhotosJob, { userId });
-  // Last, because its lock holds up all publishing until the commit.
+  // Last, because its lock blocks all publishing until the commit.
   await removeUnusedSearchWords(tx, personalTerms);
 }
 

@@ -8,18 +8,14 @@ import { restoreAccount } from '../../features/accounts';
 import { hideMessage } from '../../features/chat';
 import { removeListing } from '../../features/listings';
 import { addLogEntry, closeReport, closeReportsOnTarget, getTarget } from '../../features/moderation';
-import { refundOrder, type OnOrderStatusChanged } from '../../features/orders';
+import { refundOrder, type OrderHooks } from '../../features/orders';
 import type { Transaction } from '../../platform/database/database';
 import { createConflictError } from '../../platform/http/errors';
 import { suspendUser } from './suspension';
 
-export interface ActionHooks {
-  onOrderStatusChanged: OnOrderStatusChanged;
-}
-
 const ACTION_HANDLERS: Record<
   TargetAction,
-  (tx: Transaction, targetId: string, hooks: ActionHooks) => Promise<unknown>
+  (tx: Transaction, targetId: string, hooks: OrderHooks) => Promise<unknown>
 > = {
   remove_listing: removeListing,
   hide_message: hideMessage,
@@ -32,7 +28,7 @@ const ACTION_HANDLERS: Record<
 
 async function applyTargetAction(
   tx: Transaction,
-  hooks: ActionHooks,
+  hooks: OrderHooks,
   action: TargetAction,
   targetId: string,
 ): Promise<ModerationTarget> {
@@ -51,7 +47,7 @@ async function applyTargetAction(
 /** The action and its log entry commit together. */
 export async function applyModeratorAction(
   tx: Transaction,
-  hooks: ActionHooks,
+  hooks: OrderHooks,
   moderatorId: string,
   input: ActionInput,
 ): Promise<void> {

@@ -10,12 +10,13 @@ import {
   registerShowRoles,
   searchTargets,
 } from '../../features/moderation';
+import type { OrderHooks } from '../../features/orders';
 import type { Platform } from '../../platform/platform';
-import { applyModeratorAction, type ActionHooks } from './actions';
+import { applyModeratorAction } from './actions';
 import { enforceSuspension, enforceSuspensionJob, type SuspensionDependencies } from './suspension';
 
 type ModerationDependencies = SuspensionDependencies &
-  ActionHooks &
+  OrderHooks &
   Pick<Platform, 'router' | 'jobs' | 'bus' | 'sockets' | 'scheduler'>;
 
 export function registerModeration(dependencies: ModerationDependencies): void {

@@ -1,10 +1,6 @@
 import { sql } from 'kysely';
 import type { Queryable } from '../database/database';
-import { splitWords, stripLeadingZeros } from './words';
-
-function listIndexWords(text: string): string[] {
-  return splitWords(text).map(stripLeadingZeros);
-}
+import { listIndexWords } from './words';
 
 /** The value of a row's `search_vector tsvector` column. It needs no escaping, also in COPY. */
 export function buildSearchVector(text: string): string {

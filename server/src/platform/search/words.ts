@@ -21,6 +21,11 @@ export function stripLeadingZeros(word: string): string {
   return word.replace(/^0+(?=\d)/, '');
 }
 
+/** The words of `text` as they are stored in a search vector and in the vocabulary. */
+export function listIndexWords(text: string): string[] {
+  return splitWords(text).map(stripLeadingZeros);
+}
+
 /** Every string that is one deletion, transposition, replacement or insertion away from `word`. */
 export function listSingleEdits(word: string): string[] {
   const edits = new Set<string>();

@@ -1,15 +1,5 @@
 import { MAX_COST_CENTS } from '@lca/contract/collection';
-import { parseAmountCell } from '../../../platform/csv/amount-cell';
-
-const MAX_ROW_QUANTITY = 99_999;
-
-/** Accepts "2", "2x", "2.0" and "1,200". An empty cell is one copy. Null for anything else. */
-export function parseQuantityCell(cell: string): number | null {
-  if (cell === '') return 1;
-  const digits = /^x? ?(\d+|[1-9]\d?,\d{3})(?:[.,]0{1,2})? ?x?$/i.exec(cell)?.[1];
-  const quantity = Number(digits?.replace(',', ''));
-  return quantity >= 1 && quantity <= MAX_ROW_QUANTITY ? quantity : null;
-}
+import { parseAmountCell } from '../../../platform/csv/cells';
 
 /** Null for a cell that is not a dollar amount, or is above `MAX_COST_CENTS`. */
 export function parseCostCell(cell: string): number | null {

@@ -2,12 +2,14 @@ import { itemTextSchema, type ItemInput } from '@lca/contract/collection';
 import type { ColumnMapping, ImportField } from '@lca/contract/collection-imports';
 import { timestampSchema } from '@lca/contract/common';
 import { gradeSchema } from '@lca/contract/grades';
+import { isTotalLabel, parseQuantityCell } from '../../../platform/csv/cells';
 import { getCell, type TableRow } from '../../../platform/csv/read-table';
-import { parseCostCell, parseFinishCell, parseQuantityCell } from './parse-cells';
+import { parseCostCell, parseFinishCell } from './parse-cells';
 
 /** The apostrophe with which an export stops a cell from running as a formula. */
 const FORMULA_ESCAPE_PATTERN = /^'(?=['=+\-@＝＋－＠])/;
 const MAX_QUOTED_LENGTH = 60;
+const MAX_ROW_QUANTITY = 99_999;
 
 export interface ParsedRow {
   rowNumber: number;
@@ -74,10 +76,10 @@ export function parseRow(
     };
   }
   if (readField('name') === '') return { skipReason: 'It has no card name.' };
-  if (/^(grand |sub)?totals?:?$/i.test(readField('name')) && !readField('set') && !readField('cardId')) {
+  if (isTotalLabel(readField('name')) && !readField('set') && !readField('cardId')) {
     return { skipReason: 'It looks like a total, not a card.' };
   }
-  const quantity = parseQuantityCell(readField('quantity'));
+  const quantity = parseQuantityCell(readField('quantity'), MAX_ROW_QUANTITY);
   if (quantity === null) {
     return {
       skipReason: `The quantity ${quoteCell(readField('quantity'))} isn't a whole number from 1 to 99,999.`,

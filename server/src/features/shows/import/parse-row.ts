@@ -1,7 +1,7 @@
 import { parseGrade } from '@lca/contract/grades';
 import type { ImportedLot } from '@lca/contract/lot-imports';
 import { lotInputSchema, MAX_LOT_TITLE_LENGTH, MAX_LOTS_PER_SHOW } from '@lca/contract/shows';
-import { parseAmountCell } from '../../../platform/csv/amount-cell';
+import { isTotalLabel, parseAmountCell, parseQuantityCell } from '../../../platform/csv/cells';
 import { getCell, type Table, type TableRow } from '../../../platform/csv/read-table';
 import type { LotField } from './columns';
 
@@ -66,8 +66,7 @@ function labelCells({ headers, columns }: Table<LotField>, row: TableRow): LotCe
 function parseTitle({ title = '', year, set, number, variant }: LotCells): string {
   const name = title.replace(/\s+/g, ' ');
   if (name === '') throw new InvalidRowError('The item has no name.');
-  if (/^(grand |sub)?totals?:?$/i.test(name))
-    throw new InvalidRowError('It looks like a row of totals, not a lot.');
+  if (isTotalLabel(name)) throw new InvalidRowError('It looks like a row of totals, not a lot.');
   if (name.length > MAX_LOT_TITLE_LENGTH)
     throw new InvalidRowError(`The item's name is longer than ${MAX_LOT_TITLE_LENGTH} characters.`);
   const fullTitle = [year, set, name, number?.replace(/^#?(?=.)/, '#'), variant]
@@ -100,8 +99,8 @@ function parseSuddenDeath(cell: string): boolean {
 }
 
 function parseQuantity(cell: string): number {
-  const quantity = Number(/^x?(\d+)(?:[.,]0{1,2})?x?$/i.exec(cell)?.[1]);
-  if (quantity >= 1 && quantity <= MAX_LOTS_PER_SHOW) return quantity;
+  const quantity = parseQuantityCell(cell, MAX_LOTS_PER_SHOW);
+  if (quantity !== null) return quantity;
   throw createCellError(cell, 'is not a quantity from 1 to 1000.');
 }
 
@@ -122,5 +121,5 @@ export function parseLotRow(table: Table<LotField>, row: TableRow): { lot: Impor
     cardId: cells.cardId || null,
     grade: parseGradeCells(cells),
   };
-  return { lot, quantity: cells.quantity ? parseQuantity(cells.quantity) : 1 };
+  return { lot, quantity: parseQuantity(cells.quantity ?? '') };
 }

@@ -5,7 +5,7 @@ import { consumeRateLimit, type RateLimit } from '../../../platform/rate-limit';
 import { findCards } from '../../price-guide';
 import { readLots } from './read-lots';
 
-const IMPORT_LIMIT: RateLimit = {
+const PREVIEWS_PER_USER: RateLimit = {
   name: 'lot-import',
   maxCount: 60,
   windowSec: 600,
@@ -14,7 +14,7 @@ const IMPORT_LIMIT: RateLimit = {
 
 export function registerLotImports({ db, router }: Pick<Platform, 'db' | 'router'>): void {
   async function previewLots(userId: string, source: Buffer | string): Promise<LotImport> {
-    await consumeRateLimit(db, IMPORT_LIMIT, userId);
+    await consumeRateLimit(db, PREVIEWS_PER_USER, userId);
     const { lots, ...report } = await readLots(source);
     const cards = await findCards(
       db,

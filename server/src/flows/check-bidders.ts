@@ -30,8 +30,7 @@ export const loadCheckoutSetupCheck: LoadBidderCheck = async (tx, _auction, bidd
 /** The first refusal wins. */
 export function combineBidderChecks(loaders: LoadBidderCheck[]): LoadBidderCheck {
   return async (tx, auction, bidderIds) => {
-    const checks: Awaited<ReturnType<LoadBidderCheck>>[] = [];
-    for (const loadCheck of loaders) checks.push(await loadCheck(tx, auction, bidderIds));
+    const checks = await Promise.all(loaders.map((loadCheck) => loadCheck(tx, auction, bidderIds)));
     return (bidderId, maxCents) => checks.map((check) => check(bidderId, maxCents)).find(Boolean) ?? null;
   };
 }

@@ -75,20 +75,23 @@ export async function placeBids(
   key: AuctionKey,
   requests: BidRequest[],
 ): Promise<BidOutcome[]> {
-  const lockedAuction = await lockAuction(tx, key.id);
+  // Two statements: one that waited for the lock would report the time and the bids from before the wait.
+  const [lockedAuction, { now, receipts, initialLeaderHandle }] = await Promise.all([
+    lockAuction(tx, key.id),
+    tx
+      .selectNoFrom([
+        NOW.as('now'),
+        selectReceipts(key.id, requests).as('receipts'),
+        tx
+          .selectFrom('auctions')
+          .innerJoin('users', 'users.id', 'leaderId')
+          .select('handle')
+          .where('auctions.id', '=', key.id)
+          .as('initialLeaderHandle'),
+      ])
+      .executeTakeFirstOrThrow(),
+  ]);
   if (lockedAuction?.kind !== key.kind) throw createNotFoundError(key.kind);
-  // A second statement: one that waited for the lock would report the time and the bids from before the wait.
-  const { now, receipts, initialLeaderHandle } = await tx
-    .selectNoFrom([
-      NOW.as('now'),
-      selectReceipts(key.id, requests).as('receipts'),
-      tx
-        .selectFrom('users')
-        .select('handle')
-        .where('id', '=', lockedAuction.leaderId)
-        .as('initialLeaderHandle'),
-    ])
-    .executeTakeFirstOrThrow();
   const checkBidder = createBatchBidderCheck(tx, hooks.loadBidderCheck, lockedAuction, requests);
 
   let auction = lockedAuction;
@@ -119,15 +122,13 @@ export async function placeBids(
     outcomes.push(findRepeatOutcome(receipts, request) ?? (await placeBid(request)));
   if (rows.length === 0) return outcomes;
 
-  await tx.insertInto('bids').values(rows).execute();
-  await saveAuction(tx, auction);
-  if (auction.currentCents !== lockedAuction.currentCents) {
-    await hooks.onPriceChanged(
-      tx,
-      auction,
-      [...formerLeaderIds].filter((userId) => userId !== auction.leaderId),
-    );
-  }
+  const outbidUserIds = [...formerLeaderIds].filter((userId) => userId !== auction.leaderId);
+  const hasPriceChanged = auction.currentCents !== lockedAuction.currentCents;
+  await Promise.all([
+    tx.insertInto('bids').values(rows).execute(),
+    saveAuction(tx, auction),
+    hasPriceChanged && hooks.onPriceChanged(tx, auction, outbidUserIds),
+  ]);
   return outcomes;
 }
 

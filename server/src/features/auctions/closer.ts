@@ -24,9 +24,9 @@ export function registerAuctionCloser({ db, clock, scheduler, onBiddingClosed }:
 
   /** Returns the current end time when the auction is still running. */
   async function closeIfDue(tx: Transaction, auctionId: string): Promise<Date | null> {
-    const auction = await lockAuction(tx, auctionId);
+    const [auction, now] = await Promise.all([lockAuction(tx, auctionId), readDatabaseTime(tx)]);
     if (auction?.status !== 'open' || auction.endsAt === null) return null;
-    if ((await readDatabaseTime(tx)) < auction.endsAt) return auction.endsAt;
+    if (now < auction.endsAt) return auction.endsAt;
     await onBiddingClosed(tx, await closeBidding(tx, auction));
     return null;
   }

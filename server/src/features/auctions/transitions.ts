@@ -21,8 +21,8 @@ export async function changeAuction(
   changes: Partial<Auction>,
 ): Promise<Auction> {
   const auction = { ...previous, ...changes, version: previous.version + 1 };
-  await saveAuction(tx, auction);
-  publishAuctionEvent(tx, EVENT_TYPES[auction.status], auction, await findLeaderHandle(tx, auction));
+  const [leaderHandle] = await Promise.all([findLeaderHandle(tx, auction), saveAuction(tx, auction)]);
+  publishAuctionEvent(tx, EVENT_TYPES[auction.status], auction, leaderHandle);
   return auction;
 }
 

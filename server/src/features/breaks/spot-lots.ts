@@ -102,8 +102,8 @@ async function findSpotId(tx: Transaction, lotId: string): Promise<string | unde
 }
 
 export async function describeLotOrSpotForSale(tx: Transaction, lotId: string): Promise<SaleItem> {
-  const item = await describeLotForSale(tx, lotId);
-  return (await findSpotId(tx, lotId)) ? { ...item, sourceType: 'spot' } : item;
+  const [item, spotId] = await Promise.all([describeLotForSale(tx, lotId), findSpotId(tx, lotId)]);
+  return spotId ? { ...item, sourceType: 'spot' } : item;
 }
 
 export async function releaseUnsoldSpot(tx: Transaction, auction: Auction): Promise<void> {

@@ -63,10 +63,12 @@ export async function loadEntrantCheck(
   userIds: string[],
 ): Promise<(userId: string) => ApiError | null> {
   if (status !== 'open') return () => ENTRIES_CLOSED;
-  const blockedIds = await loadBlockedIds(db, hostId, userIds);
-  const removedIds = await loadRemovedIds(db, showId);
-  const followerIds = eligibility === 'followers' ? await loadFollowerIds(db, hostId, userIds) : null;
-  const buyerIds = eligibility === 'buyers' ? await loadBuyerIds(db, showId, userIds) : null;
+  const [blockedIds, removedIds, followerIds, buyerIds] = await Promise.all([
+    loadBlockedIds(db, hostId, userIds),
+    loadRemovedIds(db, showId),
+    eligibility === 'followers' ? loadFollowerIds(db, hostId, userIds) : null,
+    eligibility === 'buyers' ? loadBuyerIds(db, showId, userIds) : null,
+  ]);
   return (userId) => {
     if (userId === hostId) return OWN_GIVEAWAY;
     if (blockedIds.has(userId)) return BLOCKED_BY_HOST;

@@ -1,14 +1,18 @@
 import type { SocketEvent } from '@lca/contract/socket';
-import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely';
+import { sql, type Kysely, type RawBuilder } from 'kysely';
 import retry from 'p-retry';
 import pg from 'pg';
 import type { Logger } from '../logger';
-import { isDatabaseUnavailable, isDeadlock } from './errors';
+import { isDatabaseUnavailable, isDeadlock, isStalePreparedStatement } from './errors';
+import { createQueryBuilder } from './query-builder';
 import type { DB } from './schema.generated';
+import { resetStatementNames } from './statement-names';
+import { runTransaction } from './transaction';
 
 /** The pool or an open transaction. Functions that only read accept this. */
 export type Queryable = Kysely<DB>;
 
+/** Statements started together, as by `Promise.all`, run in the order of their start and share a round trip. */
 export type Transaction = Queryable & {
   /** Publishes `event` after the commit. A rollback discards it. */
   publish: (channel: string, event: SocketEvent) => void;
@@ -28,16 +32,19 @@ interface DatabaseOptions {
   publish: Transaction['publish'];
 }
 
+const MAX_TRANSACTION_ATTEMPTS = 3;
+
 // Counts and sums of cents stay far below 2^53, so they are read as numbers rather than strings.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // A calendar date has no time zone, so it stays "YYYY-MM-DD".
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
-function createDialect({ url, poolSize, logger }: DatabaseOptions): PostgresDialect {
+function createPool({ url, poolSize, logger }: DatabaseOptions): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
+    pipeline: true,
     connectionTimeoutMillis: 2000,
     idleTimeoutMillis: 60_000,
     // Without probes, a query whose server vanished without a reset never returns, and its sweep never runs again.
@@ -52,41 +59,47 @@ function createDialect({ url, poolSize, logger }: DatabaseOptions): PostgresDial
   const logLostConnection = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
   pool.on('error', logLostConnection);
   pool.on('connect', (client) => client.on('error', logLostConnection));
+  return pool;
+}
 
-  const connectWithBackoff = (): Promise<pg.PoolClient> =>
-    retry(() => pool.connect(), {
+export function createDatabase(options: DatabaseOptions): Database {
+  const pool = createPool(options);
+
+  function connect(): Promise<pg.PoolClient> {
+    return retry(() => pool.connect(), {
       retries: 2,
       minTimeout: 100,
       shouldRetry: ({ error }) => isDatabaseUnavailable(error),
     });
-  return new PostgresDialect({ pool: { connect: connectWithBackoff, end: () => pool.end() } });
-}
-
-export function createDatabase(options: DatabaseOptions): Database {
-  const kysely = new Kysely<DB>({
-    dialect: createDialect(options),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-
-  async function runTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    const callbacks: (() => void)[] = [];
-    const afterCommit: Transaction['afterCommit'] = (callback) => void callbacks.push(callback);
-    const publish: Transaction['publish'] = (channel, event) =>
-      afterCommit(() => options.publish(channel, event));
-    const result = await kysely
-      .transaction()
-      .execute((tx) => work(Object.assign(tx, { afterCommit, publish })));
-    for (const callback of callbacks) callback();
-    return result;
   }
 
-  const transact: Database['transact'] = (work) =>
-    retry(() => runTransaction(work), {
-      retries: 2,
-      minTimeout: 10,
-      shouldRetry: ({ error }) => isDeadlock(error),
-    });
-  return Object.assign(kysely, { transact });
+  async function transact<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    attemptNumber = 1,
+  ): Promise<Result> {
+    const callbacks: (() => void)[] = [];
+    const effects: Omit<Transaction, keyof Queryable> = {
+      afterCommit(callback) {
+        callbacks.push(callback);
+      },
+      publish(channel, event) {
+        callbacks.push(() => options.publish(channel, event));
+      },
+    };
+    try {
+      const result = await runTransaction(await connect(), (tx) => work(Object.assign(tx, effects)));
+      for (const callback of callbacks) callback();
+      return result;
+    } catch (error) {
+      const isStale = isStalePreparedStatement(error);
+      if (isStale) resetStatementNames();
+      if ((isStale || isDeadlock(error)) && attemptNumber < MAX_TRANSACTION_ATTEMPTS)
+        return transact(work, attemptNumber + 1);
+      throw error;
+    }
+  }
+
+  return Object.assign(createQueryBuilder({ connect, end: () => pool.end() }), { transact });
 }
 
 /** The database's current time. Read it after taking a row lock: `now()` is frozen at the transaction's start. */

@@ -25,6 +25,11 @@ export function isDeadlock(error: unknown): boolean {
   return getErrorCode(error) === '40P01';
 }
 
+/** A migration by a newer process has changed the columns that a prepared statement returns. */
+export function isStalePreparedStatement(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
+}
+
 /** Opens one connection at start-up, and turns each common failure into one sentence on what to do. */
 export async function connectAtStartup(databaseUrl: string): Promise<pg.Client> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });

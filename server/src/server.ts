@@ -58,6 +58,7 @@ import type { PhotoStore } from './outside/photo-store';
 import type { StreamProvider } from './outside/stream-provider';
 import type { TaxService } from './outside/tax-service';
 import { combineCallbacks } from './platform/callbacks';
+import { migrateDatabase } from './platform/database/migrate';
 import { serveMetrics } from './platform/metrics';
 import { closeStorage, createPlatform, openStorage, type Platform } from './platform/platform';
 import type { Settings } from './platform/settings';
@@ -172,6 +173,7 @@ function wireFeatures(platform: Platform, outside: Outside): void {
 
 /** Migrates the database, wires every feature and starts the background work. The caller makes `http` listen. */
 export async function createServer(settings: Settings, outside: Outside): Promise<Server> {
+  await migrateDatabase(settings.DATABASE_URL);
   const storage = await openStorage(settings);
   const authenticate = createAuthenticator(storage, settings.JWT_SECRET);
   const platform = await createPlatform(settings, storage, authenticate, outside.streamProvider.origins);

@@ -4,7 +4,6 @@ import { createPostgresTransport } from './bus/postgres-transport';
 import { createRedisTransport } from './bus/redis-transport';
 import { createClock, type Clock } from './clock';
 import { createDatabase, type Database } from './database/database';
-import { migrateDatabase } from './database/migrate';
 import { registerHealthRoutes } from './health';
 import { createHttpServer } from './http/http-server';
 import { createRequestLimiter } from './http/request-limiter';
@@ -41,7 +40,6 @@ export async function openStorage(
   settings: Pick<Settings, 'DATABASE_URL' | 'DATABASE_POOL_SIZE' | 'LOG_LEVEL' | 'REDIS_URL'>,
 ): Promise<Storage> {
   const logger = createLogger(settings.LOG_LEVEL);
-  await migrateDatabase(settings.DATABASE_URL);
   const transport = settings.REDIS_URL
     ? createRedisTransport(settings.REDIS_URL, logger)
     : createPostgresTransport(settings.DATABASE_URL, logger);
@@ -74,7 +72,7 @@ export async function createPlatform(
   scheduler.addSweep('delete-expired-rate-limits', 60_000, () => deleteExpiredRateLimits(db));
 
   const http = await createHttpServer(settings, logger);
-  await addSecurityHeaders(http, settings, streamOrigins);
+  addSecurityHeaders(http, settings, streamOrigins);
   identifyAndLimitRequests(http, authenticate, createRequestLimiter(bus));
   registerHealthRoutes(http, db);
   const sockets = createSocketHub();

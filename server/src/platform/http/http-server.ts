@@ -1,4 +1,3 @@
-import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -26,6 +25,8 @@ export async function createHttpServer(
   const http = Fastify({
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs at most one line, so it needs no logger of its own.
+    childLoggerFactory: () => logger,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_JSON_BYTES,
     routerOptions: { maxParamLength: 500 },
@@ -40,7 +41,6 @@ export async function createHttpServer(
     done();
   });
 
-  await http.register(multipart, { limits: { files: 1, fields: 10 } });
   await http.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await http.register(swagger, {
     openapi: {

@@ -1,10 +1,11 @@
 import type { Readable } from 'node:stream';
 import type { Endpoint, EndpointOutput, ParsedEndpointInput } from '@lca/contract/endpoint';
 import { errorBodySchema } from '@lca/contract/errors';
-import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, RouteOptions } from 'fastify';
 import type { Authenticate, Session } from '../session';
 import { createForbiddenError, createSignInRequiredError } from './errors';
 import type { CountRequest } from './request-limiter';
+import { addUploadRoute } from './upload';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -71,7 +72,7 @@ export function createRouter(http: FastifyInstance): Router {
     endpoints,
     handle(endpoint, handler) {
       endpoints.push(endpoint);
-      http.route({
+      const route: RouteOptions = {
         method: endpoint.method,
         url: endpoint.path,
         schema: buildRouteSchema(endpoint),
@@ -87,7 +88,9 @@ export function createRouter(http: FastifyInstance): Router {
           if (endpoint.produces) reply.type(`${endpoint.produces}; charset=utf-8`);
           return output;
         },
-      });
+      };
+      if (endpoint.consumes) addUploadRoute(http, route);
+      else http.route(route);
     },
   };
 }

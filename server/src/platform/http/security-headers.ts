@@ -1,17 +1,12 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 /** API responses are data for one caller; they need none of the page policies, which would triple a bid's response. */
 const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 
-export async function addSecurityHeaders(
-  http: FastifyInstance,
-  settings: Settings,
-  streamOrigins: string[],
-): Promise<void> {
-  await http.register(helmet, {
-    global: false,
+export function addSecurityHeaders(http: FastifyInstance, settings: Settings, streamOrigins: string[]): void {
+  const setPageHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         connectSrc: ["'self'", 'blob:', ...streamOrigins],
@@ -27,8 +22,11 @@ export async function addSecurityHeaders(
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
   http.addHook('onRequest', (request, reply, done) => {
-    if (request.url.startsWith('/api/')) reply.headers(API_HEADERS);
-    else reply.helmet();
-    done();
+    if (request.url.startsWith('/api/')) {
+      reply.headers(API_HEADERS);
+      done();
+    } else {
+      setPageHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined));
+    }
   });
 }

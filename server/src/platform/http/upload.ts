@@ -1,5 +1,6 @@
+import multipart from '@fastify/multipart';
 import { ApiError } from '@lca/contract/errors';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { getErrorCode } from '../startup-error';
 import { createFieldError } from './errors';
 import { assertStorableInput } from './storable-input';
@@ -8,6 +9,14 @@ interface Upload {
   bytes: Buffer;
   /** The text parts of the form, by name. */
   fields: Record<string, unknown>;
+}
+
+/** Adds `route` in a scope of its own, so that the multipart plugin's hooks run for no other route. */
+export function addUploadRoute(http: FastifyInstance, route: RouteOptions): void {
+  http.register(async (scope) => {
+    await scope.register(multipart, { limits: { files: 1, fields: 10 } });
+    scope.route(route);
+  });
 }
 
 /** Reads a multipart request with one file. Refuses a file over `maxBytes` with 413. */

@@ -1,5 +1,6 @@
+import { once } from 'node:events';
 import { startTestEnvironment } from '@lca/dev/testing/test-environment';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import * as z from 'zod';
 import { addSecondsToNow } from '../database/database';
 import { defineJob, enqueueJob } from './job';
@@ -53,4 +54,17 @@ test('a running job is due again within 30 s unless its lease is renewed', async
   await db.transact((tx) => enqueueJob(tx, type, ''));
   await jobs.drain();
   expect(handler).toHaveResolvedWith([{ name: 'leased' }]);
+});
+
+test('jobs that hang do not delay a job of another type', async () => {
+  const hanging = registerJob('hanging');
+  const other = registerJob('other');
+  const release = new AbortController();
+  const released = once(release.signal, 'abort');
+  hanging.handler.mockReturnValue(released);
+  onTestFinished(() => release.abort());
+
+  for (let index = 0; index < 20; index++) await db.transact((tx) => enqueueJob(tx, hanging.type, ''));
+  await db.transact((tx) => enqueueJob(tx, other.type, ''));
+  await expect.poll(() => other.handler).toHaveBeenCalled();
 });

@@ -1,10 +1,12 @@
+import { sql } from 'kysely';
 import type { Bus } from '../bus/bus';
 import { addSecondsToNow, NOW, type Database } from '../database/database';
 import type { Logger } from '../logger';
 import type { Scheduler } from '../scheduler';
 import { JOB_CHANNEL, type JobType } from './job';
 
-const CONCURRENCY = 6;
+/** Per type, so that an outside service that hangs delays only the jobs that call it. */
+const MAX_RUNNING_JOBS_PER_TYPE = 4;
 const POLL_INTERVAL_MS = 1000;
 /** A job held by a killed process becomes due again when its lease ends. */
 const LEASE_SEC = 20;
@@ -26,30 +28,23 @@ interface ClaimedJob {
   attemptCount: number;
 }
 
-function claimDueJobs(db: Database, limit: number): Promise<ClaimedJob[]> {
-  return db
-    .with(
-      (cte) => cte('due').materialized(),
-      (query) =>
-        query
-          .selectFrom('jobs')
-          .select('id')
-          .where('runAt', '<=', NOW)
-          .orderBy('runAt')
-          .limit(limit)
-          .forUpdate()
-          .skipLocked(),
-    )
-    .updateTable('jobs')
-    .from('due')
-    .whereRef('jobs.id', '=', 'due.id')
-    .set((eb) => ({
-      runAt: addSecondsToNow(LEASE_SEC),
-      attemptCount: eb('attemptCount', '+', 1),
-      deduplicationKey: null,
-    }))
-    .returning(['jobs.id', 'name', 'payload', 'attemptCount'])
-    .execute();
+/** A job whose name has no quota stays queued, for a newer process that has its handler. */
+async function claimDueJobs(
+  db: Database,
+  quotas: { name: string; maxCount: number }[],
+): Promise<ClaimedJob[]> {
+  const { rows } = await sql<ClaimedJob>`
+    update jobs
+    set run_at = ${addSecondsToNow(LEASE_SEC)}, attempt_count = attempt_count + 1, deduplication_key = null
+    where id = any(array(
+      select due.id from json_to_recordset(${JSON.stringify(quotas)}) as quota (name text, "maxCount" integer), lateral (
+        select id from jobs where name = quota.name and run_at <= ${NOW}
+        order by run_at limit quota."maxCount" for update skip locked
+      ) as due
+    ))
+    returning id, name, payload, attempt_count
+  `.execute(db);
+  return rows;
 }
 
 async function scheduleRetry(db: Database, job: ClaimedJob, error: unknown): Promise<void> {
@@ -63,21 +58,25 @@ async function scheduleRetry(db: Database, job: ClaimedJob, error: unknown): Pro
 
 export function createJobWorker(db: Database, bus: Bus, scheduler: Scheduler, logger: Logger): JobWorker {
   const handlers = new Map<string, (payload: unknown) => Promise<unknown>>();
-  const runningJobs = new Map<number, Promise<void>>();
+  const runningJobs = new Map<number, { name: string; completion: Promise<void> }>();
+  /** The types whose last claim filled every slot, so that more of their jobs may be due. */
+  const backloggedNames = new Set<string>();
   let isClaimRequested = false;
   let startedJobCount = 0;
 
   async function runJob(job: ClaimedJob): Promise<void> {
     try {
-      const handler = handlers.get(job.name);
-      if (!handler) throw new Error(`No handler is registered for job name "${job.name}"`);
-      await handler(job.payload);
+      await handlers.get(job.name)?.(job.payload);
     } catch (error) {
       logger.warn({ err: error, job: job.name, attemptCount: job.attemptCount }, 'job failed');
       if (job.attemptCount < MAX_ATTEMPT_COUNT) return scheduleRetry(db, job, error);
       logger.error({ job: job.name }, 'job discarded after MAX_ATTEMPT_COUNT attempts');
     }
     await db.deleteFrom('jobs').where('id', '=', job.id).execute();
+  }
+
+  function countFreeSlots(name: string): number {
+    return MAX_RUNNING_JOBS_PER_TYPE - [...runningJobs.values()].filter((job) => job.name === name).length;
   }
 
   function requestClaim(): void {
@@ -88,16 +87,21 @@ export function createJobWorker(db: Database, bus: Bus, scheduler: Scheduler, lo
 
   scheduler.addSweep('start-due-jobs', POLL_INTERVAL_MS, async () => {
     isClaimRequested = false;
-    if (runningJobs.size >= CONCURRENCY) return;
-    for (const job of await claimDueJobs(db, CONCURRENCY - runningJobs.size)) {
-      const running = scheduler
+    const quotas = [...handlers.keys()].map((name) => ({ name, maxCount: countFreeSlots(name) }));
+    const claimedJobs = await claimDueJobs(db, quotas);
+    for (const { name, maxCount } of quotas) {
+      if (claimedJobs.filter((job) => job.name === name).length === maxCount) backloggedNames.add(name);
+      else backloggedNames.delete(name);
+    }
+    for (const job of claimedJobs) {
+      const completion = scheduler
         .runTask(job.name, () => runJob(job))
         .then(() => {
           runningJobs.delete(job.id);
-          requestClaim();
+          if (backloggedNames.has(job.name)) requestClaim();
         });
       startedJobCount++;
-      runningJobs.set(job.id, running);
+      runningJobs.set(job.id, { name: job.name, completion });
     }
   });
 
@@ -121,7 +125,7 @@ export function createJobWorker(db: Database, bus: Bus, scheduler: Scheduler, lo
       let previousJobCount: number;
       do {
         previousJobCount = startedJobCount;
-        await Promise.all(runningJobs.values());
+        await Promise.all([...runningJobs.values()].map((job) => job.completion));
         await scheduler.runSweep('start-due-jobs');
       } while (startedJobCount > previousJobCount);
     },

@@ -1,18 +1,14 @@
-import bcrypt from 'bcrypt';
-import limitConcurrency from 'p-limit';
-import { createUnavailableError } from '../../platform/http/errors';
+import path from 'node:path';
+import { createWorkerProcess } from '../../platform/worker-process';
+import type { PasswordCall } from './password-worker';
 
-/** bcrypt shares the four libuv worker threads with image processing, file access and DNS. */
-const hashQueue = limitConcurrency(2);
-const MAX_QUEUED_HASHES = 500;
+const callPasswordWorker = createWorkerProcess<PasswordCall, string | boolean>(
+  path.join(import.meta.dirname, 'password-worker.ts'),
+  { concurrency: 2, maxQueuedCalls: 500 },
+);
 
-function enqueueHash<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (hashQueue.pendingCount >= MAX_QUEUED_HASHES) throw createUnavailableError("Can't sign in right now.");
-  return hashQueue(work);
-}
-
-export function hashPassword(password: string, cost: number): Promise<string> {
-  return enqueueHash(() => bcrypt.hash(password, cost));
+export async function hashPassword(password: string, cost: number): Promise<string> {
+  return String(await callPasswordWorker({ password, cost }));
 }
 
 /** Takes equally long when `passwordHash` is null, so that timing does not reveal whether an account exists. */
@@ -21,7 +17,7 @@ export async function verifyPassword(
   passwordHash: string | null,
   cost: number,
 ): Promise<boolean> {
-  if (passwordHash) return enqueueHash(() => bcrypt.compare(password, passwordHash));
+  if (passwordHash) return (await callPasswordWorker({ password, passwordHash })) === true;
   await hashPassword(password, cost);
   return false;
 }

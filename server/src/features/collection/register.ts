@@ -24,17 +24,17 @@ const IMPORTS_PER_USER: RateLimit = {
   message: "You've uploaded a lot of files. Try again in a while.",
 };
 
+const importInWorker = createWorkerProcess<ImportCall, ImportReport>(
+  path.join(import.meta.dirname, 'import/import-worker.ts'),
+  { concurrency: 1, maxQueuedCalls: 32 },
+);
+
 export function registerCollection({
   db,
   router,
   scheduler,
   settings,
 }: Pick<Platform, 'db' | 'router' | 'scheduler' | 'settings'>): void {
-  const importWorker = createWorkerProcess<ImportCall, ImportReport>(
-    path.join(import.meta.dirname, 'import/import-worker.ts'),
-  );
-  scheduler.stopSignal.addEventListener('abort', importWorker.stop);
-
   router.handle(collectionEndpoints.getSummary, ({ session, query }) =>
     getSummary(db, session.userId, query.range),
   );
@@ -71,7 +71,7 @@ export function registerCollection({
   router.handle(collectionImportEndpoints.importCsv, async ({ session, request }) => {
     await consumeRateLimit(db, IMPORTS_PER_USER, session.userId);
     const { bytes, fields } = await readUpload(request, MAX_IMPORT_BYTES);
-    return importWorker.call({ settings, userId: session.userId, bytes, fields });
+    return importInWorker({ settings, userId: session.userId, bytes, fields });
   });
   router.handle(collectionImportEndpoints.listImports, ({ session, query }) =>
     listImports(db, session.userId, query),

@@ -4,7 +4,13 @@ import { getGridPhotoUrl } from '@lca/contract/photos';
 import type { PhotoStore } from '../../outside/photo-store';
 import type { Queryable } from '../../platform/database/database';
 import { createFieldError } from '../../platform/http/errors';
-import { resizePhoto } from './resize';
+import { createWorkerProcess } from '../../platform/worker-process';
+import type { ResizedPhoto } from './resize';
+
+const resizeInWorker = createWorkerProcess<Buffer, ResizedPhoto>(
+  path.join(import.meta.dirname, 'resize-worker.ts'),
+  { concurrency: 1, maxQueuedCalls: 64 },
+);
 
 export async function savePhoto(
   db: Queryable,
@@ -12,7 +18,7 @@ export async function savePhoto(
   userId: string,
   upload: Buffer,
 ): Promise<{ url: string; gridUrl: string }> {
-  const { full, grid } = await resizePhoto(upload);
+  const { full, grid } = await resizeInWorker(upload);
   const url = `/photos/${randomBytes(16).toString('hex')}.jpg`;
   const gridUrl = getGridPhotoUrl(url);
   // The row comes first, so that no stored file is ever without an owner.

@@ -1,16 +1,9 @@
-import path from 'node:path';
-import limitConcurrency from 'p-limit';
 import sharp from 'sharp';
-import { createFieldError, createUnavailableError } from '../../platform/http/errors';
-import { createWorkerProcess } from '../../platform/worker-process';
+import { createFieldError } from '../../platform/http/errors';
+import { readPendingOrientation } from './heic-orientation';
 import { FULL_SIZE_PIXELS, GRID_SIZE_PIXELS, MAX_HEIC_PIXELS, MAX_INPUT_PIXELS } from './limits';
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
-const MAX_QUEUED_PHOTOS = 64;
-/** One at a time: sharp shares the four libuv worker threads with password hashing, file access and DNS. */
-const resizeQueue = limitConcurrency(1);
-/** Converts a HEIC to a PNG with an EXIF orientation. */
-const heicWorker = createWorkerProcess<Buffer, Buffer>(path.join(import.meta.dirname, 'heic-worker.ts'));
 
 export interface ResizedPhoto {
   full: Buffer;
@@ -26,6 +19,17 @@ function encodeJpeg(input: Buffer, maxSidePixels: number): Promise<Buffer> {
     .toBuffer();
 }
 
+/** sharp's own build cannot decode HEVC. The PNG keeps the EXIF orientation. */
+async function convertHeicToPng(heic: Buffer): Promise<Buffer> {
+  const { default: decodeHeic } = await import('heic-decode');
+  const { width, height, data } = await decodeHeic({ buffer: heic });
+  return sharp(data, { raw: { width, height, channels: 4 } })
+    .resize(FULL_SIZE_PIXELS, FULL_SIZE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .withMetadata({ orientation: await readPendingOrientation(heic) })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+}
+
 async function encodeSizes(upload: Buffer): Promise<ResizedPhoto> {
   const { format, compression, width, height } = await sharp(upload, {
     limitInputPixels: MAX_INPUT_PIXELS,
@@ -33,14 +37,13 @@ async function encodeSizes(upload: Buffer): Promise<ResizedPhoto> {
   if (!PHOTO_FORMATS.includes(format)) throw new Error(`Unsupported image format "${format}"`);
   const isHeic = compression === 'hevc';
   if (isHeic && width * height > MAX_HEIC_PIXELS) throw new Error('Input image exceeds pixel limit');
-  const full = await encodeJpeg(isHeic ? await heicWorker.call(upload) : upload, FULL_SIZE_PIXELS);
+  const full = await encodeJpeg(isHeic ? await convertHeicToPng(upload) : upload, FULL_SIZE_PIXELS);
   return { full, grid: await encodeJpeg(full, GRID_SIZE_PIXELS) };
 }
 
 export async function resizePhoto(upload: Buffer): Promise<ResizedPhoto> {
-  if (resizeQueue.pendingCount >= MAX_QUEUED_PHOTOS) throw createUnavailableError();
   try {
-    return await resizeQueue(() => encodeSizes(upload));
+    return await encodeSizes(upload);
   } catch (error) {
     if (String(error).includes('pixel limit')) {
       throw createFieldError('file', 'That photo has too many pixels. Use a smaller copy.');

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { MAX_COLLECTION_ITEMS, MAX_ITEM_QUANTITY } from '@lca/contract/collection';
 import type { ColumnMapping, ImportReport, RowProblem } from '@lca/contract/collection-imports';
 import { getCell, readTable, type TableRow } from '../../../platform/csv/read-table';
@@ -12,7 +11,6 @@ import { parseRow, type ParsedRow } from './parse-row';
 const MAX_COLUMN_COUNT = 200;
 const MAX_REPORTED_PROBLEMS = 200;
 const SAMPLE_ROWS_PER_KIND = 5;
-const ROWS_PER_EVENT_LOOP_TURN = 500;
 
 interface CollectionTable {
   headers: string[];
@@ -43,14 +41,13 @@ async function readCollectionTable(bytes: Buffer): Promise<CollectionTable> {
   };
 }
 
-async function parseRows(
+function parseRows(
   { headers, rows }: CollectionTable,
   mapping: ColumnMapping,
-): Promise<{ parsedRows: ParsedRow[]; skippedRows: RowProblem[] }> {
+): { parsedRows: ParsedRow[]; skippedRows: RowProblem[] } {
   const parsedRows: ParsedRow[] = [];
   const skippedRows: RowProblem[] = [];
-  for (const [index, row] of rows.entries()) {
-    if (index % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+  for (const row of rows) {
     const parsed = parseRow(row, mapping, headers.length);
     if ('item' in parsed) parsedRows.push(parsed);
     else skippedRows.push({ rowNumber: row.rowNumber, message: parsed.skipReason, isSkipped: true });
@@ -92,7 +89,7 @@ export async function planImport(
   if (Object.values(mapping).some((columnIndex) => columnIndex >= table.headers.length)) {
     throw createFieldError('mapping', "One of the chosen columns isn't in this file.");
   }
-  const { parsedRows, skippedRows } = await parseRows(table, mapping);
+  const { parsedRows, skippedRows } = parseRows(table, mapping);
   const rows = await matchCards(db, parsedRows);
 
   const linkedRows = rows.filter((row) => row.card);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { idSchema } from '@lca/contract/common';
 import type { ShowEvent } from '@lca/contract/shows';
 import { sql } from 'kysely';
@@ -20,19 +21,17 @@ async function replaceViewerCounts(
   processId: string,
   countsByShowId: Map<string, number>,
 ): Promise<void> {
-  const expiresAt = addSecondsToNow(VIEWER_COUNT_TTL_SEC);
-  const rows = [...countsByShowId].map(([showId, viewerCount]) => ({
-    showId,
-    processId,
-    viewerCount,
-    expiresAt,
-  }));
   await db.transact(async (tx) => {
     await tx
       .deleteFrom('showViewerCounts')
       .where((eb) => eb('processId', '=', processId).or('expiresAt', '<', NOW))
       .execute();
-    if (rows.length > 0) await tx.insertInto('showViewerCounts').values(rows).execute();
+    await sql`
+      insert into show_viewer_counts (show_id, viewer_count, process_id, expires_at)
+      select show_id, viewer_count, ${processId}, ${addSecondsToNow(VIEWER_COUNT_TTL_SEC)}
+      from unnest(${[...countsByShowId.keys()]}::uuid[], ${[...countsByShowId.values()]}::integer[])
+        as counts (show_id, viewer_count)
+    `.execute(tx);
   });
 }
 
@@ -88,6 +87,8 @@ async function sendHeartbeats(db: Database, sockets: SocketHub, showIds: string[
       otherLotVersionSum: show.otherLotVersionSum,
     };
     sockets.deliverLocally(`show:${show.id}`, event);
+    // Hundreds of small rooms in one turn of the event loop would delay bids and closes.
+    await yieldToEventLoop();
   }
 }
 

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { SocketEvent } from '@lca/contract/socket';
 import type { Logger } from '../logger';
 
 const MAX_QUEUED_MESSAGES = 50_000;
+/** The pause after a send. A lone event leaves at once, and a busy process sends a few large batches. */
+const SEND_INTERVAL_MS = 10;
 /** Reserved in each payload for the process id and the enclosing JSON. */
 const ENVELOPE_BYTES = 64;
 
@@ -54,13 +57,13 @@ export async function createBus(transport: BusTransport, logger: Logger): Promis
     for (const listener of listeners) listener(channel, event);
   };
 
-  /** Messages queued while one send is in flight form the next batch. */
   async function flushQueue(): Promise<void> {
     while (queuedMessages.length > 0) {
       const groups = groupByByteSize(queuedMessages.splice(0), maxMessageBytes);
       await transport
         .send(groups.map((group) => `${payloadPrefix}${payloadCount++},${group.join(',')}]`))
         .catch((error: unknown) => logger.warn({ err: error }, 'bus events dropped'));
+      await sleep(SEND_INTERVAL_MS);
     }
     flushing = undefined;
   }
@@ -82,7 +85,8 @@ export async function createBus(transport: BusTransport, logger: Logger): Promis
         );
       } else if (queuedMessages.length < MAX_QUEUED_MESSAGES) {
         queuedMessages.push(message);
-        flushing ??= flushQueue();
+        // Deferred, so that the events of one transaction share a send.
+        flushing ??= Promise.resolve().then(flushQueue);
       }
     },
     subscribe: (listener) => void listeners.push(listener),

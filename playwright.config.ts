@@ -1,4 +1,4 @@
-import { CHROMIUM_MEDIA_FLAGS, findChromium } from '@lca/dev/testing/chromium';
+import { CHROMIUM_FLAGS, findChromium } from '@lca/dev/testing/chromium';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
@@ -12,7 +12,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_MEDIA_FLAGS },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },
   },
   projects: [
     { name: 'default', testIgnore: '**/*.services.spec.ts' },

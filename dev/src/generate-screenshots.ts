@@ -9,7 +9,7 @@ import type { Environment } from './environment';
 import { REPOSITORY_ROOT, runExpo } from './expo';
 import { signInSampleAccount } from './samples/accounts';
 import { startSamples } from './samples/start-samples';
-import { CHROMIUM_MEDIA_FLAGS, findChromium } from './testing/chromium';
+import { CHROMIUM_FLAGS, findChromium } from './testing/chromium';
 import { saveCollectionItem } from './testing/collection';
 import { buildStorageState } from './testing/storage-state';
 import { startTestEnvironment } from './testing/test-environment';
@@ -98,7 +98,7 @@ await runEntryPoint(async () => {
   const environment = await startTestEnvironment({
     settings: { WEB_DIR: path.join(REPOSITORY_ROOT, 'dev/dist') },
   });
-  const browser = await chromium.launch({ executablePath, args: CHROMIUM_MEDIA_FLAGS });
+  const browser = await chromium.launch({ executablePath, args: CHROMIUM_FLAGS });
   try {
     const screenshots: Buffer[] = [];
     for (const screen of await prepareScreens(environment))

@@ -10,12 +10,20 @@ const CHROMIUM_COMMANDS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+/** Processes that Chromium starts for each window ahead of need. No test uses them. */
+const PRELOADING_FEATURES = [
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 /** A synthetic camera and microphone, and WebRTC on a machine that has only loopback. */
-export const CHROMIUM_MEDIA_FLAGS = [
+export const CHROMIUM_FLAGS = [
   '--use-fake-device-for-media-stream',
   '--use-fake-ui-for-media-stream',
   '--allow-loopback-in-peer-connection',
-  '--disable-features=WebRtcHideLocalIpsWithMdns',
+  `--disable-features=WebRtcHideLocalIpsWithMdns,${PRELOADING_FEATURES.join()}`,
 ];
 
 export function findChromium(): string {

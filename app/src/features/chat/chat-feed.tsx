@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@lca/contract/chat';
 import { LegendList } from '@legendapp/list/react-native';
 import Pin from 'lucide-react-native/icons/pin';
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Avatar } from '../../ui/photo';
@@ -11,7 +11,7 @@ import { Touchable } from '../../ui/touchable';
 import { MessageSheet } from './message-sheet';
 import { useChatMessages } from './use-chat-messages';
 
-function MessageRow({
+const MessageRow = memo(function MessageRow({
   message,
   onSelect,
 }: {
@@ -27,7 +27,9 @@ function MessageRow({
       </Text>
     </Touchable>
   );
-}
+});
+
+const getMessageId = (message: ChatMessage): string => message.id;
 
 export function ChatFeed({
   showId,
@@ -38,14 +40,20 @@ export function ChatFeed({
 }): ReactNode {
   const messages = useChatMessages(showId);
   const [selectedMessage, setSelectedMessage] = useState<ChatMessage | null>(null);
+  const renderMessage = useCallback(
+    ({ item }: { item: ChatMessage }) => <MessageRow message={item} onSelect={setSelectedMessage} />,
+    [],
+  );
   return (
     <Column grow gap={4} role="region" aria-label="Chat">
       <LegendList
         data={messages}
-        keyExtractor={(message) => message.id}
-        renderItem={({ item }) => <MessageRow message={item} onSelect={setSelectedMessage} />}
+        keyExtractor={getMessageId}
+        renderItem={renderMessage}
         recycleItems
         estimatedItemSize={TOUCH_TARGET}
+        // In a busy chat, most rows above the visible ones are replaced before anyone scrolls to them.
+        drawDistance={0}
         alignItemsAtEnd
         initialScrollAtEnd
         maintainScrollAtEnd

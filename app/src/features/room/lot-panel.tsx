@@ -1,4 +1,5 @@
 import { formatCents } from '@lca/contract/money';
+import type { OwnBid } from '@lca/contract/show-buying';
 import type { Lot } from '@lca/contract/shows';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -11,7 +12,7 @@ import { PhotoViewerButton } from '../../ui/photo-viewer';
 import { Text } from '../../ui/text';
 import { describeLotStatus } from './lot-status';
 import { LotCountdown, LotProgressBar } from './lot-timer';
-import { useCurrentLot, useRoomShow } from './room-store';
+import { useLiveLot, useRoom, useRoomShow } from './room-store';
 import { useOwnBid } from './use-buyer-state';
 
 function OutbidNotice({ leaderHandle }: { leaderHandle: string }): ReactNode {
@@ -30,9 +31,18 @@ function OutbidNotice({ leaderHandle }: { leaderHandle: string }): ReactNode {
   );
 }
 
-function LotStatusLine({ lot }: { lot: Lot }): ReactNode {
+function LotPrice({ lot }: { lot: Lot }): ReactNode {
+  const { currentCents, startCents } = useLiveLot(lot);
+  return (
+    <Text variant="title" isNumeric>
+      {formatCents(currentCents ?? startCents)}
+    </Text>
+  );
+}
+
+function LotStatusLine({ lot: openedLot, ownBid }: { lot: Lot; ownBid: OwnBid | undefined }): ReactNode {
+  const lot = useLiveLot(openedLot);
   const handle = useUser()?.handle;
-  const ownBid = useOwnBid(lot);
   if (lot.status === 'open' && ownBid?.isVoid) {
     return (
       <Text grow role="alert" variant="caption" color="red">
@@ -59,6 +69,7 @@ function LotSummary({
   lotCount: number;
   guideValue: ReactNode;
 }): ReactNode {
+  const ownBid = useOwnBid(lot);
   return (
     <>
       <Row gap={12}>
@@ -73,9 +84,7 @@ function LotSummary({
                 {lot.title}
               </Text>
             </Column>
-            <Text variant="title" isNumeric>
-              {formatCents(lot.currentCents ?? lot.startCents)}
-            </Text>
+            <LotPrice lot={lot} />
           </Row>
           <Row gap={8} align="flex-start">
             <Column grow>{guideValue}</Column>
@@ -85,7 +94,7 @@ function LotSummary({
       </Row>
       <LotProgressBar lot={lot} />
       <Row gap={8}>
-        <LotStatusLine lot={lot} />
+        <LotStatusLine lot={lot} ownBid={ownBid} />
         {lot.suddenDeath && <Badge label="Sudden death" color="red" />}
       </Row>
     </>
@@ -100,7 +109,8 @@ export function LotPanel({
   guideValue?: ReactNode;
   children: ReactNode;
 }): ReactNode {
-  const lot = useCurrentLot();
+  // The lot as it opened. Each part that a bid changes follows the auction by itself.
+  const lot = useRoom((state) => state.lot);
   const { lotCount, title } = useRoomShow();
   return (
     <Panel role="region" aria-label="Current lot" padding={12} gap={8}>

@@ -7,11 +7,13 @@ import { useSecondsLeft } from '../../api/use-seconds-left';
 import { formatTimeLeft } from '../../ui/format';
 import { Text } from '../../ui/text';
 import { colors } from '../../ui/theme';
+import { useLiveLot } from './room-store';
 
 const URGENT_SECONDS = 10;
 
 /** Null unless the lot is open and the server's clock is known. */
-function useRunningEnd({ status, endsAt }: Lot): string | null {
+function useRunningEnd(lot: Lot): string | null {
+  const { status, endsAt } = useLiveLot(lot);
   return useIsSocketConnected() && status === 'open' ? endsAt : null;
 }
 

@@ -1,6 +1,6 @@
 import type { AuctionEvent } from '@lca/contract/auctions';
 import { showEndpoints, type Lot, type Show, type ShowEvent } from '@lca/contract/shows';
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createBatchQueue } from '../../api/batch-queue';
@@ -24,13 +24,13 @@ export const HEARTBEAT_GRACE_MS = 750;
 /** A lone bid is drawn at once. A burst is drawn at most this often, which a slow phone can sustain. */
 const BID_RENDER_INTERVAL_MS = 150;
 
-type RoomStore = StoreApi<RoomState> & { dispatch: (action: RoomAction) => void };
+type RoomStore = StoreApi<RoomState> & { dispatch: (...actions: RoomAction[]) => void };
 
 const RoomContext = createContext<RoomStore | null>(null);
 
 function createRoomStore(): RoomStore {
   const store = createStore(() => INITIAL_ROOM_STATE);
-  return { ...store, dispatch: (action) => store.setState((state) => reduceRoom(state, action), true) };
+  return { ...store, dispatch: (...actions) => store.setState((state) => actions.reduce(reduceRoom, state), true) };
 }
 
 /** Keeps one show's state current, and renders `children` once it has loaded. */
@@ -39,7 +39,7 @@ export function RoomProvider({ showId, children }: { showId: string; children: R
   const [store] = useState(createRoomStore);
   const { dispatch } = store;
   const [queueBid] = useState(() =>
-    createBatchQueue<RoomAction>(BID_RENDER_INTERVAL_MS, (bids) => bids.forEach(dispatch)),
+    createBatchQueue<RoomAction>(BID_RENDER_INTERVAL_MS, (bids) => dispatch(...bids)),
   );
   const query = useApiQuery(showEndpoints.getShow, { params: { id: showId }, query: { lots: 'current' } });
   // A snapshot cached on an earlier visit would show a lot that has long closed.
@@ -95,10 +95,9 @@ export function useRoom<Value>(selector: (state: RoomState) => Value): Value {
 }
 
 export function useRoomShow(): Omit<Show, 'lots' | 'viewerCount'> {
-  return useRoom(({ show, details }) => {
-    if (!show || !details) throw new Error('RoomProvider rendered its children before the first snapshot');
-    return { ...show, ...details };
-  });
+  const [show, details] = useRoom((state) => [state.show, state.details] as const);
+  if (!show || !details) throw new Error('RoomProvider rendered its children before the first snapshot');
+  return useMemo(() => ({ ...show, ...details }), [show, details]);
 }
 
 export function useCurrentLot(): Lot | null {

@@ -5,7 +5,9 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/build-app.ts',
   outputDir: '.cache/playwright',
-  workers: 2,
+  // Tests wait for animations and clocks, so three workers also suit two cores.
+  workers: 3,
+  fullyParallel: true,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {

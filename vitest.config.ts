@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
 
 const sourceDirectories = '{contract,server,app,dev,bench}/src';
 const timeouts = {
@@ -7,11 +8,23 @@ const timeouts = {
   expect: { poll: { timeout: 20_000, interval: 20 } },
 };
 
+/** These mostly wait for real leases and timeouts, so they start first and the other files fill the CPU meanwhile. */
+const LONG_RUNNING_FILE_PATTERN = /(stress|restart)\.test\.ts$/;
+
+class LongRunningFirstSequencer extends BaseSequencer {
+  override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+    const getRank = ({ moduleId }: TestSpecification): number =>
+      LONG_RUNNING_FILE_PATTERN.test(moduleId) ? 0 : 1;
+    return (await super.sort(files)).sort((first, second) => getRank(first) - getRank(second));
+  }
+}
+
 export default defineConfig({
   test: {
     // Tests spend much of their time waiting, so three workers also suit two cores. More could exhaust PostgreSQL's
     // default of 100 connections.
     maxWorkers: 3,
+    sequence: { sequencer: LongRunningFirstSequencer },
     projects: [
       {
         test: {

@@ -122,7 +122,7 @@ export type ShowEvent =
 const showListQuerySchema = pageQuerySchema.extend({
   status: showStateSchema.shape.status.default('live'),
   category: categorySchema.optional(),
-  hostId: idSchema.optional(),
+  hostId: idSchema.optional().describe('Without it, `ended` covers the 1,000 shows that ended last.'),
   hosts: z.enum(['all', 'followed']).optional().describe('`followed` is empty without a session.'),
 });
 export type ShowListQuery = z.output<typeof showListQuerySchema>;

@@ -16,10 +16,8 @@ export async function removeAlertRecords(
   const isAboutOwnTrade = sql<SqlBool>`${SUBJECT_ID} in (
     select id::text from trade_offers where ${userId} in (from_id, to_id)
   )`;
-  await tx
-    .deleteFrom('alerts')
-    .where((eb) => eb('senderId', '=', userId).or(isAboutOwnTrade))
-    .execute();
+  await tx.deleteFrom('alerts').where(isAboutOwnTrade).execute();
+  await tx.deleteFrom('alerts').where('senderId', '=', userId).execute();
 
   const isAboutOwnItem = sql<SqlBool>`${SUBJECT_ID} in (
     select unnest(array[id, parcel_id])::text from orders where seller_id = ${userId}

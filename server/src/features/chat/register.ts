@@ -1,9 +1,12 @@
 import { chatEndpoints, type ChatMessage } from '@lca/contract/chat';
 import type { Page } from '@lca/contract/common';
+import { sql } from 'kysely';
 import { createReadCoalescer } from '../../platform/batcher';
 import type { Platform } from '../../platform/platform';
 import { hideMessageAsShowModerator, registerHiddenMessageSweep } from './hiding';
 import { listMessages, sendMessage } from './messages';
+
+const INDEX_MERGE_INTERVAL_MS = 5000;
 
 export function registerChat(dependencies: Pick<Platform, 'db' | 'router' | 'sockets' | 'scheduler'>): void {
   const { db, router } = dependencies;
@@ -19,4 +22,8 @@ export function registerChat(dependencies: Pick<Platform, 'db' | 'router' | 'soc
     return {};
   });
   registerHiddenMessageSweep(dependencies);
+  // Otherwise the message that fills the index's pending list would wait for the merge.
+  dependencies.scheduler.addSweep('merge-chat-search-index', INDEX_MERGE_INTERVAL_MS, () =>
+    sql`select gin_clean_pending_list('chat_messages_text_trigrams')`.execute(db),
+  );
 }

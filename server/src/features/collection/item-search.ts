@@ -1,4 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { buildSubstringPattern } from '../../platform/search/substring';
 
 /** Lower case, without accents or apostrophes. */
 function foldText(text: RawBuilder<string>): RawBuilder<string> {
@@ -13,6 +14,6 @@ const ITEM_TEXT = sql<string>`concat_ws(
 
 /** A condition on `collection_items`: the item's description contains every word of `searchText`. */
 export function matchSearchText(searchText: string): RawBuilder<SqlBool> {
-  const patterns = searchText.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const patterns = searchText.split(/\s+/).map(buildSubstringPattern);
   return sql`${foldText(ITEM_TEXT)} like all (string_to_array(${foldText(sql.val(patterns.join(' ')))}, ' '))`;
 }

@@ -56,6 +56,8 @@ export async function closeReportsOnTarget(tx: Transaction, { type, id }: Modera
   await tx
     .updateTable('reports')
     .set({ isOpen: false })
-    .where((eb) => eb.and({ targetType: type, targetId: id, isOpen: true }))
+    .where((eb) => eb.and({ targetType: type, targetId: id }))
+    // Inside `eb.and` this would compile to `is true`, which the partial index does not match.
+    .where('isOpen', '=', true)
     .execute();
 }

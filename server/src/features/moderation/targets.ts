@@ -5,6 +5,7 @@ import { addSecondsToNow, type Queryable } from '../../platform/database/databas
 import { fetchNewestFirstPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
 import { createNotFoundError } from '../../platform/http/errors';
+import { matchSearchWord } from './search-words';
 
 /** A younger payment is still in its ordinary retries. */
 const UNANSWERED_PAYMENT_AGE_SEC = 60;
@@ -89,18 +90,13 @@ async function fetchTargetPage(query: TargetQuery, pageQuery: PageQuery): Promis
   return { ...page, items: page.items.map(toTarget) };
 }
 
-/** Each word of `q` must occur in the target's text or handle, or be its id or order number. */
+/** Each word of `q` must match. */
 export function searchTargets(
   db: Queryable,
   { type, q, ...pageQuery }: TargetSearchQuery,
 ): Promise<Page<ModerationTarget>> {
   let query = selectTargets(db, type);
-  for (const word of q.match(/[^\s#@]\S*/g) ?? []) {
-    query = query.where(sql<SqlBool>`(
-      strpos(lower(concat_ws(' ', title, detail, handle)), lower(${word})) > 0
-      or lower(${word}) in (targets.id::text, left(targets.id::text, 8))
-    )`);
-  }
+  for (const word of q.match(/\S+/g) ?? []) query = query.where(matchSearchWord(type, word));
   return fetchTargetPage(query, pageQuery);
 }
 
@@ -110,16 +106,11 @@ export function listPaymentProblems(db: Queryable, pageQuery: PageQuery): Promis
     .where('status', 'in', ['pending', 'stuck'])
     .where('createdAt', '<', addSecondsToNow(-UNANSWERED_PAYMENT_AGE_SEC));
   const declinedRefundIds = attemptIds.where('kind', '=', 'refund').where('status', '=', 'declined');
-  const resolvedIds = db
-    .selectFrom('moderationLogEntries')
-    .select('targetId as id')
-    .where('action', '=', 'resolve_refund');
-  return fetchTargetPage(
-    selectTargets(db, 'payment').where(
-      'targets.id',
-      'in',
-      unansweredIds.union(declinedRefundIds).except(resolvedIds),
-    ),
-    pageQuery,
-  );
+  const isResolved = sql`exists (
+    select from moderation_log_entries where target_id = targets.id and action = 'resolve_refund'
+  )`;
+  const query = selectTargets(db, 'payment')
+    .where('targets.id', 'in', unansweredIds.union(declinedRefundIds))
+    .where(sql<SqlBool>`not ${isResolved}`);
+  return fetchTargetPage(query, pageQuery);
 }

@@ -5,6 +5,7 @@ import type { Queryable } from '../../platform/database/database';
 import { fetchNewestFirstPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
 import { createNotFoundError } from '../../platform/http/errors';
+import { buildSubstringPattern } from '../../platform/search/substring';
 
 type ParcelRow = Omit<Parcel, 'createdAt' | 'orders'> & { createdAt: Date };
 
@@ -103,7 +104,7 @@ export async function listParcelsToShip(
   if (showId) query = query.where('showId', '=', showId);
   if (searchText) {
     const buyerNames = sql`concat_ws(' ', (select handle from users where users.id = buyer_id), address ->> 'name')`;
-    query = query.where(sql<SqlBool>`strpos(lower(${buyerNames}), lower(${searchText})) > 0`);
+    query = query.where(buyerNames, 'ilike', buildSubstringPattern(searchText));
   }
   const page = await fetchNewestFirstPage(query, 'parcels', pageQuery);
   return { ...page, items: await attachOrders(db, page.items) };

@@ -7,6 +7,8 @@ export type SellerTotals = StatementTotals & { sellerId: string; handle: string;
 /**
  * One entry per charge and one per refund. A refund belongs to the month in which it was ordered, and is held until
  * the processor makes it, so that the amount owed for a past month does not change after it was paid out.
+ *
+ * `limit 1` forces one lookup per refunded order. Given a plain join, the planner may read every seller's orders.
  */
 const LEDGER = sql<{ sellerId: string; showId: string | null; month: string }>`(
   select seller_id, show_id, to_char(created_at, 'YYYY-MM') as month, 1 as order_count,
@@ -18,7 +20,8 @@ const LEDGER = sql<{ sellerId: string; showId: string | null; month: string }>`(
     0, 0, 0, 0, -tax_cents,
     case when refunds.status = 'succeeded' then refunds.amount_cents else 0 end,
     case when refunds.status = 'succeeded' then 0 else refunds.amount_cents end
-  from orders join payment_attempts refunds on refunds.refunded_charge_id = orders.charge_id
+  from orders, lateral (select * from payment_attempts where refunded_charge_id = orders.charge_id limit 1) refunds
+  where orders.status in ('cancelled', 'refunded')
 )`.as('ledger');
 
 const TOTALS = [

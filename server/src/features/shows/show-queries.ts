@@ -13,6 +13,9 @@ import { LOT_SUMMARY_COLUMNS, toShowState } from './show-state';
 /** A scheduled show leaves the public list when its host is this late. */
 const MAX_START_DELAY_SEC = 2 * 3600;
 
+/** Bounds the public list of ended shows, which no index can sort because followed hosts come first. */
+const RECENTLY_ENDED_IDS = sql<string>`(select id from shows where status = 'ended' order by ended_at desc limit 1000)`;
+
 export const VIEWER_COUNT = sql<number>`(
   select coalesce(sum(viewer_count), 0) from show_viewer_counts where show_id = shows.id and expires_at > ${NOW}
 )`;
@@ -74,6 +77,7 @@ export async function listShows(
   if (hostId) query = query.where('hostId', '=', hostId);
   else if (status === 'scheduled')
     query = query.where('scheduledAt', '>', addSecondsToNow(-MAX_START_DELAY_SEC));
+  else if (status === 'ended') query = query.where('id', 'in', RECENTLY_ENDED_IDS);
   if (cursor) {
     const lastKey = decodeCursor(cursor, z.tuple([z.boolean(), z.int(), idSchema]));
     query = query.where(sql<SqlBool>`(${isUnfollowed}, ${SORT_KEYS[status]}, id) > (${sql.join(lastKey)})`);

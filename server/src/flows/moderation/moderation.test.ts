@@ -123,6 +123,11 @@ describe('actions', () => {
 });
 
 describe('search', () => {
+  async function sendMessageInNewShow(text) {
+    const host = await signUp(url);
+    return sendChatMessage(host, (await startShow(host)).id, text);
+  }
+
   test('a user is found by @handle, in any letter case', async () => {
     expect(await searchIds('user', `@${seller.handle.toUpperCase()}`)).toEqual([seller.id]);
   });
@@ -130,6 +135,27 @@ describe('search', () => {
   test('an order is found by its number', async () => {
     const order = await buyListing(buyer, (await publishListing(seller)).id);
     expect(await searchIds('order', formatOrderNumber(order.id))).toEqual([order.id]);
+  });
+
+  test("an order is found by its buyer's @handle", async () => {
+    const otherBuyer = await signUpBuyer(url);
+    const order = await buyListing(otherBuyer, (await publishListing(seller)).id);
+    expect(await searchIds('order', `@${otherBuyer.handle}`)).toEqual([order.id]);
+  });
+
+  test('a message is found by part of a word, in any letter case', async () => {
+    const message = await sendMessageInNewShow('pay at VenMo.com/cards');
+    expect(await searchIds('message', 'venmo')).toEqual([message.id]);
+  });
+
+  test.each(['handle', 'id'])('a message is found by its %s', async (field) => {
+    const message = await sendMessageInNewShow('hello');
+    expect(await searchIds('message', message[field].toUpperCase())).toEqual([message.id]);
+  });
+
+  test('every word must match', async () => {
+    const message = await sendMessageInNewShow('hello');
+    expect(await searchIds('message', `@${message.handle} goodbye`)).toEqual([]);
   });
 
   test('% is text, not a wildcard', async () => {

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import type { Queryable } from '../database/database';
-import { listIndexWords } from './words';
+import { formatInitialLexeme, listIndexWords } from './words';
 
 /** The value of a row's `search_vector tsvector` column. It needs no escaping, also in COPY. */
 export function buildSearchVector(text: string): string {
-  return listIndexWords(text).join(' ');
+  const words = listIndexWords(text);
+  const initials = words.flatMap((word) => /^\p{L}/u.exec(word) ?? []);
+  return [...words, ...initials.map(formatInitialLexeme)].join(' ');
 }
 
 /** Adds the words of `texts` to the vocabulary of `scope`. A search finds only words that were added. */

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Queryable } from '../database/database';
-import { listSingleEdits, splitWords, stripLeadingZeros } from './words';
+import { formatInitialLexeme, listSingleEdits, splitWords, stripLeadingZeros } from './words';
 
 /** GIN skips through the posting lists of whole words, but reads all of them for a `:*` prefix. */
 const MAX_COMPLETION_COUNT = 24;
@@ -25,6 +25,7 @@ function expandShortNumber(word: string): string[] {
 async function expandWord(db: Queryable, scope: string, word: string): Promise<Term> {
   const prefix = stripLeadingZeros(word);
   if (/^\d{1,2}$/.test(prefix)) return { word, operands: expandShortNumber(word) };
+  if (/^\p{L}$/u.test(word)) return { word, operands: [formatInitialLexeme(word)] };
   const rows = await db
     .selectFrom('searchWords')
     .select('word')

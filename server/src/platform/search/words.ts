@@ -26,6 +26,11 @@ export function listIndexWords(text: string): string[] {
   return splitWords(text).map(stripLeadingZeros);
 }
 
+/** The lexeme that marks a row with a word that starts with `letter`. As a `:*` prefix, one letter reads much of the index. */
+export function formatInitialLexeme(letter: string): string {
+  return `${letter}_`;
+}
+
 /** Every string that is one deletion, transposition, replacement or insertion away from `word`. */
 export function listSingleEdits(word: string): string[] {
   const edits = new Set<string>();

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { addSecondsToNow } from '@lca/server/platform/database/database';
+import { sql } from 'kysely';
 import { createTemporaryDatabase } from '../databases';
 import { startEnvironment, type Environment, type EnvironmentOptions } from '../environment';
 
@@ -43,4 +44,12 @@ export async function setAuctionTimeLeft(
     .where('id', '=', auctionId)
     .execute();
   await server.scheduler.runSweep('schedule-auction-closes');
+}
+
+/** How many of the environment's queries are waiting for a lock. */
+export async function countBlockedQueries({ server }: Pick<Environment, 'server'>): Promise<number> {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(server.db);
+  return rows.length;
 }

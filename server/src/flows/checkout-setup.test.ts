@@ -2,7 +2,8 @@ import { checkoutSetupEndpoints } from '@lca/contract/checkout-setup';
 import { bidOnLot, saveCard, signUpBuyer, TAX_FREE_ADDRESS } from '@lca/dev/api-actions';
 import { TEST_CARDS } from '@lca/dev/stand-ins/gateway/test-cards';
 import { closeLot, openLiveLot } from '@lca/dev/testing/live-lot';
-import { startTestEnvironment } from '@lca/dev/testing/test-environment';
+import { countBlockedQueries, startTestEnvironment } from '@lca/dev/testing/test-environment';
+import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 
 const environment = await startTestEnvironment();
@@ -46,5 +47,24 @@ test.each(['removeAddress', 'removePaymentMethod'])(
     await expect(runnerUp.call(checkoutSetupEndpoints[name])).rejects.toMatchObject({ status: 409 });
     await closeLot(environment, lot);
     await expect(runnerUp.call(checkoutSetupEndpoints[name])).resolves.toEqual({});
+  },
+);
+
+test.each(['removeAddress', 'removePaymentMethod'])(
+  '%s waits for a bid in flight, and is then refused',
+  async (name) => {
+    const bidder = await signUpBuyer(environment.url);
+    const { lot } = await openLiveLot(environment);
+    let bid, removal;
+    await environment.server.db.transact(async (tx) => {
+      // Pauses the bid between its checks and its insert.
+      await sql`lock table bids in share mode`.execute(tx);
+      bid = bidOnLot(bidder, lot.id, 100);
+      await expect.poll(() => countBlockedQueries(environment)).toBe(1);
+      removal = bidder.call(checkoutSetupEndpoints[name]).catch((error) => error);
+      await expect.poll(() => countBlockedQueries(environment)).toBe(2);
+    });
+    await bid;
+    expect(await removal).toMatchObject({ status: 409, body: { code: 'has_open_bids' } });
   },
 );

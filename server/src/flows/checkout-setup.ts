@@ -1,5 +1,5 @@
 import { checkoutSetupEndpoints } from '@lca/contract/checkout-setup';
-import { findAddress, removeAddress, saveAddress } from '../features/accounts';
+import { findAddress, lockAccount, removeAddress, saveAddress } from '../features/accounts';
 import { hasChargeableBid } from '../features/auctions';
 import { fillMissingParcelAddresses } from '../features/orders';
 import {
@@ -10,13 +10,14 @@ import {
 } from '../features/payments';
 import { hasActiveSpendingLimit, updateSpendingLimitTaxRates } from '../features/spending-limits';
 import type { TaxService } from '../outside/tax-service';
-import type { Queryable } from '../platform/database/database';
+import type { Transaction } from '../platform/database/database';
 import { createConflictError } from '../platform/http/errors';
 import type { Platform } from '../platform/platform';
 import { quoteTaxRate } from './quote-tax-rate';
 
-async function assertNoChargeableBid(db: Queryable, userId: string, noun: string): Promise<void> {
-  if (await hasChargeableBid(db, userId)) {
+async function assertNoChargeableBid(tx: Transaction, userId: string, noun: string): Promise<void> {
+  await lockAccount(tx, userId);
+  if (await hasChargeableBid(tx, userId)) {
     throw createConflictError(
       'has_open_bids',
       `You have a bid that could still win. You can replace your ${noun}, but not remove it yet.`,
@@ -45,16 +46,20 @@ export function registerCheckoutSetup(
     return body;
   });
   router.handle(checkoutSetupEndpoints.removeAddress, async ({ session }) => {
-    await assertNoChargeableBid(db, session.userId, 'address');
-    await removeAddress(db, session.userId);
+    await db.transact(async (tx) => {
+      await assertNoChargeableBid(tx, session.userId, 'address');
+      await removeAddress(tx, session.userId);
+    });
     return {};
   });
   router.handle(checkoutSetupEndpoints.savePaymentMethod, ({ session, body }) =>
     savePaymentMethod(dependencies, session.userId, body.token),
   );
   router.handle(checkoutSetupEndpoints.removePaymentMethod, async ({ session }) => {
-    await assertNoChargeableBid(db, session.userId, 'card');
-    await removePaymentMethod(db, session.userId);
+    await db.transact(async (tx) => {
+      await assertNoChargeableBid(tx, session.userId, 'card');
+      await removePaymentMethod(tx, session.userId);
+    });
     return {};
   });
 }

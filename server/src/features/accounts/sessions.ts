@@ -16,13 +16,14 @@ interface SessionEndedEvent {
 }
 
 export async function startSession(tx: Transaction, jwtSecret: string, userId: string): Promise<Credentials> {
-  // The share lock orders this sign-in with a concurrent suspension, which ends all sessions.
-  const { suspendedAt } = await tx
+  // The share lock orders this sign-in with a concurrent suspension or deletion, which ends all sessions.
+  const { suspendedAt, deletedAt } = await tx
     .selectFrom('users')
-    .select('suspendedAt')
+    .select(['suspendedAt', 'deletedAt'])
     .where('id', '=', userId)
     .forShare()
     .executeTakeFirstOrThrow();
+  if (deletedAt) throw createForbiddenError('This account was deleted.', 'deleted');
   if (suspendedAt) throw createForbiddenError('This account is suspended.', 'suspended');
 
   const session = await tx

@@ -9,7 +9,11 @@ import { getBuyerState, setSpendingLimit } from '@lca/dev/show-buying-actions';
 import { connectSocket } from '@lca/dev/socket-client';
 import { TEST_CARDS } from '@lca/dev/stand-ins/gateway/test-cards';
 import { closeLot, openLiveLot } from '@lca/dev/testing/live-lot';
-import { setAuctionTimeLeft, startTestEnvironment } from '@lca/dev/testing/test-environment';
+import {
+  countBlockedQueries,
+  setAuctionTimeLeft,
+  startTestEnvironment,
+} from '@lca/dev/testing/test-environment';
 import { sql } from 'kysely';
 import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { addSecondsToNow } from '../../platform/database/database';
@@ -193,12 +197,11 @@ test('a bid waits for a fixed-price charge that has passed the limit, and then c
     furtherItemShippingCents: 0,
     nextAttemptAt: addSecondsToNow(3600),
   };
-  const blockedQueries = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   let bidOutcome;
   await server.db.transact(async (tx) => {
     expect(await findSpendingLimitRefusal(tx, sale, 3000)).toBeNull();
     bidOutcome = bidOnLot(buyer, lot.id, 3000).catch((error) => error);
-    await expect.poll(async () => (await blockedQueries.execute(server.db)).rows).toHaveLength(1);
+    await expect.poll(() => countBlockedQueries(environment)).toBe(1);
     await tx.insertInto('sales').values(sale).execute();
   });
   expect(await bidOutcome).toMatchObject(OVER_LIMIT);

@@ -9,7 +9,7 @@ import { startTestEnvironment } from '@lca/dev/testing/test-environment';
 import { proposeTrade, signUpTrader } from '@lca/dev/testing/trades';
 import { shipOrder } from '@lca/dev/testing/won-orders';
 import { afterAll, describe, expect, test, vi } from 'vitest';
-import { findAddress, saveAddress } from '../../features/accounts';
+import { findAddress, saveAddress, startSession } from '../../features/accounts';
 import { NOW } from '../../platform/database/database';
 
 const environment = await startTestEnvironment();
@@ -85,6 +85,13 @@ test('deletion ends tokens and sockets', async () => {
   await deleteAccount(account);
   expect(await socket.closed).toBe(CLOSE_CODES.sessionEnded);
   await expect(account.call(accountEndpoints.getMe)).rejects.toMatchObject({ status: 401 });
+});
+
+test('a sign-in that was in flight at the deletion gets no session', async () => {
+  const account = await signUp(url);
+  await deleteAccount(account);
+  const signIn = server.db.transact((tx) => startSession(tx, server.settings.JWT_SECRET, account.id));
+  await expect(signIn).rejects.toMatchObject({ status: 403, body: { code: 'deleted' } });
 });
 
 test('the handle and email can be used for a new account', async () => {

@@ -8,7 +8,7 @@ import {
 import { gradeSchema } from '@lca/contract/grades';
 import { sql } from 'kysely';
 import { addSecondsToNow, type Queryable, type Transaction } from '../../platform/database/database';
-import { createConflictError, createFieldError, createNotFoundError } from '../../platform/http/errors';
+import { createConflictError, createNotFoundError } from '../../platform/http/errors';
 import { findCard, getLinkedCards } from '../price-guide';
 import { DESCRIPTION_COLUMNS, hasSameDescription } from './description';
 

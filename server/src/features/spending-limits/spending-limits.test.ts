@@ -14,7 +14,6 @@ import {
   setAuctionTimeLeft,
   startTestEnvironment,
 } from '@lca/dev/testing/test-environment';
-import { sql } from 'kysely';
 import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { addSecondsToNow } from '../../platform/database/database';
 import { findSpendingLimitRefusal } from './enforcement';

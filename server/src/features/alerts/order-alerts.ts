@@ -21,7 +21,7 @@ async function alertGiveawayWon(tx: Transaction, prizeOrder: OrderRow): Promise<
 }
 
 /** Null for the seller's own actions, and for sales in a show, which the host sees on the console. */
-function getSellerTitle({ status, showId }: OrderRow): string | null {
+function findSellerTitle({ status, showId }: OrderRow): string | null {
   if (status === 'paid' && showId === null) return 'You made a sale';
   if (status === 'delivered') return 'Your parcel was delivered';
   // A moderator may have made the refund, and the seller must know not to ship.
@@ -49,7 +49,7 @@ export async function alertOrderUpdate(tx: Transaction, order: OrderRow): Promis
   const subjectId = status === 'shipped' || status === 'delivered' ? order.parcelId : order.id;
   const recipients = [
     { userId: order.buyerId, title: BUYER_TITLES[status] },
-    { userId: order.sellerId, title: getSellerTitle(order) },
+    { userId: order.sellerId, title: findSellerTitle(order) },
   ];
   for (const { userId, title } of recipients) {
     if (title === null) continue;

@@ -40,7 +40,7 @@ export async function createCharge(
   return id;
 }
 
-function getStoredResult({ status, paymentRef, declineReason }: Attempt): PaymentResult | null {
+function findStoredResult({ status, paymentRef, declineReason }: Attempt): PaymentResult | null {
   if (status === 'succeeded' && paymentRef !== null) return { status, paymentRef };
   if (status === 'declined' && declineReason !== null) return { status, reason: declineReason };
   return null;
@@ -85,7 +85,7 @@ export async function resolveAttempt(
     .returningAll()
     .returning(ageSec.as('ageSec'))
     .executeTakeFirstOrThrow();
-  const storedResult = getStoredResult(attempt);
+  const storedResult = findStoredResult(attempt);
   if (storedResult) return storedResult;
 
   const result = await requestResult(gateway, attempt).catch((error: unknown) => {

@@ -3,35 +3,14 @@ import { CodeGenerator, withAppDelegate, withMainApplication, type ConfigPlugin 
 // WebRTC treats every stream as a phone call, and react-native-webrtc can change that only from native code.
 
 /**
- * The default session plays through the earpiece and asks even a viewer for the microphone. WebRTC reads this
- * configuration whenever its audio starts, so it records only while the camera is running.
+ * The default session plays through the earpiece. The category stays `playAndRecord` for viewers too: WebRTC's audio
+ * unit always opens its input, and can stay silent in a playback-only session.
  */
-const IOS_SETUP = `    var runningCameras = Set<ObjectIdentifier>()
-    func configureWebRtcAudio() {
-      let isHosting = !runningCameras.isEmpty
-      let category: AVAudioSession.Category = isHosting ? .playAndRecord : .playback
-      let mode: AVAudioSession.Mode = isHosting ? .videoChat : .moviePlayback
-      let configuration = RTCAudioSessionConfiguration()
-      configuration.category = category.rawValue
-      configuration.mode = mode.rawValue
-      configuration.categoryOptions = isHosting ? [.defaultToSpeaker, .allowBluetooth] : []
-      RTCAudioSessionConfiguration.setWebRTC(configuration)
-    }
-    configureWebRtcAudio()
-    for name in [AVCaptureSession.didStartRunningNotification, AVCaptureSession.didStopRunningNotification] {
-      NotificationCenter.default.addObserver(forName: name, object: nil, queue: nil) { notification in
-        guard let session = notification.object as? AVCaptureSession else { return }
-        let cameraId = ObjectIdentifier(session)
-        DispatchQueue.main.async {
-          if name == AVCaptureSession.didStartRunningNotification {
-            runningCameras.insert(cameraId)
-          } else {
-            runningCameras.remove(cameraId)
-          }
-          configureWebRtcAudio()
-        }
-      }
-    }`;
+const IOS_SETUP = `    let audioConfiguration = RTCAudioSessionConfiguration()
+    audioConfiguration.category = AVAudioSession.Category.playAndRecord.rawValue
+    audioConfiguration.mode = AVAudioSession.Mode.videoChat.rawValue
+    audioConfiguration.categoryOptions = [.defaultToSpeaker, .allowBluetooth, .allowBluetoothA2DP]
+    RTCAudioSessionConfiguration.setWebRTC(audioConfiguration)`;
 
 /** The default usage, voice communication, has the routing and the volume of a call. */
 const ANDROID_SETUP = `    val audioAttributes = android.media.AudioAttributes.Builder()

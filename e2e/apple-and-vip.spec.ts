@@ -1,6 +1,6 @@
 import { signUp } from '@lca/dev/api-actions';
 import { grantVip } from '@lca/dev/testing/vip';
-import { captureScreen, fillFields, getButton, getVisibleText } from './support/actions';
+import { blockRequests, captureScreen, fillFields, getButton, getVisibleText } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function continueWithApple(page, email) {
@@ -60,10 +60,10 @@ test('Restore recovers a purchase that the server never received', async ({ envi
 
 test('an unfinished purchase is submitted at the next start', async ({ environment, openApp }) => {
   const page = await openApp('/vip', await signUp(environment.url));
-  await page.route('**/api/vip/transactions', (route) => route.abort());
+  const unblockRequests = await blockRequests(page, '*/api/vip/transactions');
   await getButton(page, 'Subscribe').click();
   await expect(getVisibleText(page, 'Your purchase is safe')).toBeVisible();
-  await page.unrouteAll();
+  await unblockRequests();
   await page.goto('/profile');
   await expect(getVisibleText(page, 'VIP member')).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import httpProxy from '@fastify/http-proxy';
 import { createSmtpMailer } from '@lca/server/outside/mailer';
 import { createDirectoryPhotoStore } from '@lca/server/outside/photo-store';
 import { regionalTaxService } from '@lca/server/outside/tax-service';
@@ -53,7 +52,7 @@ export async function startEnvironment(options: EnvironmentOptions): Promise<Env
   const standInContext = { http: standInHttp, pool, publicUrl: front.url };
   const apple = await createAppleStandIn(standInContext);
   const notifier = await createFakeNotifier(standInContext);
-  if (metroUrl) await standInHttp.register(httpProxy, { upstream: metroUrl, websocket: true });
+  if (metroUrl) await standInHttp.register(import('@fastify/http-proxy'), { upstream: metroUrl, websocket: true });
 
   const settings = {
     ...parseSettings(settingsSchema, {

@@ -3,7 +3,7 @@ import { publishListing } from '@lca/dev/listing-actions';
 import { listCollectionItems, saveCollectionItem } from '@lca/dev/testing/collection';
 import { openLiveLot } from '@lca/dev/testing/live-lot';
 import { addCatalogCard } from '@lca/dev/testing/market-data';
-import { captureScreen, getButton, getVisibleText, submitSignUpForm } from '../support/actions';
+import { blockRequests, captureScreen, getButton, getVisibleText, submitSignUpForm } from '../support/actions';
 import { getTotal, submitItemSheet } from '../support/collection';
 import { expect, test } from '../support/fixtures';
 
@@ -52,7 +52,7 @@ test('an add, an edit and a delete survive a restart and are applied once', asyn
   const page = await openApp('/collection', account);
   await waitUntilCached(page, 'Old pennant');
 
-  await page.route('**/api/**', (route) => route.abort());
+  const unblockRequests = await blockRequests(page, '*/api/*');
   await addManualItem(page, 'Signed ticket stub');
   await getButton(page, /Ken Griffey/).click();
   await submitItemSheet(page, { Quantity: '2' });
@@ -68,7 +68,7 @@ test('an add, an edit and a delete survive a restart and are applied once', asyn
   await expect(getVisibleText(page, 'Old pennant')).toBeHidden();
   await captureScreen(page, 'collection-offline');
 
-  await page.unrouteAll();
+  await unblockRequests();
   await expect(getVisibleText(page, 'waiting to sync')).toBeHidden();
   expect(await listCollectionItems(account)).toMatchObject([
     { customTitle: 'Signed ticket stub', quantity: 1 },
@@ -78,12 +78,12 @@ test('an add, an edit and a delete survive a restart and are applied once', asyn
 
 test('an unsent edit never reaches the next account on the device', async ({ environment, openApp }) => {
   const page = await openApp('/collection', await signUp(environment.url));
-  await page.route('**/api/collection/items/*', (route) => route.abort());
+  const unblockRequests = await blockRequests(page, '*/api/collection/items/*');
   await addManualItem(page, 'First owner');
   await page.goto('/profile');
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Sign up').click();
-  await page.unrouteAll();
+  await unblockRequests();
   await submitSignUpForm(page, 'second_owner');
 
   await getVisibleText(page, /^Collection$/).click();
@@ -105,7 +105,7 @@ test('the marketplace and a card are shown from the cache after a restart', asyn
   await page.goto(`/cards/${card.id}`);
   await waitUntilCached(page, card.name);
 
-  await page.route('**/api/**', (route) => route.abort());
+  await blockRequests(page, '*/api/*');
   await page.reload();
   await expect(getVisibleText(page, card.name).first()).toBeVisible();
   await page.goto('/marketplace');

@@ -10,10 +10,14 @@ const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 const EXPO_VARIABLES = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' };
 
 /** Runs an Expo CLI command in the `app` or `dev` project, and returns its standard output. */
-export async function runExpo(project: 'app' | 'dev', commandArguments: string[]): Promise<string> {
+export async function runExpo(
+  project: 'app' | 'dev',
+  commandArguments: string[],
+  variables: NodeJS.ProcessEnv = {},
+): Promise<string> {
   const { stdout } = await promisify(execFile)(process.execPath, [EXPO_CLI, ...commandArguments], {
     cwd: path.join(REPOSITORY_ROOT, project),
-    env: { ...EXPO_VARIABLES, NODE_ENV: 'production' },
+    env: { ...EXPO_VARIABLES, NODE_ENV: 'production', ...variables },
   });
   return stdout;
 }

@@ -1,14 +1,13 @@
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { runExpo } from './expo';
 
 async function introspectConfig(project) {
-  const output = await runExpo(project, ['config', '--type', 'introspect', '--json']);
+  const output = await runExpo(project, ['config', '--type', 'introspect', '--json'], {
+    EXPO_PUBLIC_SERVER_URL: 'https://cards.example.com',
+  });
   const { ios, android } = JSON.parse(output)._internal.modResults;
   return { infoPlist: ios.infoPlist, entitlements: ios.entitlements, manifest: android.manifest.manifest };
 }
-
-// Hoisted, because ./expo copies the environment when it is imported.
-vi.hoisted(() => vi.stubEnv('EXPO_PUBLIC_SERVER_URL', 'https://cards.example.com'));
 
 let release;
 let development;

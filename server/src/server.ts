@@ -25,6 +25,7 @@ import { registerRefunds, removePaymentMethod } from './features/payments';
 import { registerPhotos } from './features/photos';
 import { registerPriceGuide } from './features/price-guide';
 import { registerShows, type ShowHooks } from './features/shows';
+import { findSpendingLimitRefusal, loadSpendingLimitCheck } from './features/spending-limits';
 import { endSharingAndOffers, registerTrades } from './features/trades';
 import { registerVip } from './features/vip';
 import { registerAccountDeletion } from './flows/account-deletion';
@@ -48,7 +49,7 @@ import {
   type AuctionSaleHooks,
 } from './flows/settlement/auction-sales';
 import { createSettlement } from './flows/settlement/settlement';
-import { findSpendingLimitRefusal, loadSpendingLimitCheck, registerShowBuying } from './flows/show-buying';
+import { registerShowBuying } from './flows/show-buying';
 import { registerWebPages } from './flows/web-pages';
 import type { AppleServices } from './outside/apple';
 import type { Mailer } from './outside/mailer';
@@ -85,8 +86,9 @@ function wireFeatures(platform: Platform, outside: Outside): void {
   // What must follow from one feature's work in another. Each callback runs in the caller's transaction.
   const bidHooks: BidHooks = {
     loadBidderCheck: combineBidderChecks([
-      loadCheckoutSetupCheck,
+      // First, because it locks the accounts, and so waits for the removal of a card.
       loadModerationCheck,
+      loadCheckoutSetupCheck,
       loadSpendingLimitCheck,
     ]),
     onPriceChanged: combineCallbacks([syncListingPrice, alertOutbid]),

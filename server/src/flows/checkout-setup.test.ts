@@ -68,3 +68,19 @@ test.each(['removeAddress', 'removePaymentMethod'])(
     expect(await removal).toMatchObject({ status: 409, body: { code: 'has_open_bids' } });
   },
 );
+
+test('a bid waits for the removal of its card, and is then refused', async () => {
+  const bidder = await signUpBuyer(environment.url);
+  const { lot } = await openLiveLot(environment);
+  let bid, removal;
+  await environment.server.db.transact(async (tx) => {
+    // Pauses the removal between its check and its delete.
+    await sql`lock table payment_methods in share mode`.execute(tx);
+    removal = bidder.call(checkoutSetupEndpoints.removePaymentMethod);
+    await expect.poll(() => countBlockedQueries(environment)).toBe(1);
+    bid = bidOnLot(bidder, lot.id, 100).catch((error) => error);
+    await expect.poll(() => countBlockedQueries(environment)).toBe(2);
+  });
+  await removal;
+  expect(await bid).toMatchObject({ status: 409, body: { code: 'checkout_setup_required' } });
+});

@@ -2,6 +2,7 @@ import { FREE_RULE_LIMIT, VIP_RULE_LIMIT, type AlertRule, type AlertRuleInput } 
 import type { Category } from '@lca/contract/categories';
 import { formatCardTitle } from '@lca/contract/price-guide';
 import { sql, type ExpressionOrFactory, type SqlBool } from 'kysely';
+import { takeAdvisoryLock } from '../../platform/database/advisory-lock';
 import { NOW, type Queryable, type Transaction } from '../../platform/database/database';
 import type { DB } from '../../platform/database/schema.generated';
 import { createConflictError, createFieldError, createNotFoundError } from '../../platform/http/errors';
@@ -63,7 +64,7 @@ export async function createRule(
   if (cardId) await getCard(tx, cardId);
 
   // Serializes one user's requests, so that concurrent ones cannot exceed the limit.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`alert-rules:${userId}`}, 0))`.execute(tx);
+  await takeAdvisoryLock(tx, `alert-rules:${userId}`);
   const identicalRule = await tx
     .updateTable('alertRules')
     .set({ enabled: true })

@@ -6,7 +6,7 @@ import {
   type ItemInput,
 } from '@lca/contract/collection';
 import { gradeSchema } from '@lca/contract/grades';
-import { sql } from 'kysely';
+import { takeAdvisoryLock } from '../../platform/database/advisory-lock';
 import { addSecondsToNow, type Queryable, type Transaction } from '../../platform/database/database';
 import { createConflictError, createNotFoundError } from '../../platform/http/errors';
 import { findCard, getLinkedCards } from '../price-guide';
@@ -22,7 +22,7 @@ export function publishCollectionChange(tx: Transaction, userId: string, itemId:
 
 /** Call after inserting items. The lock makes simultaneous transactions count each other's rows. */
 export async function assertWithinItemLimit(tx: Transaction, userId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`collection:${userId}`}, 0))`.execute(tx);
+  await takeAdvisoryLock(tx, `collection:${userId}`);
   const { itemCount } = await tx
     .selectFrom('collectionItems')
     .select((eb) => eb.fn.countAll<number>().as('itemCount'))

@@ -1,5 +1,6 @@
 import type { Address } from '@lca/contract/checkout-setup';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { takeAdvisoryLock } from '../../platform/database/advisory-lock';
 import type { Queryable, Transaction } from '../../platform/database/database';
 import type { SaleItem } from './sales';
 
@@ -13,12 +14,12 @@ interface ParcelKey {
 
 /** Serializes the pricing and parcel assignment of one buyer in one show, until the transaction ends. */
 export async function lockBuyerInShow(tx: Transaction, buyerId: string, showId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`${buyerId}:${showId}`}, 0))`.execute(tx);
+  await takeAdvisoryLock(tx, `${buyerId}:${showId}`);
 }
 
 /** Serializes saving a buyer's address with creating an order that has none, until the transaction ends. */
 export async function lockBuyerAddress(tx: Transaction, buyerId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`${buyerId}:address`}, 0))`.execute(tx);
+  await takeAdvisoryLock(tx, `${buyerId}:address`);
 }
 
 /** A condition on `orders` joined to `parcels`: the order was charged, and has yet to ship to `address`. */

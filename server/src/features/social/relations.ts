@@ -1,5 +1,6 @@
 import type { Relations, SocialEvent } from '@lca/contract/social';
 import { sql, type RawBuilder } from 'kysely';
+import { takeAdvisoryLock } from '../../platform/database/advisory-lock';
 import type { Queryable, Transaction } from '../../platform/database/database';
 import { createConflictError, createNotFoundError } from '../../platform/http/errors';
 
@@ -60,7 +61,7 @@ function publishRelationsChange(tx: Transaction, userId: string): void {
 /** Serializes changes between two users, so that a follow cannot commit alongside a concurrent block. */
 async function lockUserPair(tx: Transaction, userId: string, otherUserId: string): Promise<void> {
   const lockKey = `relation:${[userId, otherUserId].sort().join(':')}`;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`.execute(tx);
+  await takeAdvisoryLock(tx, lockKey);
 }
 
 async function assertUserExists(db: Queryable, userId: string): Promise<void> {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { takeAdvisoryLock } from '../../platform/database/advisory-lock';
 import { addSecondsToNow, NOW, type Transaction } from '../../platform/database/database';
 import { lockUser, syncMembership, type OnVipExpired } from './memberships';
 import type { StoreRenewal, StoreTransaction } from './store-payloads';
@@ -63,9 +64,7 @@ export async function applySubscriptionUpdate(
   onVipExpired: OnVipExpired,
 ): Promise<void> {
   const { originalTransactionId, userId } = update.transaction;
-  await sql`select pg_advisory_xact_lock(hashtext('subscription'), hashtext(${originalTransactionId}))`.execute(
-    tx,
-  );
+  await takeAdvisoryLock(tx, `subscription:${originalTransactionId}`);
   if (!(await lockUser(tx, userId))) return;
   await upsertTransaction(tx, update);
   if (update.renewal) await upsertRenewal(tx, update.renewal);

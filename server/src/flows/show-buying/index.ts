@@ -1,2 +1,1 @@
-export { findSpendingLimitRefusal, loadSpendingLimitCheck } from '../../features/spending-limits';
 export { registerShowBuying } from './register';

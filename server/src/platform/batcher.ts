@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import { createUnavailableError } from './http/errors';
 
 interface QueuedItem<Item, Result> {
@@ -6,19 +7,27 @@ interface QueuedItem<Item, Result> {
   reject: (error: unknown) => void;
 }
 
+interface BatcherLimits {
+  /** An item beyond this is refused with 503. */
+  maxQueueLength: number;
+  /** The pause after a batch of several items, so that a crowd costs a few large batches instead of many small ones. */
+  pauseMs?: number;
+}
+
 /**
- * Keeps one call of `processBatch` in flight per key. An item that finds its key idle starts at once; items that
- * arrive meanwhile form the next batch. `processBatch` returns one result per item, in order; if it rejects, so does
- * every item of that batch. An item beyond `maxQueueLength` is refused with 503.
+ * Keeps one call of `processBatch` in flight per key. The items of one turn of the event loop form the first batch,
+ * and those that arrive during a batch form the next. `processBatch` returns one result per item, in order; if it rejects, so does
+ * every item of that batch.
  */
 export function createBatcher<Item, Result>(
-  maxQueueLength: number,
+  { maxQueueLength, pauseMs = 20 }: BatcherLimits,
   processBatch: (key: string, items: Item[]) => Promise<Result[]>,
 ): (key: string, item: Item) => Promise<Result> {
   const queues = new Map<string, QueuedItem<Item, Result>[]>();
 
   async function drainQueue(key: string, queue: QueuedItem<Item, Result>[]): Promise<void> {
     queues.set(key, queue);
+    await yieldToEventLoop();
     while (queue.length > 0) {
       const batch = queue.splice(0);
       try {
@@ -30,6 +39,7 @@ export function createBatcher<Item, Result>(
       } catch (error) {
         for (const { reject } of batch) reject(error);
       }
+      if (batch.length > 1 && pauseMs > 0) await sleep(pauseMs);
     }
     queues.delete(key);
   }
@@ -50,7 +60,7 @@ const MAX_WAITING_READERS = 50_000;
  * never stale: each caller gets the result of a read that started after its call.
  */
 export function createReadCoalescer<Result>(): (key: string, read: () => Promise<Result>) => Promise<Result> {
-  return createBatcher(MAX_WAITING_READERS, async (_key, reads) => {
+  return createBatcher({ maxQueueLength: MAX_WAITING_READERS }, async (_key, reads) => {
     const sharedResult = reads.at(-1)?.();
     return sharedResult ? new Array<Result>(reads.length).fill(await sharedResult) : [];
   });

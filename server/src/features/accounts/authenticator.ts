@@ -23,42 +23,48 @@ async function findSessions(db: Queryable, sessionIds: string[]): Promise<Map<st
   return new Map(sessions.map((session) => [session.id, session]));
 }
 
-/** Caches signatures and sessions, so that a bid costs neither a signature check nor an extra query. */
+/** Caches sessions, so that a bid costs neither a signature check nor an extra query. */
 export function createAuthenticator(
   { db, bus }: Pick<Storage, 'db' | 'bus'>,
   jwtSecret: string,
 ): Authenticate {
   const verifyToken = createTokenVerifier(jwtSecret);
-  const sessionIdsByToken = new LRUCache<string, string>({ max: MAX_CACHED_SESSIONS });
-  const sessionsById = new LRUCache<string, Session>({ max: MAX_CACHED_SESSIONS, ttl: SESSION_CACHE_TTL_MS });
-  let invalidationCount = 0;
-
-  subscribeToEndedSessions(bus, (sessionId) => {
-    invalidationCount++;
-    sessionsById.delete(sessionId);
+  const sessionsByToken = new LRUCache<string, Session>({
+    max: MAX_CACHED_SESSIONS,
+    ttl: SESSION_CACHE_TTL_MS,
   });
-  bus.subscribe((channel, event) => {
-    if (event.type !== 'account_updated') return;
-    invalidationCount++;
-    for (const session of [...sessionsById.values()]) {
-      if (channel === `user:${session.userId}`) sessionsById.delete(session.id);
+  let evictionCount = 0;
+
+  function evictSessions(isAffected: (session: Session) => boolean): void {
+    evictionCount++;
+    for (const [token, session] of [...sessionsByToken]) {
+      if (isAffected(session)) sessionsByToken.delete(token);
     }
+  }
+
+  subscribeToEndedSessions(bus, (sessionId) => evictSessions(({ id }) => id === sessionId));
+  bus.subscribe((channel, event) => {
+    if (event.type === 'account_updated') evictSessions(({ userId }) => channel === `user:${userId}`);
   });
 
   // Batched, so that a crowd joining at once takes one connection rather than the whole pool.
-  const loadSession = createBatcher(MAX_QUEUED_LOOKUPS, async (_key, sessionIds: string[]) => {
-    const invalidationCountBefore = invalidationCount;
-    const sessions = await findSessions(db, sessionIds);
-    // A row read before a concurrent invalidation must not be cached after it.
-    if (invalidationCount === invalidationCountBefore)
-      sessions.forEach((session, id) => sessionsById.set(id, session));
-    return sessionIds.map((id) => sessions.get(id) ?? null);
-  });
+  const findSession = createBatcher(
+    { maxQueueLength: MAX_QUEUED_LOOKUPS, pauseMs: 5 },
+    async (_key, sessionIds: string[]) => {
+      const sessions = await findSessions(db, sessionIds);
+      return sessionIds.map((id) => sessions.get(id) ?? null);
+    },
+  );
 
-  return async (token) => {
-    const sessionId = sessionIdsByToken.get(token) ?? (await verifyToken(token));
+  async function loadSession(token: string): Promise<Session | null> {
+    const sessionId = verifyToken(token);
     if (!sessionId) return null;
-    sessionIdsByToken.set(token, sessionId);
-    return sessionsById.get(sessionId) ?? loadSession('sessions', sessionId);
-  };
+    const evictionCountBefore = evictionCount;
+    const session = await findSession('sessions', sessionId);
+    // A row read before a concurrent eviction must not be cached after it.
+    if (session && evictionCount === evictionCountBefore) sessionsByToken.set(token, session);
+    return session;
+  }
+
+  return async (token) => sessionsByToken.get(token) ?? loadSession(token);
 }

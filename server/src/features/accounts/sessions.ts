@@ -31,7 +31,7 @@ export async function startSession(tx: Transaction, jwtSecret: string, userId: s
     .values({ userId, expiresAt: addSecondsToNow(SESSION_LIFETIME_SEC) })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { token: await signToken(jwtSecret, session), user: await getUser(tx, userId) };
+  return { token: signToken(jwtSecret, session), user: await getUser(tx, userId) };
 }
 
 /** Ends one session or all of a user's. Their tokens and sockets stop working in every process. */

@@ -1,36 +1,29 @@
-import { errors, jwtVerify, SignJWT } from 'jose';
+// Not jose: its WebCrypto calls go through the thread pool, and cost a third of a viewer's whole join.
+import { createSecretKey } from 'node:crypto';
+import jwt from 'jsonwebtoken';
 
 const ALGORITHM = 'HS256';
 
 export function signToken(
   jwtSecret: string,
   session: { id: string; userId: string; expiresAt: Date },
-): Promise<string> {
-  return new SignJWT()
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(session.userId)
-    .setJti(session.id)
-    .setExpirationTime(session.expiresAt)
-    .sign(Buffer.from(jwtSecret));
+): string {
+  const claims = {
+    sub: session.userId,
+    jti: session.id,
+    exp: Math.floor(session.expiresAt.getTime() / 1000),
+  };
+  return jwt.sign(claims, createSecretKey(jwtSecret, 'utf8'), { algorithm: ALGORITHM });
 }
 
-/** The verifier resolves to the session id of a correctly signed, unexpired token. */
-export function createTokenVerifier(jwtSecret: string): (token: string) => Promise<string | undefined> {
-  // Imported once: given raw bytes, jose imports the key again for every token.
-  const key = crypto.subtle.importKey(
-    'raw',
-    Buffer.from(jwtSecret),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['verify'],
-  );
-  return async (token) => {
+/** The verifier returns the session id of a correctly signed, unexpired token. */
+export function createTokenVerifier(jwtSecret: string): (token: string) => string | undefined {
+  const key = createSecretKey(jwtSecret, 'utf8');
+  return (token) => {
     try {
-      const { payload } = await jwtVerify(token, await key, { algorithms: [ALGORITHM] });
-      return payload.jti;
-    } catch (error) {
-      if (error instanceof errors.JOSEError) return undefined;
-      throw error;
+      return (jwt.verify(token, key, { algorithms: [ALGORITHM] }) as jwt.JwtPayload).jti;
+    } catch {
+      return undefined;
     }
   };
 }

@@ -28,18 +28,22 @@ export interface AuctionKey {
   id: string;
 }
 
-type ReceiptsById = Partial<Record<string, { bidderId: string; receipt: BidReceipt | null }>>;
+interface StoredReceipt {
+  id: string;
+  bidderId: string;
+  receipt: BidReceipt | null;
+}
 
 /** The stored bids that have the id of one of `requests`. */
-function selectReceipts(auctionId: string, requests: BidRequest[]): RawBuilder<ReceiptsById> {
+function selectReceipts(auctionId: string, requests: BidRequest[]): RawBuilder<StoredReceipt[]> {
   return sql`(
-    select coalesce(json_object_agg(id, json_build_object('bidderId', bidder_id, 'receipt', receipt)), '{}')
+    select coalesce(json_agg(json_build_object('id', id, 'bidderId', bidder_id, 'receipt', receipt)), '[]')
     from bids where auction_id = ${auctionId} and id = any(${requests.map((request) => request.id)})
   )`;
 }
 
-function findRepeatOutcome(receipts: ReceiptsById, request: BidRequest): BidOutcome | null {
-  const first = receipts[request.id];
+function findRepeatOutcome(receipts: StoredReceipt[], request: BidRequest): BidOutcome | null {
+  const first = receipts.find(({ id }) => id === request.id);
   if (!first) return null;
   if (first.bidderId === request.bidderId && first.receipt) return { receipt: first.receipt };
   return { refusal: createBidRefusal('id_in_use', "That bid didn't go through. Please try again.") };
@@ -112,7 +116,7 @@ export async function placeBids(
     if (decision.bid.kind === 'pre_bid') publishAuctionEvent(tx, 'lot_updated', auction, null);
 
     const receipt = buildReceipt(request.id, decision, now);
-    receipts[request.id] = { bidderId: request.bidderId, receipt };
+    receipts.push({ id: request.id, bidderId: request.bidderId, receipt });
     rows.push(...buildRows(decision, receipt));
     return { receipt };
   }

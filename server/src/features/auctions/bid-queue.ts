@@ -34,23 +34,27 @@ export function createBidQueue(db: Database, hooks: BidHooks): PlaceBid {
   async function decideBatch(key: AuctionKey, requests: BidRequest[]): Promise<BidOutcome[]> {
     const minimumCents = lastMinimumCents.get(key.id) ?? 0;
     if (requests.every((request) => request.amountCents < minimumCents)) {
-      const outcomes = await refuseLowBidsWithoutLock(db, key, requests);
-      if (outcomes) return outcomes;
+      const refusals = await refuseLowBidsWithoutLock(db, key, requests);
+      if (refusals) return refusals;
     }
-    return db.transact((tx) => placeBids(tx, hooks, key, requests));
+    const outcomes = await db.transact((tx) => placeBids(tx, hooks, key, requests));
+    const lastAccepted = outcomes.findLast((outcome) => 'receipt' in outcome);
+    if (lastAccepted) lastMinimumCents.set(key.id, lastAccepted.receipt.minimumCents);
+    return outcomes;
   }
 
   function createQueue(
     kind: AuctionKey['kind'],
   ): (auctionId: string, request: BidRequest) => Promise<BidOutcome> {
-    return createBatcher(MAX_QUEUED_BIDS_PER_AUCTION, (id, requests) => decideBatch({ kind, id }, requests));
+    return createBatcher({ maxQueueLength: MAX_QUEUED_BIDS_PER_AUCTION, pauseMs: 0 }, (id, requests) =>
+      decideBatch({ kind, id }, requests),
+    );
   }
   const queues = { lot: createQueue('lot'), listing: createQueue('listing') };
 
   return async ({ kind, id }, request) => {
     const outcome = await queues[kind](id, request);
     if ('refusal' in outcome) throw createRefusalError(outcome.refusal);
-    lastMinimumCents.set(id, outcome.receipt.minimumCents);
     return outcome.receipt;
   };
 }

@@ -16,8 +16,9 @@ interface GiveawayDependencies extends Pick<Platform, 'db' | 'router' | 'schedul
 
 export function registerGiveaways(dependencies: GiveawayDependencies): void {
   const { db, router, onOrderStatusChanged } = dependencies;
-  const queueEntry = createBatcher(MAX_QUEUED_ENTRIES_PER_GIVEAWAY, (giveawayId, requests: EntryRequest[]) =>
-    db.transact((tx) => saveEntryBatch(tx, giveawayId, requests)),
+  const queueEntry = createBatcher(
+    { maxQueueLength: MAX_QUEUED_ENTRIES_PER_GIVEAWAY },
+    (giveawayId, requests: EntryRequest[]) => db.transact((tx) => saveEntryBatch(tx, giveawayId, requests)),
   );
 
   router.handle(giveawayEndpoints.listGiveaways, ({ params, query, session }) =>

@@ -18,7 +18,7 @@ const EVICTION_INTERVAL_MS = 3000;
 
 /** Batched, so that a crowd joining at once takes one connection rather than the whole pool. */
 function createRoleLoader(db: Queryable): (showUser: ShowUser) => Promise<ShowRole> {
-  const loadRole = createBatcher(MAX_QUEUED_LOOKUPS, (_key, showUsers: ShowUser[]) =>
+  const loadRole = createBatcher({ maxQueueLength: MAX_QUEUED_LOOKUPS }, (_key, showUsers: ShowUser[]) =>
     listShowRoles(db, showUsers),
   );
   return (showUser) => loadRole('roles', showUser);

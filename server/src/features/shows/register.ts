@@ -1,5 +1,5 @@
 import { auctionEndpoints } from '@lca/contract/auctions';
-import { showEndpoints, type Show } from '@lca/contract/shows';
+import { showEndpoints } from '@lca/contract/shows';
 import type { StreamProvider } from '../../outside/stream-provider';
 import { createReadCoalescer } from '../../platform/batcher';
 import type { Platform } from '../../platform/platform';
@@ -11,7 +11,7 @@ import { registerLotImports } from './import/register';
 import { createShow, editShow, endShow, registerShowEnder, startShow, type ShowHooks } from './lifecycle';
 import { clearQueue, moveLot, openNextLot, removeLot, updateLot } from './lot-queue';
 import { registerShowResults } from './results';
-import { getHostShow, listShows, redactShow } from './show-queries';
+import { getHostShow, getShowViews, listShows, type ShowViews } from './show-queries';
 import { assertHost, lockHostedShow, lockShow, updateShow } from './show-state';
 import { registerStreams } from './streams';
 
@@ -29,10 +29,13 @@ function registerShowRoutes(dependencies: ShowDependencies): void {
   const { db, router, clock, showHooks } = dependencies;
 
   router.handle(showEndpoints.listShows, ({ query, session }) => listShows(db, session?.userId, query));
-  const coalesceShowReads = createReadCoalescer<Show>();
-  router.handle(showEndpoints.getShow, async ({ params: { id }, query: { lots }, session }) =>
-    redactShow(await coalesceShowReads(`${id}:${lots}`, () => getHostShow(db, id, lots)), session?.userId),
-  );
+  const coalesceShowReads = createReadCoalescer<ShowViews>();
+  router.handle(showEndpoints.getShow, async ({ params: { id }, query: { lots }, session }) => {
+    const { hostView, publicView } = await coalesceShowReads(`${id}:${lots}`, () =>
+      getShowViews(db, id, lots),
+    );
+    return session?.userId === hostView.hostId ? hostView : publicView;
+  });
   router.handle(showEndpoints.createShow, async ({ body, session }) => {
     const showId = await createShow(dependencies, session.userId, body);
     return getHostShow(db, showId);

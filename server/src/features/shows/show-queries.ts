@@ -27,7 +27,7 @@ const SORT_KEYS = {
   ended: sql<number>`(extract(epoch from ended_at) * -1000)::bigint`,
 };
 
-/** Includes the secret `ingestUrl`. Pass the result through `redactShow` unless the caller is the host. */
+/** Includes the secret `ingestUrl`. For a caller who may not be the host, use `getShowViews`. */
 export async function getHostShow(
   db: Queryable,
   showId: string,
@@ -48,8 +48,14 @@ export async function getHostShow(
   };
 }
 
-export function redactShow(show: Show, viewerId: string | undefined): Show {
-  return viewerId === show.hostId ? show : { ...show, ingestUrl: undefined };
+export interface ShowViews {
+  hostView: Show;
+  publicView: Show;
+}
+
+export async function getShowViews(...input: Parameters<typeof getHostShow>): Promise<ShowViews> {
+  const hostView = await getHostShow(...input);
+  return { hostView, publicView: { ...hostView, ingestUrl: undefined } };
 }
 
 export async function listShows(

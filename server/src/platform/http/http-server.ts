@@ -18,6 +18,17 @@ function acceptEmptyJsonBody(http: FastifyInstance): void {
   });
 }
 
+/** A coalesced read answers a crowd with one object, which is then validated and encoded once. */
+const compileSerializer: typeof serializerCompiler = (route) => {
+  const serialize = serializerCompiler(route);
+  const jsonByOutput = new WeakMap<object, string>();
+  return (output: object) => {
+    const json = jsonByOutput.get(output) ?? serialize(output);
+    jsonByOutput.set(output, json);
+    return json;
+  };
+};
+
 export async function createHttpServer(
   settings: Settings,
   logger: FastifyBaseLogger,
@@ -33,7 +44,7 @@ export async function createHttpServer(
     frameworkErrors: sendError,
   });
   http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  http.setSerializerCompiler(compileSerializer);
   http.setErrorHandler(sendError);
   acceptEmptyJsonBody(http);
   http.addHook('preValidation', (request, _reply, done) => {

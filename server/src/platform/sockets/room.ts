@@ -1,7 +1,9 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { encodeTextFrame } from './text-frame';
 
-const VIEWERS_PER_YIELD = 128;
+/** Short, because Node accepts only one new connection per turn of the event loop. */
+const MIN_SLICE_MS = 0.3;
+const MAX_SLICE_MS = 3;
 /** In a flood, a frame keeps only this many of its newest droppable events. */
 const MAX_DROPPABLE_EVENTS_PER_FRAME = 20;
 
@@ -33,6 +35,14 @@ function encodeFrame(entries: LogEntry[]): Buffer {
   return encodeTextFrame(`[${encodedEvents.join(',')}]`);
 }
 
+/** Yields, and returns the end of the next slice. It lasts half of the pause, so a pass gets a third of a busy CPU. */
+async function waitForNextSlice(): Promise<number> {
+  const pauseStartMs = performance.now();
+  await yieldToEventLoop();
+  const nowMs = performance.now();
+  return nowMs + Math.min(Math.max((nowMs - pauseStartMs) / 2, MIN_SLICE_MS), MAX_SLICE_MS);
+}
+
 export function createRoom<V extends Viewer>(): Room<V> {
   const cursors = new Map<V, number>();
   const log: LogEntry[] = [];
@@ -51,14 +61,14 @@ export function createRoom<V extends Viewer>(): Room<V> {
 
   /** Events appended during a pass reach its remaining viewers at once, and the others in the next pass. */
   async function runPasses(): Promise<void> {
+    let sliceEndMs = performance.now() + MIN_SLICE_MS;
     while (log.length > 0) {
       const deliveredCount = log.length;
-      let writeCount = 0;
       for (const [viewer, cursor] of cursors) {
         if (cursor === getNextSequence()) continue;
         cursors.set(viewer, getNextSequence());
         viewer.sendFrame(getFrame(cursor));
-        if (++writeCount % VIEWERS_PER_YIELD === 0) await yieldToEventLoop();
+        if (performance.now() > sliceEndMs) sliceEndMs = await waitForNextSlice();
       }
       log.splice(0, deliveredCount);
       logStartSequence += deliveredCount;

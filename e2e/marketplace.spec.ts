@@ -228,3 +228,12 @@ test('a refused form focuses the field with the error', async ({ environment, op
   await getButton(page, 'Publish listing').click();
   await expect(page.getByLabel('Price', { exact: true })).toBeFocused();
 });
+
+test('"Show more" adds the next page of listings to a profile', async ({ environment, openApp }) => {
+  const seller = await signUp(environment.url);
+  const { photos } = await publishListing(seller, { title: 'Oldest listing' });
+  await Promise.all(Array.from({ length: 12 }, () => publishListing(seller, { photos })));
+  const page = await openApp(`/users/${seller.handle}`);
+  await getButton(page, 'Show more').click();
+  await expect(getButton(page, /Oldest listing/)).toBeVisible();
+});

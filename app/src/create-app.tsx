@@ -12,6 +12,7 @@ import type { Device } from './device/device';
 import { OutboxProvider } from './features/collection/outbox-provider';
 import { Navigation } from './navigation/navigation';
 import { ConfirmProvider } from './ui/confirm';
+import { DoubleTapGuard } from './ui/double-tap-guard';
 import { ToastHost } from './ui/toast';
 
 /** A browser swaps fonts in as they load; a phone needs them before the first text is laid out. */
@@ -40,6 +41,7 @@ export function createApp(device: Device): ComponentType {
               </OutboxProvider>
             </ConfirmProvider>
             <ToastHost />
+            <DoubleTapGuard />
           </SafeAreaProvider>
         </QueryClientProvider>
       </RuntimeContext>

@@ -75,6 +75,14 @@ export function isAwaitingBreak({ breakStatus }: Pick<OrderState, 'breakStatus'>
   return breakStatus !== null && breakStatus !== 'opened';
 }
 
+/** An unshipped parcel is held while it has no address, or holds a spot of an unopened break. */
+export function isParcelShippable(parcel: {
+  address: object | null;
+  orders: Pick<OrderState, 'breakStatus'>[];
+}): boolean {
+  return parcel.address !== null && !parcel.orders.some(isAwaitingBreak);
+}
+
 /** Why a break forbids an action that `ORDER_TRANSITIONS` allows on a spot's order, or null. */
 export function findSpotRefusal(order: OrderState, action: OrderAction, actor: OrderActor): string | null {
   if (action === 'ship' && isAwaitingBreak(order)) return 'A spot ships only after its break is opened.';

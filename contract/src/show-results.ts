@@ -14,6 +14,9 @@ const showTotalsSchema = z.object({
   refundedCents: z.int(),
   failedPaymentCount: z.int(),
   unshippedParcelCount: z.int(),
+  shippableParcelCount: z
+    .int()
+    .describe('The unshipped parcels that wait for neither a break nor an address.'),
   unsoldLotCount: z.int().describe('Unsold lots that have not been run again or carried.'),
 });
 export type ShowTotals = z.infer<typeof showTotalsSchema>;

@@ -23,7 +23,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         key={name}
         role="tab"
         aria-selected={isSelected}
-        onPress={() => navigation.navigate(name)}
+        // Without `merge`, the tab would lose its search and filters.
+        onPress={() => navigation.navigate(name, undefined, { merge: true })}
         style={isWide ? [styles.sideTab, isSelected && styles.selectedSideTab] : styles.bottomTab}
       >
         <Icon size={22} color={colors[color]} />

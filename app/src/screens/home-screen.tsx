@@ -1,34 +1,39 @@
-import { CATEGORY_OPTIONS } from '@lca/contract/categories';
+import { CATEGORY_OPTIONS, categorySchema } from '@lca/contract/categories';
 import type { ShowListQuery } from '@lca/contract/shows';
 import { useNavigation } from '@react-navigation/native';
 import Radio from 'lucide-react-native/icons/radio';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
 import { useUser } from '../api/runtime';
 import { InboxButton } from '../features/alerts/inbox-button';
 import { LiveShowSkeleton, LiveShowTile, ShowRow } from '../features/shows/show-tiles';
 import { useShows } from '../features/shows/use-shows';
 import { FollowButton } from '../features/social/follow-button';
 import { UserRow } from '../features/social/user-row';
-import { Button } from '../ui/button';
-import { ChipGroup, type Option } from '../ui/chips';
+import { ChipGroup } from '../ui/chips';
 import { Column } from '../ui/layout';
+import { NextPageButton } from '../ui/next-page-button';
 import { PagedList } from '../ui/paged-list';
 import { Screen } from '../ui/screen';
 import { EmptyState, SignInPrompt } from '../ui/states';
 import { Heading } from '../ui/text';
+import { useRouteParams } from '../ui/use-route-params';
 
 type ShowFilter = Pick<ShowListQuery, 'category' | 'hosts'>;
 
 const MAX_SUGGESTED_HOSTS = 5;
-const NO_FILTER: ShowFilter = {};
-const FILTER_OPTIONS: Option<ShowFilter>[] = [
-  { value: NO_FILTER, label: 'All' },
-  { value: { hosts: 'followed' }, label: 'Following' },
-  ...CATEGORY_OPTIONS.map(({ value, label }) => ({ value: { category: value }, label })),
+const FILTER_OPTIONS = [
+  { value: undefined, label: 'All' },
+  { value: 'following' as const, label: 'Following' },
+  ...CATEGORY_OPTIONS,
 ];
+const paramsSchema = z.object({
+  filter: z.literal('following').or(categorySchema).optional().catch(undefined),
+});
 
 function UpcomingShows({ filter }: { filter: ShowFilter }): ReactNode {
-  const { data: shows = [], hasNextPage, fetchNextPage } = useShows({ status: 'scheduled', ...filter });
+  const query = useShows({ status: 'scheduled', ...filter });
+  const shows = query.data ?? [];
   if (shows.length === 0) return null;
   return (
     <Column gap={4} style={{ marginTop: 20 }}>
@@ -38,7 +43,7 @@ function UpcomingShows({ filter }: { filter: ShowFilter }): ReactNode {
           <ShowRow key={show.id} show={show} trailing={<FollowButton userId={show.hostId} />} />
         ))}
       </Column>
-      {hasNextPage && <Button variant="plain" label="Show more" onPress={() => void fetchNextPage()} />}
+      <NextPageButton query={query} />
     </Column>
   );
 }
@@ -71,7 +76,7 @@ function NoLiveShows({
   const navigation = useNavigation();
   const user = useUser();
   if (filter.hosts && !user) return <SignInPrompt title="Sign in to follow breakers." />;
-  if (filter !== NO_FILTER) {
+  if (filter.hosts ?? filter.category) {
     return (
       <EmptyState
         icon={Radio}
@@ -93,7 +98,9 @@ function NoLiveShows({
 }
 
 export function HomeScreen(): ReactNode {
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [params, setParams] = useRouteParams(paramsSchema);
+  const filter: ShowFilter =
+    params.filter === 'following' ? { hosts: 'followed' } : { category: params.filter };
   return (
     <Screen
       isTab
@@ -102,7 +109,12 @@ export function HomeScreen(): ReactNode {
       title="Live now"
       actions={<InboxButton />}
       toolbar={
-        <ChipGroup label="Filter shows" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+        <ChipGroup
+          label="Filter shows"
+          options={FILTER_OPTIONS}
+          value={params.filter}
+          onChange={(value) => setParams({ filter: value })}
+        />
       }
     >
       <PagedList
@@ -111,7 +123,7 @@ export function HomeScreen(): ReactNode {
         estimatedItemSize={290}
         minColumnWidth={220}
         skeleton={<LiveShowSkeleton />}
-        empty={<NoLiveShows filter={filter} onClearFilter={() => setFilter(NO_FILTER)} />}
+        empty={<NoLiveShows filter={filter} onClearFilter={() => setParams({ filter: undefined })} />}
         footer={<UpcomingShows filter={filter} />}
       />
     </Screen>

@@ -1,5 +1,5 @@
 import { socialEndpoints } from '@lca/contract/social';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
@@ -13,6 +13,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../api/queries';
 import { useUser } from '../api/runtime';
+import { useRefetchOnFocus } from '../api/use-refetch-on-focus';
 import { useSignOut } from '../features/accounts/use-authentication';
 import { AvatarButton } from '../features/social/avatar-button';
 import { FollowCounts, ProfileHeader } from '../features/social/profile-header';
@@ -26,13 +27,14 @@ import { Text } from '../ui/text';
 import { TOUCH_TARGET } from '../ui/theme';
 
 function OwnFollowCounts({ handle }: { handle: string }): ReactNode {
-  // A tab stays mounted, so the counts are refetched each time it comes to the front.
-  const { data: profile } = useApiQuery(
-    socialEndpoints.getProfile,
-    { params: { handle } },
-    { enabled: useIsFocused() },
-  );
-  return profile ? <FollowCounts profile={profile} /> : <Skeleton width={180} height={TOUCH_TARGET} />;
+  const {
+    data: profile,
+    isLoading,
+    refetch,
+  } = useApiQuery(socialEndpoints.getProfile, { params: { handle } });
+  useRefetchOnFocus(refetch);
+  if (profile) return <FollowCounts profile={profile} />;
+  return isLoading && <Skeleton width={180} height={TOUCH_TARGET} />;
 }
 
 export function ProfileScreen(): ReactNode {

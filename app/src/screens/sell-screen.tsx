@@ -8,28 +8,12 @@ import Tag from 'lucide-react-native/icons/tag';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useUser } from '../api/runtime';
-import { ShowRow } from '../features/shows/show-tiles';
-import { useShows } from '../features/shows/use-shows';
+import { HostedShows } from '../features/shows/hosted-shows';
 import { Button } from '../ui/button';
 import { Column } from '../ui/layout';
 import { ListRow } from '../ui/list-row';
 import { Screen } from '../ui/screen';
 import { SignInPrompt } from '../ui/states';
-import { Heading } from '../ui/text';
-
-function HostedShows({ hostId }: { hostId: string }): ReactNode {
-  const liveShows = useShows({ status: 'live', hostId }).data ?? [];
-  const scheduledShows = useShows({ status: 'scheduled', hostId }).data ?? [];
-  if (liveShows.length + scheduledShows.length === 0) return null;
-  return (
-    <Column>
-      <Heading>Your shows</Heading>
-      {[...liveShows, ...scheduledShows].map((show) => (
-        <ShowRow key={show.id + show.status} show={show} />
-      ))}
-    </Column>
-  );
-}
 
 export function SellScreen(): ReactNode {
   const navigation = useNavigation();
@@ -49,7 +33,7 @@ export function SellScreen(): ReactNode {
         label="List an item"
         onPress={() => navigation.navigate('CreateListing')}
       />
-      <HostedShows hostId={user.id} />
+      <HostedShows title="Your shows" hostId={user.id} />
       <Column>
         <ListRow icon={Clapperboard} title="Past shows" onPress={() => navigation.navigate('PastShows')} />
         <ListRow icon={LayoutList} title="My listings" onPress={() => navigation.navigate('MyListings')} />
@@ -58,7 +42,7 @@ export function SellScreen(): ReactNode {
           title="Sales"
           onPress={() => navigation.navigate('Orders', { side: 'sales' })}
         />
-        <ListRow icon={Truck} title="To ship" onPress={() => navigation.navigate('ToShip', {})} />
+        <ListRow icon={Truck} title="To ship" onPress={() => navigation.navigate('ToShip')} />
         <ListRow icon={FileText} title="Statement" onPress={() => navigation.navigate('Statement')} />
       </Column>
     </Screen>

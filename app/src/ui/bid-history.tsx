@@ -2,10 +2,10 @@ import type { PublicBid } from '@lca/contract/bid-history';
 import { formatCents } from '@lca/contract/money';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Button } from './button';
-import { formatDay, formatPreciseTime } from './format';
+import { formatDay, formatPreciseTime, joinFacts } from './format';
 import { Column } from './layout';
 import { ListRow } from './list-row';
+import { NextPageButton } from './next-page-button';
 import { QueryView, SkeletonRows } from './states';
 import { Heading, Text } from './text';
 
@@ -14,8 +14,8 @@ function BidRow({ bid }: { bid: PublicBid }): ReactNode {
   return (
     <ListRow
       title={bid.bidderHandle}
-      subtitle={[time, bid.isAutomatic && 'Automatic', bid.isVoid && 'Void'].filter(Boolean).join(' · ')}
-      trailing={
+      subtitle={joinFacts([time, bid.isAutomatic && 'Automatic', bid.isVoid && 'Void'])}
+      value={
         <Text variant="label" color={bid.isVoid ? 'muted' : 'text'} isNumeric>
           {formatCents(bid.amountCents)}
         </Text>
@@ -38,9 +38,7 @@ export function BidHistoryList({ query }: { query: UseInfiniteQueryResult<Public
           )
         }
       </QueryView>
-      {query.hasNextPage && (
-        <Button variant="plain" label="Show earlier bids" onPress={() => void query.fetchNextPage()} />
-      )}
+      <NextPageButton query={query} label="Show earlier bids" />
     </Column>
   );
 }

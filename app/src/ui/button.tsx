@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: 16, borderRadius: TOUCH_TARGET / 2 },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: 8 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },
   icon: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },

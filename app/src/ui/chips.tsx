@@ -5,9 +5,16 @@ import { Text } from './text';
 import { colors, EDGE, TOUCH_TARGET } from './theme';
 import { Touchable } from './touchable';
 
+/** A longer title would push the other chips off a phone's screen. */
+export const MAX_CHIP_TITLE_LENGTH = 20;
+
 export interface Option<Value> {
   value: Value;
   label: string;
+}
+
+export function toOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
 interface ChipProps {

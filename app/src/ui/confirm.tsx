@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useId, useState, type ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from './button';
 import { Column, Panel, Row } from './layout';
+import { ModalLayer } from './modal-layer';
 import { Heading, Text } from './text';
 import { colors } from './theme';
 
@@ -47,13 +48,7 @@ function ConfirmDialog({
     onConfirm();
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <Column grow align="center" justify="center" padding={24} style={styles.backdrop}>
         <Panel padding={20} gap={16} style={styles.dialog}>
           <Heading>{title}</Heading>
@@ -69,7 +64,7 @@ function ConfirmDialog({
           </Row>
         </Panel>
       </Column>
-    </Modal>
+    </ModalLayer>
   );
 }
 

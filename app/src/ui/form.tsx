@@ -49,7 +49,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   );
 }
 
-/** Holds typed dollars. Pair it with `createTypedAmountSchema`. */
+/** Holds typed dollars. Pair it with a schema from `amount-schemas.ts`. */
 export function FormAmountField<Values extends FieldValues, Output>(
   props: Binding<Values, Output> & TextFieldProps,
 ): ReactNode {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatCompactCount, formatPreciseTime, formatTimeLeft } from './format';
+import { formatCompactCount, formatPreciseTime, formatTimeLeft, truncateText } from './format';
 
 test.each([
   [999, '999'],
@@ -22,4 +22,12 @@ test.each([
 
 test('a precise time has three digits of milliseconds', () => {
   expect(formatPreciseTime(new Date(2030, 0, 1, 21, 0, 7, 42))).toMatch(/^9:00:07\.042\sPM$/);
+});
+
+test.each([
+  ['Slabs', 'Slabs'],
+  ['Wax night', 'Wax…'],
+  ['🔥🔥🔥🔥🔥🔥', '🔥🔥🔥🔥…'],
+])('%s is truncated to five characters as %s', (text, expected) => {
+  expect(truncateText(text, 5)).toBe(expected);
 });

@@ -60,3 +60,19 @@ export function formatDayAndTime(time: string | Date): string {
 export function formatRating({ rating, ratingCount }: { rating: number; ratingCount: number }): string {
   return ratingCount === 0 ? 'New seller' : `★ ${rating.toFixed(1)} (${formatCompactCount(ratingCount)})`;
 }
+
+/** "PSA 9 · Free shipping". Absent facts are left out. */
+export function joinFacts(facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** Shortens `text` to `maxLength` code points, for a label whose end must stay visible. */
+export function truncateText(text: string, maxLength: number): string {
+  const characters = Array.from(text);
+  return characters.length > maxLength
+    ? `${characters
+        .slice(0, maxLength - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;
+}

@@ -120,10 +120,6 @@ export function LineChart({ label, series, dots = [] }: LineChartProps): ReactNo
     const step = STEPS[actionOrKey];
     if (step) setScrubbedPoint(timeline[shownIndex + step] ?? shownPoint);
   }
-  // Spread, because View supports onKeyDown but its published types omit it.
-  const keyboardProps = {
-    onKeyDown: (event: { nativeEvent: { key: string } }): void => applyStep(event.nativeEvent.key),
-  };
 
   return (
     <Column gap={4}>
@@ -148,7 +144,7 @@ export function LineChart({ label, series, dots = [] }: LineChartProps): ReactNo
         aria-valuetext={readout}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => applyStep(nativeEvent.actionName)}
-        {...keyboardProps}
+        onKeyDown={({ nativeEvent }) => applyStep(nativeEvent.key)}
         onBlur={stopScrubbing}
         onStartShouldSetResponder={() => true}
         onResponderGrant={scrubToTouch}

@@ -14,7 +14,9 @@ interface ListRowProps {
   overline?: string;
   icon?: LucideIcon;
   leading?: ReactNode;
-  /** Outside the tappable area, so it may hold controls. Defaults to a chevron when there is `onPress`. */
+  /** A price or a status at the end of the tappable area. */
+  value?: ReactNode;
+  /** Controls, outside the tappable area. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
@@ -25,6 +27,7 @@ export function ListRow({
   overline,
   icon: Icon,
   leading,
+  value,
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
@@ -46,7 +49,8 @@ export function ListRow({
           </Text>
         ) : null}
       </Column>
-      {onPress && !trailing && <ChevronRight size={20} color={colors.muted} />}
+      {value}
+      {onPress && !value && !trailing && <ChevronRight size={20} color={colors.muted} />}
     </>
   );
   return (

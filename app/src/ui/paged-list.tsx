@@ -1,14 +1,13 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { LIST_PROPS } from './list-props';
 import { QueryPlaceholder, SkeletonRows } from './states';
 import { EDGE } from './theme';
 
 /** Cells pad themselves: Legend List's own column gap shifts the grid differently on phones and in browsers. */
 const CELL_PADDING = 6;
-/** In a browser, Legend List would pass these to the DOM. */
-const PHONE_PROPS = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' as const } }) ?? {};
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -63,6 +62,7 @@ export function PagedList<Item extends { id: string }>({
     // A hidden screen reports a width of 0, which would reset the columns and the scroll position.
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <LegendList
+        {...LIST_PROPS}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
@@ -75,8 +75,7 @@ export function PagedList<Item extends { id: string }>({
         onEndReached={loadNextPage}
         onRefresh={refreshList}
         refreshing={isRefreshing}
-        {...PHONE_PROPS}
-        style={styles.fill}
+
         contentContainerStyle={styles.content}
         ListHeaderComponent={<View style={styles.cell}>{header}</View>}
         ListEmptyComponent={

@@ -2,10 +2,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Row } from './layout';
+import { ModalLayer } from './modal-layer';
 import { Photo } from './photo';
 import { Text } from './text';
 import { colors } from './theme';
@@ -27,7 +28,7 @@ function PhotoViewer({
   const [index, setIndex] = useState(initialIndex);
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" aria-label={name} onRequestClose={onClose}>
+    <ModalLayer label={name} onClose={onClose}>
       <View style={styles.page}>
         <Zoomable key={index}>
           <Photo url={urls[index] ?? null} name={name} size="full" style={styles.page} />
@@ -53,7 +54,7 @@ function PhotoViewer({
           <IconButton icon={X} label="Close photo" onPress={onClose} />
         </Row>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { ConfirmHost } from './confirm';
+import { ContentArea, type ContentAreaProps } from './content-area';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
@@ -23,7 +23,7 @@ export function BackButton(): ReactNode {
   return <IconButton icon={ChevronLeft} label="Back" onPress={useGoBack()} />;
 }
 
-interface ScreenProps {
+interface ScreenProps extends ContentAreaProps {
   title: string;
   /** A tab has a large title and no Back button. */
   isTab?: boolean;
@@ -31,13 +31,8 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Stays visible below the header; holds search and filters. */
   toolbar?: ReactNode;
-  /** Stays visible above the keyboard; holds the main action. */
-  footer?: ReactNode;
-  /** For content that scrolls by itself, such as `PagedList`. It then gets no padding. */
-  holdsList?: boolean;
   /** Uses the whole width of a wide screen, for grids and columns. */
   isFullWidth?: boolean;
-  children: ReactNode;
 }
 
 export function Screen({
@@ -45,10 +40,8 @@ export function Screen({
   isTab,
   actions,
   toolbar,
-  footer,
-  holdsList,
   isFullWidth,
-  children,
+  ...contentProps
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const frame = {
@@ -62,7 +55,6 @@ export function Screen({
       keyboardVerticalOffset={-frame.paddingBottom}
       style={styles.page}
     >
-      <ConfirmHost />
       <View role="main" style={[styles.frame, frame]}>
         <OfflineBanner />
         <Row style={[styles.header, isTab && styles.tabHeader, !actions && styles.headerWithoutActions]}>
@@ -82,18 +74,7 @@ export function Screen({
             {toolbar}
           </Column>
         )}
-        {holdsList ? (
-          <Column grow>{children}</Column>
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
-        {footer && (
-          <Column gap={8} padding={16}>
-            {footer}
-          </Column>
-        )}
+        <ContentArea {...contentProps} />
       </View>
     </KeyboardAvoidingView>
   );
@@ -106,5 +87,4 @@ const styles = StyleSheet.create({
   tabHeader: { paddingLeft: EDGE },
   headerWithoutActions: { paddingRight: EDGE },
   toolbar: { paddingHorizontal: EDGE, paddingBottom: 8 },
-  content: { flexGrow: 1, padding: EDGE, paddingTop: 0, gap: 16 },
 });

@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Option } from './chips';
 import { Column } from './layout';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { Field, inputStyles, type FieldProps } from './text-field';
-import { colors } from './theme';
+import { colors, EDGE } from './theme';
 import { Touchable } from './touchable';
 
 interface ChoiceProps<Value> {
@@ -17,33 +17,81 @@ interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function OptionSheet<Value>({
+/** More options than this do not fit a small phone. */
+const MAX_SHORT_LIST_LENGTH = 10;
+
+function OptionRow({
   label,
-  options,
-  value,
+  isSelected,
+  onPress,
+}: {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
+      <Text grow>{label}</Text>
+      {isSelected && <Check size={20} color={colors.gold} />}
+    </Touchable>
+  );
+}
+
+function OptionList<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  return (
+    <Column role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <OptionRow
+          key={option.label}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+/** Opens at the selected option, with a few of those before it in view. */
+function LongOptionList<Value>(props: ChoiceProps<Value>): ReactNode {
+  const { options, value } = props;
+  const scrollView = useRef<ScrollView>(null);
+  const firstVisibleIndex = Math.max(0, options.findIndex((option) => option.value === value) - 3);
+
+  function scrollToSelection(_width: number, contentHeight: number): void {
+    scrollView.current?.scrollTo({
+      y: (contentHeight * firstVisibleIndex) / options.length,
+      animated: false,
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      onContentSizeChange={scrollToSelection}
+      contentContainerStyle={styles.longList}
+    >
+      <OptionList {...props} />
+    </ScrollView>
+  );
+}
+
+export function OptionSheet<Value>({
   onChange,
   onClose,
+  ...props
 }: ChoiceProps<Value> & { onClose: () => void }): ReactNode {
-  function selectOption(option: Option<Value>): void {
-    onChange(option.value);
+  const isLong = props.options.length > MAX_SHORT_LIST_LENGTH;
+  const List = isLong ? LongOptionList : OptionList;
+
+  function selectValue(value: Value): void {
+    onChange(value);
     onClose();
   }
+
   return (
-    <Sheet title={label} onClose={onClose}>
-      <Column role="radiogroup" aria-label={label}>
-        {options.map((option) => (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={option.value === value}
-            onPress={() => selectOption(option)}
-            style={styles.row}
-          >
-            <Text grow>{option.label}</Text>
-            {option.value === value && <Check size={20} color={colors.gold} />}
-          </Touchable>
-        ))}
-      </Column>
+    <Sheet holdsList={isLong} title={props.label} onClose={onClose}>
+      <List {...props} onChange={selectValue} />
     </Sheet>
   );
 }
@@ -83,5 +131,6 @@ export function SelectField<Value>({
 }
 
 const styles = StyleSheet.create({
+  longList: { paddingHorizontal: EDGE },
   row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -1,33 +1,61 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../api/runtime';
 import { IconButton } from './button';
-import { ConfirmHost } from './confirm';
+import { useConfirm } from './confirm';
+import { ContentArea, type ContentAreaProps } from './content-area';
+import { DoubleTapGuard, recordTapPosition } from './double-tap-guard';
 import { Column, Row } from './layout';
+import { ModalLayer } from './modal-layer';
 import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
 import { colors, EDGE, useIsWide } from './theme';
 import { ToastHost } from './toast';
+import { DISCARD_CONFIRMATION } from './use-discard-guard';
 
-/** iOS ignores a request to present or dismiss a modal while another animates, as when one sheet leads to the next. */
-const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
-
-interface SheetProps {
+interface SheetProps extends ContentAreaProps {
   title: string;
   onClose: () => void;
-  /** Stays visible below the scrolling content. */
-  footer?: ReactNode;
-  /** For content that scrolls by itself, such as a list: gives it a fixed height and no padding. */
-  holdsList?: boolean;
-  children: ReactNode;
 }
 
-function SheetContent({ title, onClose, footer, holdsList, children }: SheetProps): ReactNode {
+const UnsavedChangesContext = createContext<((hasUnsavedChanges: boolean) => void) | null>(null);
+
+/** Makes the enclosing sheet ask before the user closes it. The sheet's owner can still close it without a question. */
+export function SheetDiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): null {
+  const setHasUnsavedChanges = useContext(UnsavedChangesContext);
+  useEffect(() => {
+    setHasUnsavedChanges?.(hasUnsavedChanges);
+    return () => setHasUnsavedChanges?.(false);
+  }, [setHasUnsavedChanges, hasUnsavedChanges]);
+  return null;
+}
+
+function useGuardedClose(
+  onClose: () => void,
+): [requestClose: () => void, setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void] {
+  const confirm = useConfirm();
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+
+  function requestClose(): void {
+    if (hasUnsavedChanges) confirm({ ...DISCARD_CONFIRMATION, onConfirm: onClose });
+    else onClose();
+  }
+
+  return [requestClose, setHasUnsavedChanges];
+}
+
+function SheetContent({ title, onClose, ...contentProps }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+
+  function handleBackdropTap(event: GestureResponderEvent): void {
+    recordTapPosition(event);
+    onClose();
+  }
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -37,36 +65,24 @@ function SheetContent({ title, onClose, footer, holdsList, children }: SheetProp
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={handleBackdropTap}
       />
       <View
         style={[
           styles.sheet,
           isWide && styles.wideSheet,
-          holdsList && styles.listSheet,
+          contentProps.holdsList && styles.listSheet,
           { paddingBottom: insets.bottom },
         ]}
       >
         <Row style={styles.header}>
-          <Text grow variant="heading" role="heading" numberOfLines={2}>
+          <Text grow variant="heading" role="heading" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
         </Row>
         <OfflineBanner />
-        <ConfirmHost />
-        {holdsList ? (
-          <Column grow>{children}</Column>
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
-        {footer && (
-          <Column gap={8} padding={16}>
-            {footer}
-          </Column>
-        )}
+        <ContentArea {...contentProps} />
       </View>
       <ToastHost />
     </KeyboardAvoidingView>
@@ -78,31 +94,31 @@ export function SheetScreen(props: SheetProps): ReactNode {
   const { keyboard } = useRuntime().device;
   const isFocused = useIsFocused();
   const dialogId = useId();
-  const closeSheet = useEffectEvent(props.onClose);
+  const [requestClose, setHasUnsavedChanges] = useGuardedClose(props.onClose);
+  const closeSheet = useEffectEvent(requestClose);
   useEffect(
     () => (isFocused ? keyboard?.focusDialog(dialogId, () => closeSheet()) : undefined),
     [keyboard, dialogId, isFocused],
   );
   return (
     <Column grow id={dialogId} role="dialog" aria-label={props.title} aria-modal={isFocused}>
-      <SheetContent {...props} />
+      <UnsavedChangesContext value={setHasUnsavedChanges}>
+        <SheetContent {...props} onClose={requestClose} />
+      </UnsavedChangesContext>
+      <DoubleTapGuard />
     </Column>
   );
 }
 
 /** A bottom sheet, or a centred dialog on a wide screen. Mount it to open it. */
 export function Sheet(props: SheetProps): ReactNode {
+  const [requestClose, setHasUnsavedChanges] = useGuardedClose(props.onClose);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={ANIMATION_TYPE}
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
-      <SheetContent {...props} />
-    </Modal>
+    <ModalLayer label={props.title} onClose={requestClose}>
+      <UnsavedChangesContext value={setHasUnsavedChanges}>
+        <SheetContent {...props} onClose={requestClose} />
+      </UnsavedChangesContext>
+    </ModalLayer>
   );
 }
 
@@ -124,6 +140,6 @@ const styles = StyleSheet.create({
   },
   wideSheet: { borderRadius: 20, marginBottom: 48, borderWidth: 1, borderColor: colors.line },
   listSheet: { height: 620 },
-  header: { paddingTop: 8, paddingLeft: EDGE, paddingRight: 4 },
-  content: { padding: EDGE, paddingTop: 8, gap: 16 },
+  title: { marginVertical: 8 },
+  header: { paddingTop: 8, paddingBottom: 4, paddingLeft: EDGE, paddingRight: 4 },
 });

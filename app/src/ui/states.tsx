@@ -1,13 +1,16 @@
+import { ApiError } from '@lca/contract/errors';
 import { TabActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import User from 'lucide-react-native/icons/user';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button } from './button';
 import { Column, Row } from './layout';
+import { useGoBack } from './screen';
 import { Text } from './text';
 import { colors, RADIUS } from './theme';
 
@@ -80,6 +83,14 @@ export function SkeletonRows({ count = 5 }: { count?: number }): ReactNode {
 
 export type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused'> & { refetch: () => Promise<unknown> };
 
+/** The id in a link is malformed, or its subject is private or gone. A retry would get the same answer. */
+const PERMANENT_STATUSES = [400, 403, 404];
+
+function MissingContent({ error }: { error: ApiError }): ReactNode {
+  const title = error.status === 400 ? "This link isn't valid." : error.message;
+  return <EmptyState icon={SearchX} title={title} action={{ label: 'Go back', onPress: useGoBack() }} />;
+}
+
 /** What a query without data shows: offline, failed or loading. */
 export function QueryPlaceholder({
   query,
@@ -92,6 +103,8 @@ export function QueryPlaceholder({
     return (
       <EmptyState icon={WifiOff} title="You're offline" message="This will load when you're back online." />
     );
+  if (query.error instanceof ApiError && PERMANENT_STATUSES.includes(query.error.status))
+    return <MissingContent error={query.error} />;
   if (query.error)
     return (
       <EmptyState

@@ -1,6 +1,7 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Column } from './layout';
+import { useIsPresented } from './modal-layer';
 import { ErrorText, Text } from './text';
 import { colors, fonts, RADIUS } from './theme';
 
@@ -41,11 +42,23 @@ const DECIMAL_KEYPAD_PROPS: TextInputProps =
     ? { inputMode: undefined, keyboardType: 'numbers-and-punctuation' }
     : {};
 
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
 /** The bare input. Give it an `aria-label`. */
-export function Input({ style, onBlur, ...props }: TextInputProps): ReactNode {
+export function Input({ ref, style, autoFocus, onBlur, ...props }: InputProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current);
+
+  // TextInput's own `autoFocus` acts at mount, when a sheet is still opening.
+  const shouldFocus = useIsPresented() && autoFocus;
+  useEffect(() => {
+    if (shouldFocus) input.current?.focus();
+  }, [shouldFocus]);
+
   return (
     <TextInput
+      ref={input}
       placeholderTextColor={colors.muted}
       keyboardAppearance="dark"
       {...props}
@@ -60,7 +73,7 @@ export function Input({ style, onBlur, ...props }: TextInputProps): ReactNode {
   );
 }
 
-export type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
+export type TextFieldProps = FieldProps & InputProps;
 
 export function TextField({ label, hint, error, grow, style, ...inputProps }: TextFieldProps): ReactNode {
   return (

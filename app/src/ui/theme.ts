@@ -51,6 +51,14 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_BREAKPOINT;
 }
 
+const SHORT_BREAKPOINT = 720;
+
+/** True on a phone whose room has space for only one row of cards over the video. */
+export function useIsShort(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width < WIDE_BREAKPOINT && height < SHORT_BREAKPOINT;
+}
+
 /** A stable hue for a name, so that generated art and avatars keep their colour. */
 export function hashToHue(text: string): number {
   let hue = 0;

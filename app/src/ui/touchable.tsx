@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { recordTapPosition } from './double-tap-guard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -7,8 +14,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** The base of everything that can be tapped: it has a role, and dims while pressed. */
-export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+  function handlePress(event: GestureResponderEvent): void {
+    recordTapPosition(event);
+    onPress?.(event);
+  }
+
   return (
-    <Pressable role="button" {...props} style={({ pressed }) => [style, pressed && { opacity: 0.65 }]} />
+    <Pressable
+      role="button"
+      {...props}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && { opacity: 0.65 }]}
+    />
   );
 }

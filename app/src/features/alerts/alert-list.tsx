@@ -40,7 +40,7 @@ function AlertRow({ alert }: { alert: Alert }): ReactNode {
       icon={ICONS[alert.data.type]}
       title={alert.title}
       subtitle={`${alert.body}\n${formatDayAndTime(alert.createdAt)}`}
-      trailing={alert.isRead ? undefined : <Badge label="New" color="gold" />}
+      value={alert.isRead ? undefined : <Badge label="New" color="gold" />}
       onPress={() => openAlert(alert.data)}
     />
   );

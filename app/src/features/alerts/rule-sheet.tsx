@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useApiMutation } from '../../api/queries';
 import { useRequestNotificationPermission } from '../../api/use-notification-permission';
 import { createSubmitHandler, FormChipField, FormTextField, SubmitButton } from '../../ui/form';
-import { Sheet } from '../../ui/sheet';
+import { Sheet, SheetDiscardGuard } from '../../ui/sheet';
 
 const RULE_CATEGORY_OPTIONS = [{ value: null, label: 'Any' }, ...CATEGORY_OPTIONS];
 
@@ -44,6 +44,7 @@ export function RuleSheet({ onClose }: { onClose: () => void }): ReactNode {
         options={RULE_CATEGORY_OPTIONS}
       />
       <SubmitButton control={form.control} label="Save alert" onPress={submit} />
+      <SheetDiscardGuard hasUnsavedChanges={form.formState.isDirty} />
     </Sheet>
   );
 }

@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { breakInputSchema } from '@lca/contract/breaks';
 import { LEAGUE_TEAMS } from '@lca/contract/league-teams';
-import { createTypedAmountSchema, priceCentsSchema } from '@lca/contract/money';
+import { priceCentsSchema } from '@lca/contract/money';
 import { listNumberedPacks, spotListSchema } from '@lca/contract/spot-lists';
 import type { ReactNode } from 'react';
 import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
-import { ChipGroup } from '../../ui/chips';
+import { createOptionalAmountSchema } from '../../ui/amount-schemas';
+import { ChipGroup, toOptions } from '../../ui/chips';
 import { FormAmountField, FormChipField, FormTextField } from '../../ui/form';
 import { formatCount } from '../../ui/format';
 import { SelectField } from '../../ui/select-field';
@@ -17,7 +18,7 @@ import { FORMAT_LABELS } from './break-text';
 
 const DEFAULT_PACK_COUNT = 12;
 const MAX_PRESET_PACK_COUNT = 60;
-const FORMAT_OPTIONS = Object.entries(FORMAT_LABELS).map(([value, label]) => ({ value, label }));
+const FORMAT_OPTIONS = toOptions(FORMAT_LABELS);
 
 // A preset's value is the text that it puts in the spots field, where the host can still edit it.
 const LEAGUE_OPTIONS = Object.entries(LEAGUE_TEAMS).map(([label, teams]) => ({
@@ -30,10 +31,7 @@ const PACK_OPTIONS = Array.from({ length: MAX_PRESET_PACK_COUNT - 1 }, (_, index
 }));
 
 /** An empty field means no fixed price. */
-export const optionalPriceSchema = z
-  .string()
-  .transform((text) => (text.trim() === '' ? null : text))
-  .pipe(createTypedAmountSchema(priceCentsSchema).nullable());
+export const optionalPriceSchema = createOptionalAmountSchema(priceCentsSchema);
 
 const breakFormSchema = breakInputSchema
   .omit({ id: true })

@@ -6,10 +6,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useUser } from '../../api/runtime';
 import { useChannel } from '../../api/use-channel';
+import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { Thumbnail } from '../../ui/photo';
 import { Text } from '../../ui/text';
-import { colors, RADIUS, TOUCH_TARGET } from '../../ui/theme';
+import { colors, RADIUS, TOUCH_TARGET, useIsShort } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { formatBreakStatus, selectCurrentBreak } from './break-text';
 import { useShowBreaks } from './use-breaks';
@@ -89,12 +90,24 @@ export function BreakOverlay({ showId }: { showId: string }): ReactNode {
   const navigation = useNavigation();
   const current = selectCurrentBreak(useShowBreaks(showId) ?? []);
   const reveal = useReveal(showId);
+  const isShort = useIsShort();
   if (!current) return null;
+
+  const openBreak = (): void => navigation.navigate('Break', { breakId: reveal?.breakId ?? current.id });
+  if (isShort && !reveal)
+    return (
+      <Button
+        isCompact
+        variant="secondary"
+        icon={Grid3x3}
+        label="Break"
+        accessibilityLabel={`Break · ${formatBreakStatus(current)}`}
+        onPress={openBreak}
+      />
+    );
+
   return (
-    <Touchable
-      onPress={() => navigation.navigate('Break', { breakId: reveal?.breakId ?? current.id })}
-      style={[styles.card, reveal && styles.revealing]}
-    >
+    <Touchable onPress={openBreak} style={[styles.card, reveal && styles.revealing]}>
       {reveal ? (
         <RevealContent reveal={reveal} />
       ) : (

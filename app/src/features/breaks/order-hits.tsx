@@ -14,16 +14,17 @@ import { Thumbnail } from '../../ui/photo';
 import { QueryView, Skeleton } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { showErrorToast } from '../../ui/toast';
+import { useOpenTab } from '../../ui/use-open-tab';
 
 function AddHitButton({ hit }: { hit: OrderHit }): ReactNode {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const isOnline = useIsOnline();
   const addHit = useApiMutation(breakEndpoints.addHitToCollection, {
     invalidates: [breakEndpoints.getOrderBreak],
     onError: showErrorToast,
   });
   if (hit.isInCollection) {
-    const openCollection = (): void => navigation.navigate('Tabs', { screen: 'Collection' }, { pop: true });
+    const openCollection = (): void => openTab('Collection');
     return (
       <Button
         isCompact

@@ -2,7 +2,8 @@ import { isUnopened, type Break } from '@lca/contract/breaks';
 import { useNavigation } from '@react-navigation/native';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import type { ReactNode } from 'react';
-import { ChipGroup } from '../../ui/chips';
+import { ChipGroup, MAX_CHIP_TITLE_LENGTH } from '../../ui/chips';
+import { truncateText } from '../../ui/format';
 import { ListRow } from '../../ui/list-row';
 import { useIsWide } from '../../ui/theme';
 import { formatBreakStatus, selectHostBreak } from './break-text';
@@ -29,7 +30,10 @@ export function BreakSwitcher({
   const breaks = useShowBreaks(current.showId) ?? [];
   const isWide = useIsWide();
   if (breaks.every(({ id }) => id === current.id)) return null;
-  const options = breaks.map(({ id, title }, index) => ({ value: id, label: `${index + 1}. ${title}` }));
+  const options = breaks.map(({ id, title }, index) => ({
+    value: id,
+    label: `${index + 1}. ${truncateText(title, MAX_CHIP_TITLE_LENGTH)}`,
+  }));
   return (
     <ChipGroup
       wrap={isWide}

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { createSubmitHandler, FormTextField, SubmitButton } from '../../ui/form';
-import { Sheet } from '../../ui/sheet';
+import { Sheet, SheetDiscardGuard } from '../../ui/sheet';
 import { showErrorToast } from '../../ui/toast';
 
 export function PinSheet({
@@ -44,6 +44,7 @@ export function PinSheet({
           onPress={() => unpin.mutate({ params, body: { text: null } })}
         />
       )}
+      <SheetDiscardGuard hasUnsavedChanges={form.formState.isDirty} />
     </Sheet>
   );
 }

@@ -5,15 +5,16 @@ import type { ReactNode } from 'react';
 import { invalidateEndpoints } from '../../api/queries';
 import { useRuntime } from '../../api/runtime';
 import { useChannel, useUserChannel } from '../../api/use-channel';
-import { Screen, useGoBack } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { showToast } from '../../ui/toast';
+import { useOpenTab } from '../../ui/use-open-tab';
 import { ROLE_ENDPOINTS, useShowRole } from './use-show-role';
 
 /** Renders the room in `children`, unless the user has been removed from the show. */
 export function ShowAccessGate({ showId, children }: { showId: string; children: ReactNode }): ReactNode {
   const { queryClient } = useRuntime();
-  const goBack = useGoBack();
+  const openTab = useOpenTab();
   const isRemoved = useShowRole(showId) === 'removed';
   const refetchRole = (): void => void invalidateEndpoints(queryClient, ROLE_ENDPOINTS);
 
@@ -37,7 +38,7 @@ export function ShowAccessGate({ showId, children }: { showId: string; children:
         icon={UserX}
         title="You've been removed from this show"
         message="Your wins still ship, and a bid on the open lot still counts."
-        action={{ label: 'Find another show', onPress: goBack }}
+        action={{ label: 'Find another show', onPress: () => openTab('Home') }}
       />
     </Screen>
   );

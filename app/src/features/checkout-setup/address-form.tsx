@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { createSubmitHandler, FormSelectField, FormTextField, SubmitButton } from '../../ui/form';
 import { Column, Row } from '../../ui/layout';
+import { SheetDiscardGuard } from '../../ui/sheet';
 import { useCheckoutSetupMutation } from './use-checkout-setup';
 
 const EMPTY_ADDRESS: Address = {
@@ -87,6 +88,7 @@ export function AddressForm({
       </Row>
       <FormSelectField control={control} name="country" label="Country" options={COUNTRY_OPTIONS} />
       <SubmitButton control={control} label="Save address" onPress={submit} />
+      <SheetDiscardGuard hasUnsavedChanges={form.formState.isDirty} />
     </Column>
   );
 }

@@ -7,13 +7,18 @@ import { Button, IconButton } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { ErrorText } from '../../ui/text';
+import { ErrorText, Text } from '../../ui/text';
 import { showErrorToast } from '../../ui/toast';
 import { AddressForm } from './address-form';
 import { CardEntry } from './card-entry';
 import { useCheckoutSetupMutation } from './use-checkout-setup';
 
 type Step = 'address' | 'card';
+
+const FIRST_SETUP_CAPTIONS: Record<Step, string> = {
+  address: 'Step 1 of 2: where should we ship?',
+  card: 'Step 2 of 2: add a card.',
+};
 
 function findMissingStep({ address, paymentMethod }: CheckoutSetup): Step | null {
   if (!address) return 'address';
@@ -55,6 +60,7 @@ export function CheckoutSetupSteps({ setup }: { setup: CheckoutSetup }): ReactNo
 
   return (
     <Column gap={12}>
+      {step && !paymentMethod && <Text color="muted">{FIRST_SETUP_CAPTIONS[step]}</Text>}
       {address && step !== 'address' && (
         <ListRow
           icon={MapPin}
@@ -66,7 +72,7 @@ export function CheckoutSetupSteps({ setup }: { setup: CheckoutSetup }): ReactNo
       {paymentMethod && step !== 'card' && (
         <ListRow
           icon={CreditCard}
-          title={`${paymentMethod.brand} ending ${paymentMethod.last4}`}
+          title={`${paymentMethod.brand} ending in ${paymentMethod.last4}`}
           trailing={<SavedItemActions step="card" onChange={setEditedStep} />}
         />
       )}

@@ -11,11 +11,12 @@ import { useApiMutation, useApiQuery } from '../../api/queries';
 import { useRuntime, useUser } from '../../api/runtime';
 import { Button } from '../../ui/button';
 import { showErrorToast } from '../../ui/toast';
+import { useOpenTab } from '../../ui/use-open-tab';
 import { createBlankItem, ItemSheet } from './item-sheet';
 
 function InCollectionButton(): ReactNode {
-  const navigation = useNavigation();
-  const openCollection = (): void => navigation.navigate('Tabs', { screen: 'Collection' }, { pop: true });
+  const openTab = useOpenTab();
+  const openCollection = (): void => openTab('Collection');
   return <Button variant="secondary" icon={Check} label="In your collection" onPress={openCollection} />;
 }
 

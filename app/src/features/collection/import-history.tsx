@@ -7,6 +7,7 @@ import { useConfirm } from '../../ui/confirm';
 import { formatCount, formatDayAndTime } from '../../ui/format';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { NextPageButton } from '../../ui/next-page-button';
 import { QueryView, SkeletonRows } from '../../ui/states';
 import { Heading } from '../../ui/text';
 import { showErrorToast, showToast } from '../../ui/toast';
@@ -50,16 +51,14 @@ function ImportRow({ id, fileName, totalQuantity, createdAt }: CollectionImport)
 
 export function ImportHistory(): ReactNode {
   const query = useApiPages(collectionImportEndpoints.listImports, { query: {} });
-  if (query.data?.length === 0) return null;
+  if (query.data ? query.data.length === 0 : query.isPaused) return null;
   return (
     <Column>
       <Heading>Past imports</Heading>
       <QueryView query={query} skeleton={<SkeletonRows count={1} />}>
         {(imports) => imports.map((pastImport) => <ImportRow key={pastImport.id} {...pastImport} />)}
       </QueryView>
-      {query.hasNextPage && (
-        <Button variant="plain" label="Show more" onPress={() => void query.fetchNextPage()} />
-      )}
+      <NextPageButton query={query} />
     </Column>
   );
 }

@@ -8,9 +8,10 @@ import { formatCents } from '@lca/contract/money';
 import { formatCardDetails } from '@lca/contract/price-guide';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FigureRow } from '../../ui/amount-row';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
-import { formatCount } from '../../ui/format';
+import { formatCount, joinFacts } from '../../ui/format';
 import { Column, Panel, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SelectField } from '../../ui/select-field';
@@ -46,14 +47,7 @@ function RowCounts({ report }: { report: ImportReport }): ReactNode {
     <Panel gap={8}>
       <Heading>{`${formatCount(report.totalQuantity, 'card')} in ${formatCount(report.rowCount, 'row')}`}</Heading>
       {Object.entries(counts).map(([label, count]) => (
-        <Row key={label} gap={8}>
-          <Text grow color="muted">
-            {label}
-          </Text>
-          <Text variant="label" isNumeric>
-            {formatCount(count, 'row')}
-          </Text>
-        </Row>
+        <FigureRow key={label} label={label} value={formatCount(count, 'row')} />
       ))}
     </Panel>
   );
@@ -127,15 +121,13 @@ function SampleRows({ report }: { report: ImportReport }): ReactNode {
         <ListRow
           key={rowNumber}
           title={name}
-          subtitle={[
+          subtitle={joinFacts([
             card && formatCardDetails(card),
             grade,
             `×${quantity}`,
             costCents !== null && `Paid ${formatCents(costCents)}`,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          trailing={card ? <Badge label="Linked" color="green" /> : <Badge label="Manual" />}
+          ])}
+          value={card ? <Badge label="Linked" color="green" /> : <Badge label="Manual" />}
         />
       ))}
     </Column>

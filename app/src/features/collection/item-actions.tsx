@@ -1,4 +1,4 @@
-import { formatItemName, getItemIdentity, type CollectionItem } from '@lca/contract/collection';
+import { formatItemName, type CollectionItem } from '@lca/contract/collection';
 import { UNGRADED_KEY } from '@lca/contract/price-guide';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { STORAGE_FULL_MESSAGE } from './item-sheet';
+import { formatSaleTitle } from './item-view';
 import { useOutbox } from './outbox-provider';
 import { SignedAmount } from './signed-amount';
 
@@ -22,14 +23,12 @@ export function ItemActions({ item, onDone }: { item: CollectionItem; onDone: ()
   const isReserved = item.reservedQuantity > 0;
 
   function createListing(): void {
-    const { year, set, finish } = getItemIdentity(item);
-    const title = [year, set, formatItemName(item), finish].filter(Boolean).join(' ');
     onDone();
     navigation.dispatch(
       CommonActions.navigate('CreateListing', {
         cardId: cardId ?? undefined,
         grade: grade ?? undefined,
-        title,
+        title: formatSaleTitle(item),
       }),
     );
   }

@@ -4,15 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import * as z from 'zod';
 import { useUser } from '../../api/runtime';
 import { IconButton } from '../../ui/button';
 import { ChipGroup, type Option } from '../../ui/chips';
 import { Column, Row } from '../../ui/layout';
-import { SearchField } from '../../ui/search-field';
+import { LIST_PROPS } from '../../ui/list-props';
+import { SearchField, searchParamSchema } from '../../ui/search-field';
 import { OptionSheet } from '../../ui/select-field';
 import { EmptyState } from '../../ui/states';
-import { EDGE } from '../../ui/theme';
+import { useRouteParams } from '../../ui/use-route-params';
 import { ItemRow } from './item-row';
 import { selectItems, type ItemView } from './item-view';
 
@@ -25,6 +26,20 @@ const FILTER_OPTIONS: Option<ItemView['filter']>[] = [
   { value: 'noEstimate', label: 'No estimate' },
 ];
 
+const SORT_OPTIONS: Option<ItemView['sort']>[] = [
+  { value: 'value', label: 'Highest value' },
+  { value: 'newest', label: 'Recently added' },
+  { value: 'name', label: 'Name' },
+  { value: 'change', label: '30-day change' },
+  { value: 'gain', label: 'Gain and loss' },
+];
+
+const paramsSchema = z.object({
+  q: searchParamSchema,
+  filter: z.enum(FILTER_OPTIONS.map(({ value }) => value)).catch('all'),
+  sort: z.enum(SORT_OPTIONS.map(({ value }) => value)).catch('value'),
+});
+
 function SortButton({
   value,
   onChange,
@@ -35,13 +50,10 @@ function SortButton({
   const navigation = useNavigation();
   const isVip = useUser()?.vip ?? false;
   const [isOpen, setIsOpen] = useState(false);
-  const options: Option<ItemView['sort']>[] = [
-    { value: 'value', label: 'Highest value' },
-    { value: 'newest', label: 'Recently added' },
-    { value: 'name', label: 'Name' },
-    { value: 'change', label: '30-day change' },
-    { value: 'gain', label: isVip ? 'Gain and loss' : 'Gain and loss · VIP' },
-  ];
+  const isLocked = (sort: ItemView['sort']): boolean => sort === 'gain' && !isVip;
+  const options = SORT_OPTIONS.map((option) =>
+    isLocked(option.value) ? { ...option, label: `${option.label} · VIP` } : option,
+  );
   return (
     <>
       <IconButton icon={ArrowUpDown} label="Sort" onPress={() => setIsOpen(true)} />
@@ -50,7 +62,7 @@ function SortButton({
           label="Sort by"
           options={options}
           value={value}
-          onChange={(sort) => (sort === 'gain' && !isVip ? navigation.navigate('Paywall') : onChange(sort))}
+          onChange={(sort) => (isLocked(sort) ? navigation.navigate('Paywall') : onChange(sort))}
           onClose={() => setIsOpen(false)}
         />
       )}
@@ -68,9 +80,7 @@ interface ItemListProps {
 
 /** The items with search, sort and filter, all computed on the device. */
 export function ItemList({ items, header, empty, onOpenItem }: ItemListProps): ReactNode {
-  const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<ItemView['filter']>('all');
-  const [sort, setSort] = useState<ItemView['sort']>('value');
+  const [{ q: searchText, filter, sort }, setParams] = useRouteParams(paramsSchema);
   const visibleItems = useMemo(
     () => selectItems(items ?? [], { searchText, filter, sort }),
     [items, searchText, filter, sort],
@@ -81,11 +91,20 @@ export function ItemList({ items, header, empty, onOpenItem }: ItemListProps): R
     <>
       <Row gap={4}>
         <Column grow>
-          <SearchField placeholder="Search your cards" onSearch={setSearchText} />
+          <SearchField
+            placeholder="Search your cards"
+            value={searchText}
+            onSearch={(q) => setParams({ q })}
+          />
         </Column>
-        <SortButton value={sort} onChange={setSort} />
+        <SortButton value={sort} onChange={(value) => setParams({ sort: value })} />
       </Row>
-      <ChipGroup label="Filter" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+      <ChipGroup
+        label="Filter"
+        options={FILTER_OPTIONS}
+        value={filter}
+        onChange={(value) => setParams({ filter: value })}
+      />
     </>
   );
   const noMatches = (
@@ -94,15 +113,14 @@ export function ItemList({ items, header, empty, onOpenItem }: ItemListProps): R
 
   return (
     <LegendList
+      {...LIST_PROPS}
       data={visibleItems}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <ItemRow item={item} showsGain={sort === 'gain'} onPress={onOpenItem} />}
       extraData={sort}
       recycleItems
       estimatedItemSize={77}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
+
       ListHeaderComponent={
         <Column gap={4}>
           {header}
@@ -113,8 +131,3 @@ export function ItemList({ items, header, empty, onOpenItem }: ItemListProps): R
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  content: { paddingLeft: EDGE, paddingRight: EDGE, paddingBottom: EDGE },
-});

@@ -6,13 +6,12 @@ import {
 } from '@lca/contract/collection';
 import { formatCents } from '@lca/contract/money';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../ui/format';
 import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
 import { Thumbnail } from '../../ui/photo';
 import { PriceChange } from '../../ui/price-change';
 import { Text } from '../../ui/text';
-import { colors } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 import { getChangeRatio, getValueCents } from './item-view';
 import { SignedAmount } from './signed-amount';
 
@@ -55,42 +54,22 @@ export function ItemRow({
   showsGain,
   onPress,
 }: ItemValueProps & { onPress: (item: CollectionItem) => void }): ReactNode {
-  const details = formatItemDetails(item) || 'Added manually';
-  const caveats = [
+  const details = joinFacts([
+    formatItemDetails(item) || 'Added manually',
+    item.quantity > 1 && `×${item.quantity}`,
+  ]);
+  const caveats = joinFacts([
     item.reservedQuantity > 0 && `${item.reservedQuantity} reserved for a trade`,
     item.estimate?.isAllGrades && 'Estimate from all grades',
     item.estimate?.isSample && 'Sample data',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   return (
-    <Touchable onPress={() => onPress(item)} style={styles.row}>
-      <Thumbnail url={item.card?.imageUrl ?? null} name={getItemIdentity(item).name} />
-      <Column grow>
-        <Text variant="label" numberOfLines={1}>
-          {formatItemName(item)}
-        </Text>
-        <Text variant="caption" color="muted">
-          {item.quantity > 1 ? `${details} · ×${item.quantity}` : details}
-        </Text>
-        {caveats ? (
-          <Text variant="caption" color="muted">
-            {caveats}
-          </Text>
-        ) : null}
-      </Column>
-      <ItemValue item={item} showsGain={showsGain} />
-    </Touchable>
+    <ListRow
+      leading={<Thumbnail url={item.card?.imageUrl ?? null} name={getItemIdentity(item).name} />}
+      title={formatItemName(item)}
+      subtitle={caveats ? `${details}\n${caveats}` : details}
+      value={<ItemValue item={item} showsGain={showsGain} />}
+      onPress={() => onPress(item)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 8,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line,
-  },
-});

@@ -6,35 +6,30 @@ import {
   type CollectionItem,
   type ItemInput,
 } from '@lca/contract/collection';
-import { createTypedAmountSchema, formatCents } from '@lca/contract/money';
+import { formatCents } from '@lca/contract/money';
 import { formatCardDetails, type Card } from '@lca/contract/price-guide';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useImperativeHandle, useRef, useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { useRuntime, useUser } from '../../api/runtime';
+import { createOptionalAmountSchema } from '../../ui/amount-schemas';
 import { Button } from '../../ui/button';
-import { useConfirm } from '../../ui/confirm';
 import { createSubmitHandler, FormAmountField, FormTextField, SubmitButton } from '../../ui/form';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Thumbnail } from '../../ui/photo';
-import { Sheet } from '../../ui/sheet';
-import { DISCARD_CONFIRMATION } from '../../ui/use-discard-guard';
+import { Sheet, SheetDiscardGuard } from '../../ui/sheet';
 import { findCachedEstimate } from './item-cache';
 import { useOutbox } from './outbox-provider';
 
 export const STORAGE_FULL_MESSAGE =
   "This device couldn't store the change. Free up some space and try again.";
 
-const costSchema = createTypedAmountSchema(itemInputSchema.shape.costCents.unwrap().unwrap());
 const itemFormSchema = itemInputSchema
   .extend({
     quantity: z.string().transform(Number).pipe(itemInputSchema.shape.quantity.unwrap()),
-    costCents: z
-      .string()
-      .transform((text) => text.trim() || null)
-      .pipe(costSchema.nullable()),
+    costCents: createOptionalAmountSchema(itemInputSchema.shape.costCents.unwrap().unwrap()),
   })
   .superRefine(requireCardOrTitle);
 
@@ -56,13 +51,6 @@ export function createBlankItem(
     estimate: null,
     gainCents: null,
   };
-}
-
-/** Calling `ref` asks. It is a child of the sheet because only the sheet's own dialog can show above it on iOS. */
-function DiscardPrompt({ ref, onDiscard }: { ref: Ref<() => void>; onDiscard: () => void }): null {
-  const confirm = useConfirm();
-  useImperativeHandle(ref, () => () => confirm({ ...DISCARD_CONFIRMATION, onConfirm: onDiscard }));
-  return null;
 }
 
 interface ItemSheetProps {
@@ -102,7 +90,6 @@ export function ItemSheet({
     control,
     formState: { isDirty },
   } = form;
-  const discardPrompt = useRef<() => void>(null);
 
   function linkCard(pickedCard: Card): void {
     form.setValue('cardId', pickedCard.id);
@@ -133,16 +120,12 @@ export function ItemSheet({
     onSaved?.();
   });
 
-  function requestClose(): void {
-    if (isDirty || card !== item.card) discardPrompt.current?.();
-    else onClose();
-  }
   const openPicker = (): void => setIsPickingCard(true);
 
   return (
     <Sheet
       title={title}
-      onClose={requestClose}
+      onClose={onClose}
       footer={<SubmitButton worksOffline control={control} label="Save" onPress={submit} />}
     >
       {card ? (
@@ -215,7 +198,7 @@ export function ItemSheet({
       {CardPicker && isPickingCard && (
         <CardPicker onPick={linkCard} onClose={() => setIsPickingCard(false)} />
       )}
-      <DiscardPrompt ref={discardPrompt} onDiscard={onClose} />
+      <SheetDiscardGuard hasUnsavedChanges={isDirty || card !== item.card} />
     </Sheet>
   );
 }

@@ -1,4 +1,9 @@
-import { formatItemDetails, formatItemName, type CollectionItem } from '@lca/contract/collection';
+import {
+  formatItemDetails,
+  formatItemName,
+  getItemIdentity,
+  type CollectionItem,
+} from '@lca/contract/collection';
 import { calculateChangeRatio } from '@lca/contract/price-guide';
 
 const collator = new Intl.Collator('en-US', { numeric: true, sensitivity: 'base' });
@@ -9,6 +14,12 @@ export function getValueCents({ estimate, quantity }: CollectionItem): number | 
 
 export function getChangeRatio({ estimate }: CollectionItem): number | null {
   return estimate && calculateChangeRatio(estimate.valueCents, estimate.previousCents);
+}
+
+/** The title that a listing or a lot of this item starts with. */
+export function formatSaleTitle(item: CollectionItem): string {
+  const { year, set, finish } = getItemIdentity(item);
+  return [year, set, formatItemName(item), finish].filter(Boolean).join(' ');
 }
 
 const FILTERS = {

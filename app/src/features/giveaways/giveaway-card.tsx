@@ -9,7 +9,7 @@ import { Button, IconButton } from '../../ui/button';
 import { formatCount } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { colors, RADIUS, TOUCH_TARGET } from '../../ui/theme';
+import { colors, RADIUS, TOUCH_TARGET, useIsShort } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { GiveawayAction } from './giveaway-action';
 import { formatGiveawayStatus } from './giveaway-text';
@@ -84,6 +84,7 @@ function GiveawayCard({
   const navigation = useNavigation();
   const isWinner = giveaway.winnerId === useUser()?.id;
   const isRevealing = useIsRevealing(giveaway.status);
+  const isNarrow = useIsShort() && giveaway.status === 'open';
   const openDetails = (): void => navigation.navigate('Giveaway', { giveawayId: giveaway.id });
 
   // An old result gives the video its space back.
@@ -99,7 +100,7 @@ function GiveawayCard({
       role="group"
       aria-label="Giveaway"
       padding={4}
-      style={[styles.card, isRevealing && styles.revealing]}
+      style={[styles.card, isNarrow && styles.narrow, isRevealing && styles.revealing]}
     >
       <Touchable onPress={openDetails} style={styles.details}>
         {isRevealing ? <WinnerReveal giveaway={giveaway} /> : <GiveawaySummary giveaway={giveaway} />}
@@ -127,12 +128,13 @@ export function GiveawayOverlay({
 const styles = StyleSheet.create({
   card: {
     maxWidth: 328,
-    marginTop: 4,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.page,
   },
+  // Leaves space for the break's button.
+  narrow: { maxWidth: 224 },
   revealing: { borderColor: colors.gold },
   details: {
     flexShrink: 1,

@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { DrawCheck, DrawValue } from '../../ui/draw-check';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { NextPageButton } from '../../ui/next-page-button';
 import { QueryView, Skeleton } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { GiveawayAction } from './giveaway-action';
@@ -68,14 +69,7 @@ function OtherGiveaways({ giveaway }: { giveaway: Giveaway }): ReactNode {
           onPress={() => navigation.navigate('Giveaway', { giveawayId: other.id })}
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          variant="plain"
-          label="Show more"
-          isBusy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton query={query} />
     </Column>
   );
 }

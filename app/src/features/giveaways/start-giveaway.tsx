@@ -6,13 +6,14 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/button';
+import { toOptions } from '../../ui/chips';
 import { createSubmitHandler, FormChipField, FormTextField, SubmitButton } from '../../ui/form';
-import { Sheet } from '../../ui/sheet';
+import { Sheet, SheetDiscardGuard } from '../../ui/sheet';
 import { GiveawayRules } from './giveaway-rules';
 import { ELIGIBILITY_LABELS } from './giveaway-text';
 import { GIVEAWAY_QUERIES, useLatestGiveaway } from './use-giveaways';
 
-const ELIGIBILITY_OPTIONS = Object.entries(ELIGIBILITY_LABELS).map(([value, label]) => ({ value, label }));
+const ELIGIBILITY_OPTIONS = toOptions(ELIGIBILITY_LABELS);
 
 export function StartGiveawaySheet({ showId, onClose }: { showId: string; onClose: () => void }): ReactNode {
   const openGiveaway = useApiMutation(giveawayEndpoints.openGiveaway, {
@@ -49,6 +50,7 @@ export function StartGiveawaySheet({ showId, onClose }: { showId: string; onClos
         options={ELIGIBILITY_OPTIONS}
       />
       <GiveawayRules eligibility={eligibility} />
+      <SheetDiscardGuard hasUnsavedChanges={form.formState.isDirty} />
     </Sheet>
   );
 }

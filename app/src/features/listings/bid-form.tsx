@@ -2,21 +2,22 @@ import type { BidInput } from '@lca/contract/auctions';
 import { isTransientError } from '@lca/contract/errors';
 import { addIncrement, getMinimumBidCents } from '@lca/contract/increments';
 import { listingEndpoints, type Listing } from '@lca/contract/listings';
-import { createTypedAmountSchema, formatCents, priceCentsSchema } from '@lca/contract/money';
+import { formatCents } from '@lca/contract/money';
 import { calculatePrice } from '@lca/contract/pricing';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { invalidateEndpoints } from '../../api/queries';
 import { useRuntime } from '../../api/runtime';
+import { AmountRow } from '../../ui/amount-row';
+import { typedPriceSchema } from '../../ui/amount-schemas';
 import { BidTerms } from '../../ui/bid-terms';
 import { Button } from '../../ui/button';
+import { NestedFooter } from '../../ui/content-area';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useConfirmHighBid } from '../../ui/use-confirm-high-bid';
-import { PriceSummary } from './checkout-summary';
-
-const typedPriceSchema = createTypedAmountSchema(priceCentsSchema);
+import { PriceLines } from './checkout-summary';
 
 function useListingBid(listingId: string): UseMutationResult<unknown, Error, BidInput> {
   const { api, device, queryClient } = useRuntime();
@@ -66,6 +67,7 @@ export function BidForm({ listing, taxRate, onPlaced }: BidFormProps): ReactNode
   );
   const [error, setError] = useState<string>();
   const { data: maxCents, error: parseError } = typedPriceSchema.safeParse(text);
+  const price = calculatePrice(maxCents ?? minimumCents, listing.shippingCents, taxRate);
 
   // The same maximum is resent with the same id until it is refused, so a double tap or a retry bids once.
   const sentBid = useRef<BidInput>(null);
@@ -108,17 +110,17 @@ export function BidForm({ listing, taxRate, onPlaced }: BidFormProps): ReactNode
         value={text}
         onChangeText={setText}
       />
-      <PriceSummary
-        isMaximum
-        price={calculatePrice(maxCents ?? minimumCents, listing.shippingCents, taxRate)}
-      />
       <BidTerms />
-      <Button
-        label={maxCents ? `Bid up to ${formatCents(maxCents)}` : 'Bid'}
-        isBusy={isPending}
-        disabled={!isOnline}
-        onPress={submitBid}
-      />
+      <PriceLines itemLabel="Maximum bid" price={price} />
+      <NestedFooter>
+        <AmountRow isTotal label="Total, at most" cents={price.totalCents} />
+        <Button
+          label={maxCents ? `Bid up to ${formatCents(maxCents)}` : 'Bid'}
+          isBusy={isPending}
+          disabled={!isOnline}
+          onPress={submitBid}
+        />
+      </NestedFooter>
     </>
   );
 }

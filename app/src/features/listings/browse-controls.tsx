@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { listingDetailsSchema, priceBoundSchema, type ListingQuery } from '@lca/contract/listings';
-import { createTypedAmountSchema, formatCents } from '@lca/contract/money';
+import { formatCents } from '@lca/contract/money';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
+import { createOptionalAmountSchema } from '../../ui/amount-schemas';
 import { Button, IconButton } from '../../ui/button';
 import {
   createSubmitHandler,
@@ -30,24 +31,30 @@ interface ControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-const SORT_OPTIONS = [
+/** Names every filter, so that merging it into the route's params clears them. */
+export const NO_FILTERS: ListingFilters = {
+  format: undefined,
+  minPrice: undefined,
+  maxPrice: undefined,
+  exclusive: undefined,
+};
+
+export const SORT_OPTIONS = [
   { value: 'newest', label: 'Newest' },
   { value: 'ending_soon', label: 'Ending soon' },
   { value: 'price', label: 'Lowest price' },
   { value: 'price_desc', label: 'Highest price' },
 ] as const;
 
-const typedBoundSchema = z
-  .string()
-  .trim()
-  .transform((text) => text || undefined)
-  .pipe(createTypedAmountSchema(priceBoundSchema).optional());
+const typedBoundSchema = createOptionalAmountSchema(priceBoundSchema).transform(
+  (cents) => cents ?? undefined,
+);
 const filterFormSchema = z
   .object({
     format: listingDetailsSchema.shape.format.nullable().transform((format) => format ?? undefined),
     minPrice: typedBoundSchema,
     maxPrice: typedBoundSchema,
-    exclusive: z.boolean(),
+    exclusive: z.boolean().transform((isExclusive) => isExclusive || undefined),
   })
   .refine(({ minPrice = 0, maxPrice = Infinity }) => minPrice <= maxPrice, {
     path: ['maxPrice'],
@@ -113,7 +120,7 @@ function FilterSheet({
         hint="Items that are listed nowhere else."
       />
       {countFilters(value) > 0 && (
-        <Button variant="plain" label="Clear filters" onPress={() => applyFilters({})} />
+        <Button variant="plain" label="Clear filters" onPress={() => applyFilters(NO_FILTERS)} />
       )}
     </Sheet>
   );

@@ -8,10 +8,12 @@ import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { invalidateEndpoints } from '../../api/queries';
 import { useRuntime } from '../../api/runtime';
+import { AmountRow } from '../../ui/amount-row';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
+import { NestedFooter } from '../../ui/content-area';
 import { ErrorText } from '../../ui/text';
-import { PriceSummary } from './checkout-summary';
+import { PriceLines } from './checkout-summary';
 
 const MAX_RETRY_COUNT = 3;
 
@@ -54,14 +56,17 @@ export function BuyNowForm({ quote, isQuoteLoading, sendPurchase, invalidates }:
 
   return (
     <>
-      <PriceSummary price={quote} />
-      <ErrorText message={error?.message} />
-      <Button
-        label={isPending ? 'Confirming payment' : `Pay ${formatExactCents(quote.totalCents)}`}
-        isBusy={isPending}
-        disabled={!isOnline || isQuoteLoading}
-        onPress={submitPurchase}
-      />
+      <PriceLines itemLabel="Price" price={quote} />
+      <NestedFooter>
+        <AmountRow isTotal label="Total" cents={quote.totalCents} />
+        <ErrorText message={error?.message} />
+        <Button
+          label={isPending ? 'Confirming payment' : `Pay ${formatExactCents(quote.totalCents)}`}
+          isBusy={isPending}
+          disabled={!isOnline || isQuoteLoading}
+          onPress={submitPurchase}
+        />
+      </NestedFooter>
     </>
   );
 }

@@ -4,13 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement, ReactNode } from 'react';
 import { useApiPages } from '../../api/queries';
+import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { PagedList } from '../../ui/paged-list';
 import { Thumbnail } from '../../ui/photo';
 import { PhotoViewerButton } from '../../ui/photo-viewer';
 import { EmptyState } from '../../ui/states';
-import { useRefetchOnFocus } from './use-listings';
 
 function BuyNowRow({ listing }: { listing: ListingSummary }): ReactNode {
   const { id, title, photos, price, shippingCents, grade } = listing;

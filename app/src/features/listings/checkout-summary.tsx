@@ -8,19 +8,13 @@ import { AmountRow } from '../../ui/amount-row';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 
-export function PriceSummary({
-  price,
-  isMaximum,
-}: {
-  price: PriceBreakdown;
-  isMaximum?: boolean;
-}): ReactNode {
+/** The lines above the total. */
+export function PriceLines({ price, itemLabel }: { price: PriceBreakdown; itemLabel: string }): ReactNode {
   return (
     <Column gap={4}>
-      <AmountRow label={isMaximum ? 'Maximum bid' : 'Price'} cents={price.itemCents} />
+      <AmountRow label={itemLabel} cents={price.itemCents} />
       <AmountRow label="Shipping" cents={price.shippingCents} />
       <AmountRow label="Tax" cents={price.taxCents} />
-      <AmountRow isTotal label={isMaximum ? 'Total, at most' : 'Total'} cents={price.totalCents} />
     </Column>
   );
 }

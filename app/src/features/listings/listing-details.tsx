@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useSecondsLeft } from '../../api/use-seconds-left';
 import { Badge } from '../../ui/badge';
-import { formatCount, formatDayAndTime, formatRating } from '../../ui/format';
+import { formatCount, formatDayAndTime, formatRating, joinFacts } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Avatar } from '../../ui/photo';
@@ -50,7 +50,7 @@ export function ListingHeadline({ listing }: { listing: Listing }): ReactNode {
       <Column>
         <PriceLine listing={listing} />
         <Text variant="caption" color="muted">
-          {terms.filter(Boolean).join(' · ')}
+          {joinFacts(terms)}
         </Text>
       </Column>
       {myBid && (

@@ -2,6 +2,7 @@ import { CATEGORY_OPTIONS } from '@lca/contract/categories';
 import { MAX_AUCTION_DAYS, type ListingSummary } from '@lca/contract/listings';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { toOptions } from '../../ui/chips';
 import {
   FormAmountField,
   FormChipField,
@@ -14,7 +15,7 @@ import { Row } from '../../ui/layout';
 import { CONDITION_LABELS, FORMAT_OPTIONS } from './labels';
 import type { ListingFormState } from './listing-form-values';
 
-const CONDITION_OPTIONS = Object.entries(CONDITION_LABELS).map(([value, label]) => ({ value, label }));
+const CONDITION_OPTIONS = toOptions(CONDITION_LABELS);
 const DURATION_OPTIONS = Array.from({ length: MAX_AUCTION_DAYS }, (_, index) => ({
   value: index + 1,
   label: `In ${formatCount(index + 1, 'day')}`,

@@ -1,21 +1,13 @@
 import { listingDetailsSchema, type ListingSummary } from '@lca/contract/listings';
-import {
-  createTypedAmountSchema,
-  formatCents,
-  priceCentsSchema,
-  shippingCentsSchema,
-} from '@lca/contract/money';
+import { formatCents } from '@lca/contract/money';
 import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { useStoredValue } from '../../api/use-stored-value';
+import { typedPriceSchema, typedShippingSchema } from '../../ui/amount-schemas';
 
 export const listingFormSchema = listingDetailsSchema.extend({
-  price: createTypedAmountSchema(priceCentsSchema),
-  shippingCents: z
-    .string()
-    .trim()
-    .transform((text) => text || '0')
-    .pipe(createTypedAmountSchema(shippingCentsSchema)),
+  price: typedPriceSchema,
+  shippingCents: typedShippingSchema,
   /** Null keeps the end time of the auction that is being edited. */
   durationDays: z.int().nullable(),
 });

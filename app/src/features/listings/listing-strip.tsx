@@ -2,9 +2,9 @@ import { listingEndpoints } from '@lca/contract/listings';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApiPages } from '../../api/queries';
-import { Button } from '../../ui/button';
 import { HorizontalScroller } from '../../ui/chips';
 import { Column } from '../../ui/layout';
+import { NextPageButton } from '../../ui/next-page-button';
 import { QueryView } from '../../ui/states';
 import { Heading, Text } from '../../ui/text';
 import { ListingGridSkeleton, ListingTile } from './listing-tiles';
@@ -26,14 +26,7 @@ export function ListingStrip(filter: { sellerId: string } | { cardId: string }):
                 <ListingTile listing={listing} />
               </View>
             ))}
-            {query.hasNextPage && (
-              <Button
-                variant="plain"
-                label="Show more"
-                isBusy={query.isFetchingNextPage}
-                onPress={() => void query.fetchNextPage()}
-              />
-            )}
+            <NextPageButton query={query} />
           </HorizontalScroller>
         )}
       </QueryView>

@@ -79,9 +79,10 @@ export function MyBidBadge({ myBid }: { myBid: MyBid }): ReactNode {
 
 export function ListingRow({
   listing,
-  trailing,
+  ...rowProps
 }: {
   listing: ListingSummary;
+  value?: ReactNode;
   trailing?: ReactNode;
 }): ReactNode {
   const navigation = useNavigation();
@@ -91,7 +92,7 @@ export function ListingRow({
       leading={<Thumbnail url={listing.photos[0] ?? null} name={listing.title} />}
       title={listing.title}
       subtitle={`${formatCents(listing.price)} · ${status}`}
-      trailing={trailing}
+      {...rowProps}
       onPress={() => navigation.navigate('Listing', { listingId: listing.id })}
     />
   );

@@ -1,8 +1,7 @@
 import type { AuctionEvent } from '@lca/contract/auctions';
 import { ApiError } from '@lca/contract/errors';
 import { listingEndpoints, type Listing, type ListingEvent } from '@lca/contract/listings';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useChannel } from '../../api/use-channel';
 import type { QueryStatus } from '../../ui/states';
@@ -37,9 +36,4 @@ export function useLiveListing(listingId: string): QueryStatus & { data: Listing
 
   const isHidden = error instanceof ApiError && error.status === 404;
   return { data: isHidden ? undefined : data, error, isPaused, refetch };
-}
-
-/** A screen stays mounted beneath others, so its list would otherwise keep old prices. */
-export function useRefetchOnFocus(refetch: (options: { cancelRefetch: boolean }) => Promise<unknown>): void {
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 }

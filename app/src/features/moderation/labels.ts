@@ -56,9 +56,3 @@ export const ACTION_LABELS: Record<ModerationAction, { button: string; result: s
     effect: 'The report is closed and nothing else changes.',
   },
 };
-
-export function toOptions<Value extends string>(
-  labels: Record<Value, string>,
-): { value: Value; label: string }[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
-}

@@ -13,7 +13,7 @@ import { StyleSheet } from 'react-native';
 import { useUser } from '../../api/runtime';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
-import { formatDayAndTime } from '../../ui/format';
+import { formatDayAndTime, joinFacts } from '../../ui/format';
 import { Panel, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Avatar, Thumbnail } from '../../ui/photo';
@@ -75,8 +75,8 @@ function TargetRow({ target }: { target: ModerationTarget }): ReactNode {
       }
       overline={type === 'order' ? `Order ${formatOrderNumber(id)}` : TARGET_NAMES[type]}
       title={type === 'message' ? handle : title}
-      subtitle={type === 'message' ? formatDayAndTime(target.createdAt) : facts.filter(Boolean).join(' · ')}
-      trailing={<Badge label={target.status.replace('_', ' ').toUpperCase()} />}
+      subtitle={type === 'message' ? formatDayAndTime(target.createdAt) : joinFacts(facts)}
+      value={<Badge label={target.status.replace('_', ' ').toUpperCase()} />}
       onPress={useOpenTarget(target)}
     />
   );

@@ -1,4 +1,6 @@
+import { isAwaitingBreak } from '@lca/contract/order-transitions';
 import type { OrderDetail } from '@lca/contract/orders';
+import type { Parcel } from '@lca/contract/parcels';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Panel } from '../../ui/layout';
@@ -39,4 +41,10 @@ export function MissingAddressNotice({
       {isBuyer && <Button label="Add shipping address" onPress={onAddAddress} />}
     </Panel>
   );
+}
+
+/** Renders nothing unless the parcel holds a spot of an unopened break. */
+export function BreakHoldNotice({ parcel }: { parcel: Parcel }): ReactNode {
+  if (!parcel.orders.some(isAwaitingBreak)) return null;
+  return <Text color="gold">This parcel ships once its break is opened, carried or called off.</Text>;
 }

@@ -25,7 +25,7 @@ export function OrderRow({ order, side }: { order: Order; side: OrderSide }): Re
       title={order.title}
       subtitle={`${otherParty} · ${formatDate(order.createdAt)}${trackingLine}`}
       onPress={() => navigation.navigate('Order', { orderId: order.id })}
-      trailing={
+      value={
         <Column gap={4} align="flex-end">
           <Text variant="label" isNumeric>
             {order.sourceType === 'prize' ? 'Prize' : formatCents(order.totalCents)}

@@ -1,4 +1,4 @@
-import { isAwaitingBreak } from '@lca/contract/order-transitions';
+import { isParcelShippable } from '@lca/contract/order-transitions';
 import type { Parcel } from '@lca/contract/parcels';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -8,11 +8,12 @@ import { formatCount, formatDate } from '../../ui/format';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { PrintSlipButton } from './document-buttons';
+import { BreakHoldNotice } from './order-notices';
 import { ParcelContents } from './parcel-contents';
 
 export function ParcelCard({ parcel, onShip }: { parcel: Parcel; onShip: () => void }): ReactNode {
   const navigation = useNavigation();
-  const hasUnopenedSpot = parcel.orders.some(isAwaitingBreak);
+
   const details = [
     formatCount(parcel.orders.length, 'item'),
     formatDate(parcel.createdAt),
@@ -29,7 +30,7 @@ export function ParcelCard({ parcel, onShip }: { parcel: Parcel; onShip: () => v
             {details.join(' · ')}
           </Text>
         </Column>
-        {parcel.address && !hasUnopenedSpot && (
+        {isParcelShippable(parcel) && (
           <>
             <PrintSlipButton parcel={parcel} />
             <Button
@@ -42,7 +43,7 @@ export function ParcelCard({ parcel, onShip }: { parcel: Parcel; onShip: () => v
           </>
         )}
       </Row>
-      {hasUnopenedSpot && <Text color="gold">Ships once its break is opened, carried or called off.</Text>}
+      <BreakHoldNotice parcel={parcel} />
       <ParcelContents parcel={parcel} onOpenOrder={(orderId) => navigation.navigate('Order', { orderId })} />
     </Panel>
   );

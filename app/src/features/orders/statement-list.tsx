@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../ui/amount-row';
 import { formatCount, formatDate } from '../../ui/format';
 import { Column, Panel } from '../../ui/layout';
+import { LIST_PROPS } from '../../ui/list-props';
 import { Heading, Text } from '../../ui/text';
 import { EDGE } from '../../ui/theme';
 
@@ -54,18 +55,17 @@ function StatementPanel({ row }: { row: StatementRow }): ReactNode {
 export function StatementList({ statement }: { statement: Statement }): ReactNode {
   return (
     <LegendList
+      {...LIST_PROPS}
       data={statement.rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item }) => <StatementPanel row={item} />}
       recycleItems={false}
       estimatedItemSize={286}
       ListHeaderComponent={<StatementTotal total={statement.total} />}
-      style={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
-  block: { marginHorizontal: EDGE, marginBottom: EDGE },
+  block: { marginBottom: EDGE },
 });

@@ -12,6 +12,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useApiQuery } from '../../api/queries';
 import { createSubmitHandler, FormSelectField, FormTextField, SubmitButton } from '../../ui/form';
 import { Column } from '../../ui/layout';
+import { SheetDiscardGuard } from '../../ui/sheet';
 
 const SUGGESTION_DEBOUNCE_MS = 200;
 const CARRIER_OPTIONS = CARRIERS.map((carrier) => ({ value: carrier, label: carrier }));
@@ -73,6 +74,7 @@ export function TrackingForm({ parcel, submitLabel, onSubmit }: TrackingFormProp
         options={[automaticOption, ...CARRIER_OPTIONS]}
       />
       <SubmitButton control={control} label={submitLabel} onPress={submit} />
+      <SheetDiscardGuard hasUnsavedChanges={form.formState.isDirty} />
     </Column>
   );
 }

@@ -9,16 +9,14 @@ interface CardPickerSheetProps {
   /** The caller unmounts the sheet. */
   onPick: (card: Card) => void;
   onClose: () => void;
-  /** For an alternative to picking, such as adding an item by hand. */
-  footer?: ReactNode;
 }
 
-export function CardPickerSheet({ onPick, onClose, footer }: CardPickerSheetProps): ReactNode {
+export function CardPickerSheet({ onPick, onClose }: CardPickerSheetProps): ReactNode {
   const [text, setText] = useState('');
   return (
-    <Sheet holdsList title="Find a card" onClose={onClose} footer={footer}>
+    <Sheet holdsList title="Find a card" onClose={onClose}>
       <Column padding={16}>
-        <SearchField placeholder={CARD_SEARCH_PLACEHOLDER} onSearch={setText} />
+        <SearchField autoFocus placeholder={CARD_SEARCH_PLACEHOLDER} value={text} onSearch={setText} />
       </Column>
       <CardSearchResults text={text} onPick={onPick} />
     </Sheet>

@@ -87,11 +87,12 @@ export function BidControls({ needsCheckoutSetup, onOpenLot }: BidControlsProps)
   const [customLotId, setCustomLotId] = useState<string | null>(null);
   const isLeader = handle !== null && lot?.leaderHandle === handle;
 
+  const buyerState = useBuyerState(useRoomShow().id);
   const buttonState = getBidButtonState({
     lot,
     secondsLeft: useSecondsLeft(lot?.endsAt ?? null),
     handle,
-    buyerState: useBuyerState(useRoomShow().id),
+    buyerState,
     needsCheckoutSetup,
     isOnline: useIsOnline(),
     isConnected: useIsSocketConnected(),
@@ -124,7 +125,14 @@ export function BidControls({ needsCheckoutSetup, onOpenLot }: BidControlsProps)
         />
       )}
       <BidButton state={buttonState} onPress={handlePress} />
-      {firstBid && <FirstBidSheet bid={firstBid} onBid={placeFirstBid} onClose={() => setFirstBid(null)} />}
+      {firstBid && (
+        <FirstBidSheet
+          bid={firstBid}
+          buyerState={buyerState}
+          onBid={placeFirstBid}
+          onClose={() => setFirstBid(null)}
+        />
+      )}
       {lot?.id === customLotId && lot.status === 'open' && (
         <CustomBidSheet lot={lot} isLeader={isLeader} onClose={() => setCustomLotId(null)} />
       )}

@@ -1,10 +1,11 @@
-import { createTypedAmountSchema, priceCentsSchema } from '@lca/contract/money';
 import type { Lot } from '@lca/contract/shows';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { useUser } from '../../api/runtime';
+import { typedPriceSchema } from '../../ui/amount-schemas';
 import { BidTerms } from '../../ui/bid-terms';
 import { Button } from '../../ui/button';
+import { NestedFooter } from '../../ui/content-area';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useConfirmHighBid } from '../../ui/use-confirm-high-bid';
@@ -12,8 +13,6 @@ import { describeCost } from './describe-cost';
 import { buildTypedBid, getAmountRule, type BidKind } from './typed-bid';
 import { useBuyerState, useOwnBid } from './use-buyer-state';
 import { usePlaceBid } from './use-place-bid';
-
-const typedPriceSchema = createTypedAmountSchema(priceCentsSchema);
 
 const TEXTS = {
   exact: {
@@ -44,7 +43,7 @@ export function LotBidForm({ lot, kind, autoFocus, onPlaced }: LotBidFormProps):
   const isLeader = useUser()?.handle === lot.leaderHandle;
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
-  const { placeBid, isSending } = usePlaceBid({
+  const { placeBid, isSending, hasAcceptedTerms } = usePlaceBid({
     onSuccess: onPlaced,
     onError: ({ message }) => setError(message),
   });
@@ -79,18 +78,22 @@ export function LotBidForm({ lot, kind, autoFocus, onPlaced }: LotBidFormProps):
         onChangeText={setText}
         onSubmitEditing={submitBid}
       />
-      {typedCents !== undefined && (
-        <Text variant="label" isNumeric>
-          {describeCost(typedCents, buyerState)}
-        </Text>
-      )}
-      <BidTerms />
-      <Button
-        label={lot.status === 'queued' ? 'Place pre-bid' : texts.action}
-        isBusy={isSending}
-        disabled={!isOnline}
-        onPress={submitBid}
-      />
+      {hasAcceptedTerms && <BidTerms />}
+      <NestedFooter>
+        {typedCents !== undefined && (
+          <Text variant="label" isNumeric>
+            {describeCost(typedCents, buyerState)}
+          </Text>
+        )}
+        {/* A first bid accepts the terms, so the keyboard must not hide them. */}
+        {!hasAcceptedTerms && <BidTerms />}
+        <Button
+          label={lot.status === 'queued' ? 'Place pre-bid' : texts.action}
+          isBusy={isSending}
+          disabled={!isOnline}
+          onPress={submitBid}
+        />
+      </NestedFooter>
     </>
   );
 }

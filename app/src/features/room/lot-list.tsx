@@ -56,7 +56,7 @@ function LotRow({ fetchedLot, getLotAction }: LotListProps & { fetchedLot: Lot }
       overline={lot.status === 'open' ? 'On now' : describePreBid(lot, ownBid)}
       title={`${lot.order}. ${lot.title}`}
       subtitle={describeLotStatus(lot)}
-      trailing={
+      value={
         lot.currentCents !== null && (
           <Text variant="label" isNumeric>
             {formatCents(lot.currentCents)}

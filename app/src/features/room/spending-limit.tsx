@@ -1,18 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { createTypedAmountSchema, formatCents, priceCentsSchema } from '@lca/contract/money';
+import { formatCents } from '@lca/contract/money';
 import { showBuyingEndpoints, type BuyerState } from '@lca/contract/show-buying';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { useApiMutation } from '../../api/queries';
+import { typedPriceSchema } from '../../ui/amount-schemas';
 import { Button } from '../../ui/button';
 import { createSubmitHandler, FormAmountField, SubmitButton } from '../../ui/form';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { showErrorToast } from '../../ui/toast';
 
-const limitFormSchema = z.object({ limitCents: createTypedAmountSchema(priceCentsSchema) });
+const limitFormSchema = z.object({ limitCents: typedPriceSchema });
 
 interface LimitFormProps {
   showId: string;

@@ -15,7 +15,8 @@ export function useLiveBuyerState(showId: string): UseQueryResult<BuyerState> {
   const { queryClient } = useRuntime();
   const handle = useUser()?.handle;
   const input = { params: { id: showId } };
-  const refetchState = (): void => void invalidateEndpoints(queryClient, [getBuyerState]);
+  const query = useApiQuery(getBuyerState, input);
+  const refetchState = (): void => void query.refetch();
 
   useUserChannel<OrderEvent | SettlementEvent>({
     subscribed: refetchState,
@@ -33,7 +34,7 @@ export function useLiveBuyerState(showId: string): UseQueryResult<BuyerState> {
       if (auction.leaderHandle === handle) refetchState();
     },
   });
-  return useApiQuery(getBuyerState, input);
+  return query;
 }
 
 /** Reads what `useLiveBuyerState` keeps current. Undefined while loading or signed out. */

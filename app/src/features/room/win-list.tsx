@@ -43,7 +43,7 @@ export function WinList({ wins }: { wins: Win[] }): ReactNode {
           leading={<Thumbnail url={win.photoUrl} name={win.title} />}
           title={win.title}
           subtitle={describePrice(win)}
-          trailing={
+          value={
             <Text variant="label" isNumeric>
               {formatExactCents(win.totalCents)}
             </Text>

@@ -2,7 +2,7 @@ import { showEndpoints, type ShowState } from '@lca/contract/shows';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/queries';
 import { createSubmitHandler, SubmitButton } from '../../ui/form';
-import { Sheet } from '../../ui/sheet';
+import { Sheet, SheetDiscardGuard } from '../../ui/sheet';
 import { ShowFields, useShowForm } from './show-form';
 
 export function EditShowSheet({ show, onClose }: { show: ShowState; onClose: () => void }): ReactNode {
@@ -24,6 +24,7 @@ export function EditShowSheet({ show, onClose }: { show: ShowState; onClose: () 
       footer={<SubmitButton control={form.control} label="Save show" onPress={submit} />}
     >
       <ShowFields control={form.control} canStartNow={false} />
+      <SheetDiscardGuard hasUnsavedChanges={form.formState.isDirty} />
     </Sheet>
   );
 }

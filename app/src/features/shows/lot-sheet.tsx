@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { lotInputSchema, type LotInput } from '@lca/contract/shows';
 import type { ComponentType, ReactNode } from 'react';
 import { FormProvider, useForm, type UseFormReturn } from 'react-hook-form';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { createSubmitHandler, FormTextField, SubmitButton } from '../../ui/form';
 import { PhotoInput } from '../../ui/photo-input/photo-input';
 import { usePhotoUploads } from '../../ui/photo-input/use-photo-uploads';
-import { Sheet } from '../../ui/sheet';
+import { Sheet, SheetDiscardGuard } from '../../ui/sheet';
 import { DEFAULT_LOT_TERMS, LotTermsFields, lotTermsSchema, toTypedTerms, type LotTerms } from './lot-terms';
 
 const lotFormSchema = lotInputSchema.omit({ photoUrl: true }).extend(lotTermsSchema.shape);
@@ -68,6 +68,7 @@ export function LotSheet({ title, lot, CardFields, onSave, onClose, children }: 
         <LotTermsFields />
       </FormProvider>
       <PhotoInput label="Photo (optional)" photos={photos} />
+      <SheetDiscardGuard hasUnsavedChanges={form.formState.isDirty || photos.isDirty} />
     </Sheet>
   );
 }

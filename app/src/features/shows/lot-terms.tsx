@@ -1,13 +1,15 @@
-import { createTypedAmountSchema, formatCents, priceCentsSchema } from '@lca/contract/money';
+import { formatCents } from '@lca/contract/money';
 import { lotInputSchema } from '@lca/contract/shows';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import * as z from 'zod';
+import { typedPriceSchema } from '../../ui/amount-schemas';
 import { FormAmountField, FormSwitchField, FormTextField } from '../../ui/form';
+import { joinFacts } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 
 export const lotTermsSchema = z.object({
-  startCents: createTypedAmountSchema(priceCentsSchema),
+  startCents: typedPriceSchema,
   durationSec: z.string().transform(Number).pipe(lotInputSchema.shape.durationSec),
   suddenDeath: z.boolean(),
 });
@@ -26,14 +28,12 @@ export function toTypedTerms({
 
 /** "PSA 9 · Starts at $1 · 30 s". */
 export function describeLotTerms(lot: LotTerms & { grade: string | null }): string {
-  return [
+  return joinFacts([
     lot.grade,
     `Starts at ${formatCents(lot.startCents)}`,
     `${lot.durationSec} s`,
     lot.suddenDeath && 'Sudden death',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** Render it inside the `FormProvider` of a form whose schema includes `lotTermsSchema`. */

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
+import { LIST_PROPS } from '../../ui/list-props';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { EDGE } from '../../ui/theme';
 
 function ClearQueueButton({ onConfirm }: { onConfirm: () => void }): ReactNode {
   const confirm = useConfirm();
@@ -49,6 +49,7 @@ export function ReorderSheet<Lot extends { id: string; title: string }>({
       footer={<ClearQueueButton onConfirm={clearQueue} />}
     >
       <LegendList
+        {...LIST_PROPS}
         data={lots}
         extraData={lots}
         keyExtractor={(lot) => lot.id}
@@ -81,8 +82,6 @@ export function ReorderSheet<Lot extends { id: string; title: string }>({
         )}
         recycleItems={false}
         estimatedItemSize={57}
-        style={{ flex: 1 }}
-        contentContainerStyle={{ paddingLeft: EDGE, paddingRight: EDGE }}
       />
     </Sheet>
   );

@@ -1,19 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CATEGORY_OPTIONS } from '@lca/contract/categories';
-import { createTypedAmountSchema, formatCents, shippingCentsSchema } from '@lca/contract/money';
+import { formatCents } from '@lca/contract/money';
 import { showInputSchema, type NewLot } from '@lca/contract/shows';
 import type { ReactNode } from 'react';
 import { Controller, useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
+import { typedShippingSchema } from '../../ui/amount-schemas';
 import { FormAmountField, FormChipField, FormTextField } from '../../ui/form';
 import { Row } from '../../ui/layout';
 import { ScheduleField } from './schedule-field';
-
-/** A shipping price left blank is $0. */
-const typedShippingSchema = z
-  .string()
-  .transform((text) => text.trim() || '0')
-  .pipe(createTypedAmountSchema(shippingCentsSchema));
 
 /** A lot of an unsaved show. Its `id` exists only on this device. */
 export type DraftLot = NewLot & { id: string };

@@ -4,6 +4,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import type { ReactElement, ReactNode } from 'react';
 import { useApiPages } from '../../api/queries';
 import { Badge } from '../../ui/badge';
+import { joinFacts } from '../../ui/format';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { PagedList } from '../../ui/paged-list';
@@ -46,8 +47,8 @@ export function SoldList({ showId, header, getSaleAction }: SoldListProps): Reac
         leading={<Thumbnail url={sale.photoUrl} name={sale.title} />}
         overline={action?.label}
         title={sale.lot ? `${sale.lot.order}. ${sale.title}` : sale.title}
-        subtitle={[sale.buyerHandle, describeFailureOutcome(sale)].filter(Boolean).join(' · ')}
-        trailing={
+        subtitle={joinFacts([sale.buyerHandle, describeFailureOutcome(sale)])}
+        value={
           <Column gap={4} align="flex-end">
             <Text variant="label" isNumeric>
               {formatCents(sale.itemCents)}

@@ -87,7 +87,7 @@ export function ItemPickerSheet({
   return (
     <Sheet holdsList title={title} footer={footer} onClose={onClose}>
       <Column padding={16}>
-        <SearchField placeholder="Search items" onSearch={setSearchText} />
+        <SearchField placeholder="Search items" value={searchText} onSearch={setSearchText} />
       </Column>
       <PagedList
         query={query}

@@ -8,6 +8,7 @@ import { formatCents } from '@lca/contract/money';
 import type { SharedItem } from '@lca/contract/sharing';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 import { Thumbnail } from '../../ui/photo';
 import { Text } from '../../ui/text';
@@ -28,10 +29,7 @@ function describeItem({ quantity = 1, reservedQuantity = 0, ...item }: ItemSumma
       item.estimate?.isSample && 'Sample data',
     ],
   ];
-  return lines
-    .map((parts) => parts.filter(Boolean).join(' · '))
-    .filter(Boolean)
-    .join('\n');
+  return lines.map(joinFacts).filter(Boolean).join('\n');
 }
 
 /** An item as other users see it, with the value of one copy. The name is never cut: it may end in "reprint". */

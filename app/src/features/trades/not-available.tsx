@@ -1,17 +1,17 @@
 import { ApiError } from '@lca/contract/errors';
 import { SHARE_NOT_AVAILABLE } from '@lca/contract/sharing';
-import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/states';
+import { useOpenTab } from '../../ui/use-open-tab';
 
 export function isNotAvailableError(error: Error | null): boolean {
   return error instanceof ApiError && error.body.code === SHARE_NOT_AVAILABLE;
 }
 
 export function NotAvailable(): ReactNode {
-  const navigation = useNavigation();
-  const openMarketplace = (): void => navigation.navigate('Tabs', { screen: 'Marketplace' }, { pop: true });
+  const openTab = useOpenTab();
+  const openMarketplace = (): void => openTab('Marketplace');
   return (
     <EmptyState
       icon={Lock}

@@ -23,7 +23,7 @@ export function TradeRow({ trade }: { trade: Trade }): ReactNode {
       overline={canApplyTradeAction(trade, 'accept') ? 'Needs your answer' : undefined}
       title={summarizeItems(incomingItems)}
       subtitle={`For your ${summarizeItems(outgoingItems)}\n${direction} ${trade.partner.handle} · ${formatDate(trade.createdAt)}`}
-      trailing={<Badge {...STATUS_BADGES[trade.status]} />}
+      value={<Badge {...STATUS_BADGES[trade.status]} />}
       onPress={() => navigation.navigate('Trade', { tradeId: trade.id })}
     />
   );

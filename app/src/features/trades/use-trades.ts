@@ -1,4 +1,3 @@
-import type { Endpoint } from '@lca/contract/endpoint';
 import {
   tradeEndpoints,
   type Trade,
@@ -7,22 +6,19 @@ import {
   type TradeQuery,
 } from '@lca/contract/trades';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
-import { invalidateEndpoints, useApiPages, useApiQuery } from '../../api/queries';
-import { useRuntime } from '../../api/runtime';
+import { useApiPages, useApiQuery } from '../../api/queries';
 import { useUserChannel } from '../../api/use-channel';
 
-function useRefetchOnTradeChange(endpoint: Endpoint): void {
-  const { queryClient } = useRuntime();
-  const refetch = (): void => void invalidateEndpoints(queryClient, [endpoint]);
+function useRefetchOnTradeChange<Query extends { refetch: () => Promise<unknown> }>(query: Query): Query {
+  const refetch = (): void => void query.refetch();
   useUserChannel<TradeEvent>({ subscribed: refetch, trade_changed: refetch });
+  return query;
 }
 
 export function useTrades(stage: TradeQuery['stage']): UseInfiniteQueryResult<Trade[]> {
-  useRefetchOnTradeChange(tradeEndpoints.listTrades);
-  return useApiPages(tradeEndpoints.listTrades, { query: { stage } });
+  return useRefetchOnTradeChange(useApiPages(tradeEndpoints.listTrades, { query: { stage } }));
 }
 
 export function useTrade(tradeId: string): UseQueryResult<TradeDetail> {
-  useRefetchOnTradeChange(tradeEndpoints.getTrade);
-  return useApiQuery(tradeEndpoints.getTrade, { params: { id: tradeId } });
+  return useRefetchOnTradeChange(useApiQuery(tradeEndpoints.getTrade, { params: { id: tradeId } }));
 }

@@ -1,24 +1,14 @@
 import { encoderEndpoints, type EncoderSettings } from '@lca/contract/encoder-settings';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
+import { FigureRow } from '../../ui/amount-row';
 import { Button } from '../../ui/button';
 import { CopyableText } from '../../ui/copyable-text';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { QueryView } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useCameraShowId } from './camera-role';
-
-function SettingRow({ name, value }: { name: string; value: string }): ReactNode {
-  return (
-    <Row gap={12}>
-      <Text color="muted">{name}</Text>
-      <Text grow align="right">
-        {value}
-      </Text>
-    </Row>
-  );
-}
 
 function StreamSettings({ rtmp, whipUrl }: EncoderSettings): ReactNode {
   return (
@@ -28,14 +18,14 @@ function StreamSettings({ rtmp, whipUrl }: EncoderSettings): ReactNode {
       </Text>
       {rtmp ? (
         <>
-          <SettingRow name="Service" value="Custom" />
+          <FigureRow label="Service" value="Custom" />
           <CopyableText label="Server" text={rtmp.serverUrl} />
           <CopyableText isSecret label="Stream key" text={rtmp.streamKey} />
         </>
       ) : (
         <>
           <Text color="muted">This server has no RTMP. Use WHIP, in OBS 30 or later.</Text>
-          <SettingRow name="Service" value="WHIP" />
+          <FigureRow label="Service" value="WHIP" />
           <CopyableText isSecret label="Server" text={whipUrl} />
         </>
       )}
@@ -52,11 +42,11 @@ function OutputSettings(): ReactNode {
       <Text variant="label" role="heading">
         Settings › Output › Advanced
       </Text>
-      <SettingRow name="Video encoder" value="x264" />
-      <SettingRow name="Bitrate" value="2,500 to 4,500 Kbps" />
-      <SettingRow name="Keyframe interval" value="1 s" />
-      <SettingRow name="Profile" value="baseline" />
-      <SettingRow name="Tune" value="zerolatency" />
+      <FigureRow label="Video encoder" value="x264" />
+      <FigureRow label="Bitrate" value="2,500 to 4,500 Kbps" />
+      <FigureRow label="Keyframe interval" value="1 s" />
+      <FigureRow label="Profile" value="baseline" />
+      <FigureRow label="Tune" value="zerolatency" />
       <Text variant="caption" color="muted">
         With another H.264 encoder, set B-frames to 0, or viewers get no picture.
       </Text>

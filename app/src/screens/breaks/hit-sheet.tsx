@@ -11,7 +11,7 @@ import { Button } from '../../ui/button';
 import { createSubmitHandler, FormTextField, SubmitButton } from '../../ui/form';
 import { PhotoInput } from '../../ui/photo-input/photo-input';
 import { usePhotoUploads } from '../../ui/photo-input/use-photo-uploads';
-import { Sheet } from '../../ui/sheet';
+import { Sheet, SheetDiscardGuard } from '../../ui/sheet';
 
 interface HitSheetProps {
   spot: Spot;
@@ -77,6 +77,7 @@ export function HitSheet({ spot, hit, onClose }: HitSheetProps): ReactNode {
           onPress={() => removeHit.mutate({ params })}
         />
       )}
+      <SheetDiscardGuard hasUnsavedChanges={form.formState.isDirty || photos.isDirty} />
     </Sheet>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
@@ -15,17 +14,18 @@ import { Screen } from '../../ui/screen';
 import { SignInPrompt } from '../../ui/states';
 import { ErrorText, Heading, Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
+import { useOpenTab } from '../../ui/use-open-tab';
 
 const TITLE = 'Import and export';
 
 export function ImportExportScreen(): ReactNode {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const user = useUser();
   const isOnline = useIsOnline();
   const { draft, error, isPreviewing, isImporting, chooseFile, changeMapping, confirmImport } = useCsvImport(
     ({ totalQuantity }) => {
       showToast({ title: `Imported ${formatCount(totalQuantity, 'card')}`, color: 'green' });
-      navigation.navigate('Tabs', { screen: 'Collection' }, { pop: true });
+      openTab('Collection');
     },
   );
 

@@ -11,6 +11,7 @@ import { ChipGroup } from '../../ui/chips';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { EmptyState, SignInPrompt } from '../../ui/states';
+import { useOpenTab } from '../../ui/use-open-tab';
 
 const REFETCH_INTERVAL_MS = 5000;
 
@@ -32,11 +33,12 @@ const LISTS = {
 const LIST_OPTIONS = Object.entries(LISTS).map(([value, { title }]) => ({ value, label: title }));
 
 function renderRow(listing: ListingSummary & { myBid?: MyBid }): ReactElement {
-  return <ListingRow listing={listing} trailing={listing.myBid && <MyBidBadge myBid={listing.myBid} />} />;
+  return <ListingRow listing={listing} value={listing.myBid && <MyBidBadge myBid={listing.myBid} />} />;
 }
 
 function BuyingScreen({ routeName }: { routeName: keyof typeof LISTS }): ReactNode {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { title, endpoint, icon, emptyTitle } = LISTS[routeName];
   const query = useApiPages(
     endpoint,
@@ -45,7 +47,7 @@ function BuyingScreen({ routeName }: { routeName: keyof typeof LISTS }): ReactNo
   );
   const browseAction = {
     label: 'Browse the Marketplace',
-    onPress: () => navigation.navigate('Tabs', { screen: 'Marketplace' }, { pop: true }),
+    onPress: () => openTab('Marketplace'),
   };
   return (
     <Screen

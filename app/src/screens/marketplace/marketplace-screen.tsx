@@ -1,45 +1,56 @@
-import { CATEGORY_OPTIONS, type Category } from '@lca/contract/categories';
-import { listingEndpoints, type ListingQuery, type ListingSummary } from '@lca/contract/listings';
+import {
+  listingDetailsSchema,
+  listingEndpoints,
+  priceBoundSchema,
+  type ListingSummary,
+} from '@lca/contract/listings';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Heart from 'lucide-react-native/icons/heart';
 import Search from 'lucide-react-native/icons/search';
 import Store from 'lucide-react-native/icons/store';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import * as z from 'zod';
 import { useApiPages } from '../../api/queries';
+import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 import {
   countFilters,
   FilterButton,
+  NO_FILTERS,
+  SORT_OPTIONS,
   SortButton,
-  type ListingFilters,
 } from '../../features/listings/browse-controls';
 import { ListingGridSkeleton, ListingTile } from '../../features/listings/listing-tiles';
-import { useRefetchOnFocus } from '../../features/listings/use-listings';
 import { IconButton } from '../../ui/button';
-import { ChipGroup } from '../../ui/chips';
+import { CategoryFilter } from '../../ui/category-filter';
 import { Column, Row } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
-import { SearchField } from '../../ui/search-field';
+import { SearchField, searchParamSchema } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
+import { categoryParamSchema, useRouteParams } from '../../ui/use-route-params';
 
-const CATEGORY_FILTER_OPTIONS = [{ value: undefined, label: 'All' }, ...CATEGORY_OPTIONS];
+const paramsSchema = z.object({
+  q: searchParamSchema,
+  category: categoryParamSchema,
+  sort: z.enum(SORT_OPTIONS.map(({ value }) => value)).catch('newest'),
+  format: listingDetailsSchema.shape.format.optional().catch(undefined),
+  minPrice: priceBoundSchema.optional().catch(undefined),
+  maxPrice: priceBoundSchema.optional().catch(undefined),
+  exclusive: z.union([z.boolean(), z.stringbool()]).optional().catch(undefined),
+});
 
 function renderTile(listing: ListingSummary): ReactElement {
   return <ListingTile listing={listing} />;
 }
 
-function Marketplace({ onReset }: { onReset: () => void }): ReactNode {
+export function MarketplaceScreen(): ReactNode {
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
-  const [category, setCategory] = useState<Category>();
-  const [filters, setFilters] = useState<ListingFilters>({});
-  const [sort, setSort] = useState<ListingQuery['sort']>('newest');
-  const query = useApiPages(listingEndpoints.listListings, {
-    query: { ...filters, q: searchText, category, sort },
-  });
+  const [params, setParams] = useRouteParams(paramsSchema);
+  const query = useApiPages(listingEndpoints.listListings, { query: params });
   useRefetchOnFocus(query.refetch);
-  const isNarrowed = searchText !== '' || category !== undefined || countFilters(filters) > 0;
+  const isNarrowed = params.q !== '' || params.category !== undefined || countFilters(params) > 0;
+  const showAllListings = (): void => setParams({ ...NO_FILTERS, q: '', category: undefined });
 
   return (
     <Screen
@@ -49,7 +60,7 @@ function Marketplace({ onReset }: { onReset: () => void }): ReactNode {
       title="Marketplace"
       actions={
         <>
-          <SortButton value={sort} onChange={setSort} />
+          <SortButton value={params.sort} onChange={(sort) => setParams({ sort })} />
           <IconButton
             icon={Heart}
             label="Watch list and bids"
@@ -61,21 +72,20 @@ function Marketplace({ onReset }: { onReset: () => void }): ReactNode {
         <>
           <Row gap={4}>
             <Column grow>
-              <SearchField placeholder="Player, set or item" onSearch={setSearchText} />
+              <SearchField
+                placeholder="Player, set or item"
+                value={params.q}
+                onSearch={(q) => setParams({ q })}
+              />
             </Column>
-            <FilterButton value={filters} onChange={setFilters} />
+            <FilterButton value={params} onChange={setParams} />
             <IconButton
               icon={BookOpen}
               label="Price guide"
               onPress={() => navigation.navigate('PriceGuide')}
             />
           </Row>
-          <ChipGroup
-            label="Category"
-            options={CATEGORY_FILTER_OPTIONS}
-            value={category}
-            onChange={setCategory}
-          />
+          <CategoryFilter value={params.category} onChange={(category) => setParams({ category })} />
         </>
       }
     >
@@ -91,7 +101,7 @@ function Marketplace({ onReset }: { onReset: () => void }): ReactNode {
               icon={Search}
               title="No listings match"
               message="Try fewer words or filters."
-              action={{ label: 'Show all listings', onPress: onReset }}
+              action={{ label: 'Show all listings', onPress: showAllListings }}
             />
           ) : (
             <EmptyState
@@ -104,10 +114,4 @@ function Marketplace({ onReset }: { onReset: () => void }): ReactNode {
       />
     </Screen>
   );
-}
-
-export function MarketplaceScreen(): ReactNode {
-  // A new key resets the search text, the filters and the sort together.
-  const [resetCount, setResetCount] = useState(0);
-  return <Marketplace key={resetCount} onReset={() => setResetCount(resetCount + 1)} />;
 }

@@ -1,21 +1,27 @@
-import type { TargetType } from '@lca/contract/moderation';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Shield from 'lucide-react-native/icons/shield';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
 import { useUser } from '../../api/runtime';
-import { TARGET_NAMES, toOptions } from '../../features/moderation/labels';
+import { TARGET_NAMES } from '../../features/moderation/labels';
 import {
   LogList,
   PaymentProblemList,
   ReportList,
   SearchResults,
 } from '../../features/moderation/moderation-lists';
-import { ChipGroup } from '../../ui/chips';
+import { ChipGroup, toOptions } from '../../ui/chips';
 import { Screen } from '../../ui/screen';
-import { SearchField } from '../../ui/search-field';
+import { SearchField, searchParamSchema } from '../../ui/search-field';
 import { EmptyState, SignInPrompt } from '../../ui/states';
+import { useRouteParams } from '../../ui/use-route-params';
 
 const SECTION_NAMES = { reports: 'Reports', search: 'Search', payments: 'Payments', log: 'Log' };
+const TARGET_OPTIONS = toOptions(TARGET_NAMES);
+const searchParamsSchema = z.object({
+  q: searchParamSchema,
+  type: z.enum(TARGET_OPTIONS.map(({ value }) => value)).catch('user'),
+});
 
 export function ModerationScreen({
   route,
@@ -23,8 +29,7 @@ export function ModerationScreen({
   const navigation = useNavigation();
   const user = useUser();
   const section = route.params?.section ?? 'reports';
-  const [searchType, setSearchType] = useState<TargetType>('user');
-  const [searchText, setSearchText] = useState('');
+  const [{ q: searchText, type: searchType }, setParams] = useRouteParams(searchParamsSchema);
 
   if (user?.role !== 'moderator') {
     const title = 'This screen is for moderators.';
@@ -47,14 +52,14 @@ export function ModerationScreen({
         <>
           <SearchField
             placeholder="Handle, text or order number"
-            initialText={searchText}
-            onSearch={setSearchText}
+            value={searchText}
+            onSearch={(q) => setParams({ q })}
           />
           <ChipGroup
             label="Kind"
-            options={toOptions(TARGET_NAMES)}
+            options={TARGET_OPTIONS}
             value={searchType}
-            onChange={setSearchType}
+            onChange={(type) => setParams({ type })}
           />
         </>
       )}

@@ -6,10 +6,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useApiMutation } from '../../api/queries';
 import { useUser } from '../../api/runtime';
-import { REASON_LABELS, toOptions } from '../../features/moderation/labels';
+import { REASON_LABELS } from '../../features/moderation/labels';
+import { toOptions } from '../../ui/chips';
 import { createSubmitHandler, FormChipField, FormTextField, SubmitButton } from '../../ui/form';
 import { useGoBack } from '../../ui/screen';
-import { SheetScreen } from '../../ui/sheet';
+import { SheetDiscardGuard, SheetScreen } from '../../ui/sheet';
 import { EmptyState, SignInPrompt } from '../../ui/states';
 
 type ReportTarget = Pick<ReportInput, 'targetType' | 'targetId'>;
@@ -47,6 +48,7 @@ function ReportForm({ target, onDone }: { target: ReportTarget; onDone: () => vo
         hint="Only moderators see your report and who sent it."
       />
       <SubmitButton control={form.control} label="Send report" onPress={submit} />
+      <SheetDiscardGuard hasUnsavedChanges={form.formState.isDirty} />
     </>
   );
 }

@@ -13,6 +13,7 @@ import { Row } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { EmptyState, SignInPrompt } from '../../ui/states';
+import { useOpenTab } from '../../ui/use-open-tab';
 
 const SIDE_OPTIONS = [
   { value: 'purchases', label: 'Purchases' },
@@ -45,6 +46,7 @@ function SellerLinks(): ReactNode {
 
 export function OrdersScreen({ route }: StaticScreenProps<{ side: OrderSide }>): ReactNode {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { side } = route.params;
   const query = useOrders(side);
   const tabs = (
@@ -57,7 +59,7 @@ export function OrdersScreen({ route }: StaticScreenProps<{ side: OrderSide }>):
   );
   const emptyAction = {
     label: side === 'sales' ? 'Start selling' : 'Browse live shows',
-    onPress: () => navigation.navigate('Tabs', { screen: side === 'sales' ? 'Sell' : 'Home' }, { pop: true }),
+    onPress: () => openTab(side === 'sales' ? 'Sell' : 'Home'),
   };
 
   return (

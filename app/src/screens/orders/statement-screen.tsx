@@ -1,7 +1,6 @@
-import type { StatementGrouping } from '@lca/contract/statement';
-import { useNavigation } from '@react-navigation/native';
 import Receipt from 'lucide-react-native/icons/receipt';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
 import { useUser } from '../../api/runtime';
 import { ExportStatementButton } from '../../features/orders/document-buttons';
 import { StatementList } from '../../features/orders/statement-list';
@@ -10,11 +9,14 @@ import { ChipGroup } from '../../ui/chips';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { EmptyState, QueryView, SignInPrompt, Skeleton } from '../../ui/states';
+import { useOpenTab } from '../../ui/use-open-tab';
+import { useRouteParams } from '../../ui/use-route-params';
 
 const GROUPING_OPTIONS = [
   { value: 'month', label: 'By month' },
   { value: 'show', label: 'By show' },
 ] as const;
+const paramsSchema = z.object({ groupBy: z.enum(GROUPING_OPTIONS.map(({ value }) => value)).catch('month') });
 
 const SKELETON = (
   <Column gap={16} padding={16}>
@@ -24,9 +26,9 @@ const SKELETON = (
 );
 
 export function StatementScreen(): ReactNode {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const user = useUser();
-  const [groupBy, setGroupBy] = useState<StatementGrouping>('month');
+  const [{ groupBy }, setParams] = useRouteParams(paramsSchema);
   const query = useStatement(groupBy);
   if (!user)
     return (
@@ -37,7 +39,7 @@ export function StatementScreen(): ReactNode {
 
   const sellAction = {
     label: 'Start selling',
-    onPress: () => navigation.navigate('Tabs', { screen: 'Sell' }, { pop: true }),
+    onPress: () => openTab('Sell'),
   };
   return (
     <Screen
@@ -45,7 +47,12 @@ export function StatementScreen(): ReactNode {
       title="Statement"
       actions={<ExportStatementButton groupBy={groupBy} />}
       toolbar={
-        <ChipGroup label="Group by" options={GROUPING_OPTIONS} value={groupBy} onChange={setGroupBy} />
+        <ChipGroup
+          label="Group by"
+          options={GROUPING_OPTIONS}
+          value={groupBy}
+          onChange={(value) => setParams({ groupBy: value })}
+        />
       }
     >
       <QueryView query={query} skeleton={SKELETON}>

@@ -1,50 +1,54 @@
+import { idSchema } from '@lca/contract/common';
+import { isParcelShippable } from '@lca/contract/order-transitions';
 import type { Parcel } from '@lca/contract/parcels';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
+import * as z from 'zod';
 import { useUser } from '../../api/runtime';
 import { PrintAllSlipsButton } from '../../features/orders/document-buttons';
 import { ParcelCard } from '../../features/orders/parcel-card';
 import { ShipParcelSheet } from '../../features/orders/tracking-sheets';
 import { useParcelsToShip, useParcelCounts } from '../../features/orders/use-orders';
-import { ChipGroup } from '../../ui/chips';
-import { formatDayAndTime } from '../../ui/format';
+import { ChipGroup, MAX_CHIP_TITLE_LENGTH } from '../../ui/chips';
+import { formatDayAndTime, truncateText } from '../../ui/format';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
-import { SearchField } from '../../ui/search-field';
+import { SearchField, searchParamSchema } from '../../ui/search-field';
 import { EmptyState, SignInPrompt } from '../../ui/states';
+import { useIsWide } from '../../ui/theme';
+import { useRouteParams } from '../../ui/use-route-params';
+
+const paramsSchema = z.object({ q: searchParamSchema, showId: idSchema.optional().catch(undefined) });
 
 function findNextShippableParcel(parcels: Parcel[], current: Parcel): Parcel | undefined {
-  return parcels.slice(parcels.indexOf(current) + 1).find((parcel) => parcel.address !== null);
+  return parcels.slice(parcels.indexOf(current) + 1).find(isParcelShippable);
 }
 
-function ShowFilter({ showId }: { showId: string | undefined }): ReactNode {
-  const navigation = useNavigation();
+interface ShowFilterProps {
+  showId: string | undefined;
+  onChange: (showId: string | undefined) => void;
+}
+
+function ShowFilter({ showId, onChange }: ShowFilterProps): ReactNode {
+  const isWide = useIsWide();
   const counts = useParcelCounts().data;
   if (!counts || counts.parcelCount === 0) return null;
   const options = [
     { value: undefined, label: `All · ${counts.parcelCount}` },
     ...counts.shows.map(({ id, title, scheduledAt, parcelCount }) => ({
       value: id,
-      label: `${title}, ${formatDayAndTime(scheduledAt)} · ${parcelCount}`,
+      label: `${truncateText(title, MAX_CHIP_TITLE_LENGTH)}, ${formatDayAndTime(scheduledAt)} · ${parcelCount}`,
     })),
   ];
-  return (
-    <ChipGroup
-      label="Show"
-      options={options}
-      value={showId}
-      onChange={(value) => navigation.navigate('ToShip', value ? { showId: value } : {})}
-    />
-  );
+  return <ChipGroup wrap={isWide} label="Show" options={options} value={showId} onChange={onChange} />;
 }
 
-export function ToShipScreen({ route }: StaticScreenProps<{ showId?: string } | undefined>): ReactNode {
+export function ToShipScreen(): ReactNode {
   const navigation = useNavigation();
   const user = useUser();
-  const showId = route.params?.showId;
-  const [searchText, setSearchText] = useState('');
+  const [{ q: searchText, showId }, setParams] = useRouteParams(paramsSchema);
   const [selectedParcelId, setSelectedParcelId] = useState<string>();
   const query = useParcelsToShip(showId, searchText);
   if (!user)
@@ -62,8 +66,12 @@ export function ToShipScreen({ route }: StaticScreenProps<{ showId?: string } | 
   };
   const toolbar = (
     <>
-      <SearchField placeholder="Buyer's handle or name" onSearch={setSearchText} />
-      <ShowFilter showId={showId} />
+      <SearchField
+        placeholder="Buyer's handle or name"
+        value={searchText}
+        onSearch={(q) => setParams({ q })}
+      />
+      <ShowFilter showId={showId} onChange={(value) => setParams({ showId: value })} />
     </>
   );
 
@@ -72,7 +80,7 @@ export function ToShipScreen({ route }: StaticScreenProps<{ showId?: string } | 
       holdsList
       title="To ship"
       toolbar={toolbar}
-      footer={parcels.length > 0 && searchText === '' && <PrintAllSlipsButton showId={showId} />}
+      footer={parcels.some(isParcelShippable) && searchText === '' && <PrintAllSlipsButton showId={showId} />}
     >
       <PagedList
         query={query}

@@ -1,22 +1,22 @@
-import { CATEGORY_OPTIONS, type Category } from '@lca/contract/categories';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
 import { CARD_SEARCH_PLACEHOLDER, CardSearchResults } from '../../features/price-guide/card-search-results';
 import { MarketTrendsSection } from '../../features/price-guide/market-trends';
-import { ChipGroup } from '../../ui/chips';
+import { CategoryFilter } from '../../ui/category-filter';
 import { Screen } from '../../ui/screen';
-import { SearchField } from '../../ui/search-field';
+import { SearchField, searchParamSchema } from '../../ui/search-field';
+import { categoryParamSchema, useRouteParams } from '../../ui/use-route-params';
 
-const CATEGORY_FILTERS = [{ value: undefined, label: 'All' }, ...CATEGORY_OPTIONS];
+const paramsSchema = z.object({ q: searchParamSchema, category: categoryParamSchema });
 
 export function PriceGuideScreen(): ReactNode {
   const navigation = useNavigation();
-  const [text, setText] = useState('');
-  const [category, setCategory] = useState<Category>();
+  const [{ q: text, category }, setParams] = useRouteParams(paramsSchema);
   const toolbar = (
     <>
-      <SearchField placeholder={CARD_SEARCH_PLACEHOLDER} onSearch={setText} />
-      <ChipGroup label="Category" options={CATEGORY_FILTERS} value={category} onChange={setCategory} />
+      <SearchField placeholder={CARD_SEARCH_PLACEHOLDER} value={text} onSearch={(q) => setParams({ q })} />
+      <CategoryFilter value={category} onChange={(value) => setParams({ category: value })} />
     </>
   );
   return (

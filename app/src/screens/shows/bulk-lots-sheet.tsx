@@ -7,7 +7,7 @@ import { NumberedSource } from '../../features/shows/bulk/numbered-source';
 import { RowsSource } from '../../features/shows/bulk/rows-source';
 import { UnsoldSource } from '../../features/shows/bulk/unsold-source';
 import { ChipGroup } from '../../ui/chips';
-import { Sheet } from '../../ui/sheet';
+import { Sheet, SheetDiscardGuard } from '../../ui/sheet';
 import { EDGE } from '../../ui/theme';
 import { CollectionSource } from './collection-source';
 
@@ -44,7 +44,7 @@ export function BulkLotsSheet({ existingLots, onAdd, onClose }: BulkLotsSheetPro
   return (
     <Sheet holdsList title="Add lots in bulk" onClose={onClose}>
       <View style={styles.sources}>
-        <ChipGroup wrap label="Source" options={SOURCES} value={source} onChange={setSource} />
+        <ChipGroup label="Source" options={SOURCES} value={source} onChange={setSource} />
       </View>
       {source === 'collection' ? (
         <CollectionSource onPreview={setBatch} />
@@ -65,6 +65,7 @@ export function BulkLotsSheet({ existingLots, onAdd, onClose }: BulkLotsSheetPro
           onClose={() => setBatch(null)}
         />
       )}
+      <SheetDiscardGuard hasUnsavedChanges={pastedText.trim() !== ''} />
     </Sheet>
   );
 }

@@ -1,9 +1,4 @@
-import {
-  formatItemDetails,
-  formatItemName,
-  getItemIdentity,
-  type CollectionItem,
-} from '@lca/contract/collection';
+import { formatItemDetails, formatItemName, type CollectionItem } from '@lca/contract/collection';
 import type { ImportedLot } from '@lca/contract/lot-imports';
 import { formatCents } from '@lca/contract/money';
 import { MAX_LOT_TITLE_LENGTH } from '@lca/contract/shows';
@@ -12,12 +7,13 @@ import Layers from 'lucide-react-native/icons/layers';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useMemo, useState, type ReactNode } from 'react';
-import { selectItems } from '../../features/collection/item-view';
+import { formatSaleTitle, selectItems } from '../../features/collection/item-view';
 import { useCollection } from '../../features/collection/use-collection';
 import type { LotSourceProps } from '../../features/shows/bulk/lot-batch';
 import { Button } from '../../ui/button';
-import { formatCount } from '../../ui/format';
+import { formatCount, joinFacts } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
+import { LIST_PROPS } from '../../ui/list-props';
 import { ListRow } from '../../ui/list-row';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState, QueryPlaceholder } from '../../ui/states';
@@ -25,9 +21,11 @@ import { colors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 function toLot(item: CollectionItem): ImportedLot {
-  const { year, set, finish } = getItemIdentity(item);
-  const title = [year, set, formatItemName(item), finish].filter(Boolean).join(' ');
-  return { title: title.slice(0, MAX_LOT_TITLE_LENGTH), cardId: item.cardId, grade: item.grade };
+  return {
+    title: formatSaleTitle(item).slice(0, MAX_LOT_TITLE_LENGTH),
+    cardId: item.cardId,
+    grade: item.grade,
+  };
 }
 
 function SelectableItem({
@@ -50,7 +48,7 @@ function SelectableItem({
       <ListRow
         leading={isSelected ? <SquareCheck color={colors.green} /> : <Square color={colors.muted} />}
         title={formatItemName(item)}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinFacts(details)}
       />
     </Touchable>
   );
@@ -77,9 +75,12 @@ export function CollectionSource({ onPreview }: LotSourceProps): ReactNode {
   }
 
   return (
-    <Column grow gap={8} padding={16}>
-      <SearchField placeholder="Search your cards" onSearch={setSearchText} />
+    <Column grow>
+      <Column padding={16}>
+        <SearchField placeholder="Search your cards" value={searchText} onSearch={setSearchText} />
+      </Column>
       <LegendList
+        {...LIST_PROPS}
         data={matches}
         extraData={selection}
         keyExtractor={(item) => item.id}
@@ -92,8 +93,7 @@ export function CollectionSource({ onPreview }: LotSourceProps): ReactNode {
         )}
         recycleItems={false}
         estimatedItemSize={60}
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
+
         ListEmptyComponent={
           items ? (
             <EmptyState
@@ -106,7 +106,7 @@ export function CollectionSource({ onPreview }: LotSourceProps): ReactNode {
           )
         }
       />
-      <Row gap={8}>
+      <Row gap={8} padding={16}>
         <Button
           variant="secondary"
           label={areAllSelected ? 'Select none' : 'Select all'}

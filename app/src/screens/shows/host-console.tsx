@@ -11,13 +11,11 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { useApiMutation } from '../../api/queries';
-import { BreakOverlay } from '../../features/breaks/break-overlay';
 import { useOpenBreak } from '../../features/breaks/show-breaks';
 import { useShowBreaks } from '../../features/breaks/use-breaks';
 import { ChatFeed } from '../../features/chat/chat-feed';
 import { ChatInput } from '../../features/chat/chat-input';
 import { PinSheet } from '../../features/chat/pin-sheet';
-import { GiveawayOverlay } from '../../features/giveaways/giveaway-card';
 import { HostGiveawayButton, StartGiveawaySheet } from '../../features/giveaways/start-giveaway';
 import { EndShowButton, LotControls } from '../../features/room/host-controls';
 import { ShortcutLegend, useHostShortcut } from '../../features/room/host-shortcuts';
@@ -44,6 +42,7 @@ import { showErrorToast } from '../../ui/toast';
 import { ConsoleQuickLotSheet, SoldSheet } from './console-sheets';
 import { CurrentLotGuideValue } from './current-lot-guide-value';
 import { AddLotToShowSheet, HostLots } from './host-lots';
+import { RoomOverlays } from './room-overlays';
 import { ShowSummary } from './show-summary';
 import { ShowVideo } from './show-video';
 
@@ -209,12 +208,7 @@ function Console(): ReactNode {
       <RoomLayout
         header={header}
         video={isCamera ? <Broadcast camera={camera} /> : <RemoteVideo />}
-        overlay={
-          <>
-            <GiveawayOverlay showId={show.id} />
-            <BreakOverlay showId={show.id} />
-          </>
-        }
+        overlay={<RoomOverlays showId={show.id} />}
         lots={<HostLots />}
         chat={<ChatFeed showId={show.id} pinnedMessage={show.pinnedMessage} />}
         toolbar={toolbar}

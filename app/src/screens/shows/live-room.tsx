@@ -7,11 +7,9 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { BreakOverlay } from '../../features/breaks/break-overlay';
 import { ChatFeed } from '../../features/chat/chat-feed';
 import { ChatInput } from '../../features/chat/chat-input';
 import { useCheckoutSetup } from '../../features/checkout-setup/use-checkout-setup';
-import { GiveawayOverlay } from '../../features/giveaways/giveaway-card';
 import { GuideValue } from '../../features/price-guide/guide-value';
 import { BidControls } from '../../features/room/bid-controls';
 import { LotDetailsSheet } from '../../features/room/lot-details-sheet';
@@ -28,12 +26,14 @@ import { Button, IconButton } from '../../ui/button';
 import { formatRating } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 import { Avatar } from '../../ui/photo';
-import { BackButton, useGoBack } from '../../ui/screen';
+import { BackButton } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TOUCH_TARGET, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useOpenTab } from '../../ui/use-open-tab';
 import { CurrentLotGuideValue } from './current-lot-guide-value';
+import { RoomOverlays } from './room-overlays';
 import { ShowVideo } from './show-video';
 
 function RoomHeader(): ReactNode {
@@ -66,7 +66,7 @@ function RoomHeader(): ReactNode {
 export function LiveRoom(): ReactNode {
   const show = useRoomShow();
   const navigation = useNavigation();
-  const goBack = useGoBack();
+  const openTab = useOpenTab();
   const isWide = useIsWide();
   const setup = useCheckoutSetup().data;
   const [isMuted, setIsMuted] = useState(false);
@@ -106,29 +106,26 @@ export function LiveRoom(): ReactNode {
       <RoomLayout
         header={<RoomHeader />}
         video={<ShowVideo isMuted={isMuted} />}
-        overlay={
-          <>
-            <GiveawayOverlay showId={show.id} needsAddress={setup?.address === null} />
-            <BreakOverlay showId={show.id} />
-          </>
-        }
+        overlay={<RoomOverlays showId={show.id} needsAddress={setup?.address === null} />}
         lots={lotList}
         shortcuts={shortcuts}
         chat={<ChatFeed showId={show.id} pinnedMessage={show.pinnedMessage} />}
         toolbar={
-          <Row justify="flex-end">
-            {show.status !== 'ended' && <ChatInput showId={show.id} />}
-            <IconButton
-              icon={isMuted ? VolumeX : Volume2}
-              label={isMuted ? 'Turn sound on' : 'Turn sound off'}
-              onPress={() => setIsMuted(!isMuted)}
-            />
-          </Row>
+          show.status !== 'ended' && (
+            <Row>
+              <ChatInput showId={show.id} />
+              <IconButton
+                icon={isMuted ? VolumeX : Volume2}
+                label={isMuted ? 'Turn sound on' : 'Turn sound off'}
+                onPress={() => setIsMuted(!isMuted)}
+              />
+            </Row>
+          )
         }
         lotPanel={
           <LotPanel guideValue={<CurrentLotGuideValue />}>
             {show.status === 'ended' ? (
-              <Button label="Find another show" onPress={goBack} />
+              <Button label="Find another show" onPress={() => openTab('Home')} />
             ) : (
               <BidControls needsCheckoutSetup={needsCheckoutSetup} onOpenLot={setSelectedLot} />
             )}

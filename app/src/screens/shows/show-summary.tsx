@@ -1,7 +1,8 @@
 import { formatCents } from '@lca/contract/money';
 import type { ShowTotals } from '@lca/contract/show-results';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
+import Package from 'lucide-react-native/icons/package';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactNode } from 'react';
@@ -10,9 +11,11 @@ import { LotList } from '../../features/room/lot-list';
 import { useRoomShow } from '../../features/room/room-store';
 import { SoldList } from '../../features/shows/sold-list';
 import { useShowTotals } from '../../features/shows/use-show-totals';
+import { FigureRow } from '../../ui/amount-row';
 import { Button, IconButton } from '../../ui/button';
 import { formatCount, formatDate } from '../../ui/format';
-import { Column, Panel, Row } from '../../ui/layout';
+import { Column, Panel } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { QueryView, Skeleton } from '../../ui/states';
@@ -21,7 +24,9 @@ import { Heading, Text } from '../../ui/text';
 function Totals({ totals }: { totals: ShowTotals }): ReactNode {
   const { id: showId, scheduledAt } = useRoomShow();
   const navigation = useNavigation();
-  const { unshippedParcelCount, unsoldLotCount } = totals;
+  const { shippableParcelCount, unsoldLotCount } = totals;
+  const heldParcelCount = totals.unshippedParcelCount - shippableParcelCount;
+  const openParcels = (): void => navigation.dispatch(CommonActions.navigate('ToShip', { showId }));
   const figures = {
     'Shipping collected': formatCents(totals.shippingCents),
     'Tax collected': formatCents(totals.taxCents),
@@ -39,21 +44,22 @@ function Totals({ totals }: { totals: ShowTotals }): ReactNode {
       </Column>
       <Panel gap={8}>
         {Object.entries(figures).map(([label, value]) => (
-          <Row key={label}>
-            <Text grow color="muted">
-              {label}
-            </Text>
-            <Text variant="label" isNumeric>
-              {value}
-            </Text>
-          </Row>
+          <FigureRow key={label} label={label} value={value} />
         ))}
       </Panel>
-      {unshippedParcelCount > 0 && (
+      {shippableParcelCount > 0 && (
         <Button
           icon={Truck}
-          label={`Ship ${formatCount(unshippedParcelCount, 'parcel')}`}
-          onPress={() => navigation.navigate('ToShip', { showId })}
+          label={`Ship ${formatCount(shippableParcelCount, 'parcel')}`}
+          onPress={openParcels}
+        />
+      )}
+      {heldParcelCount > 0 && (
+        <ListRow
+          icon={Package}
+          title={`${formatCount(heldParcelCount, 'parcel')} can't ship yet`}
+          subtitle="Waiting for a break to be opened, or for an address."
+          onPress={openParcels}
         />
       )}
       {unsoldLotCount > 0 && (

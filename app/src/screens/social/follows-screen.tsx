@@ -9,6 +9,7 @@ import { ChipGroup } from '../../ui/chips';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
+import { useOpenTab } from '../../ui/use-open-tab';
 
 const SIDE_OPTIONS = [
   { value: 'followers', label: 'Followers' },
@@ -18,6 +19,7 @@ const EMPTY_TITLES = { followers: 'No followers yet', following: 'Not following 
 
 export function FollowsScreen({ route }: StaticScreenProps<{ handle: string; side: FollowSide }>): ReactNode {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { handle, side } = route.params;
   const query = useApiPages(socialEndpoints.listFollows, { params: { handle }, query: { side } });
   const tabs = (
@@ -30,7 +32,7 @@ export function FollowsScreen({ route }: StaticScreenProps<{ handle: string; sid
   );
   const browseAction = {
     label: 'Browse live shows',
-    onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
+    onPress: () => openTab('Home'),
   };
 
   return (

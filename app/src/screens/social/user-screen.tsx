@@ -5,40 +5,17 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useUser } from '../../api/runtime';
 import { ListingStrip } from '../../features/listings/listing-strip';
-import { ShowRow } from '../../features/shows/show-tiles';
-import { useShows } from '../../features/shows/use-shows';
+import { HostedShows } from '../../features/shows/hosted-shows';
 import { BlockButton, UnblockButton } from '../../features/social/block-buttons';
 import { FollowButton } from '../../features/social/follow-button';
 import { FollowCounts, ProfileHeader } from '../../features/social/profile-header';
 import { useBlockedUserIds } from '../../features/social/use-relations';
 import { SharedCollectionLink } from '../../features/trades/shared-collection-link';
-import { Button } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Avatar } from '../../ui/photo';
 import { ReportButton } from '../../ui/report-button';
 import { Screen } from '../../ui/screen';
-import { EmptyState, QueryPlaceholder, QueryView, SkeletonRows } from '../../ui/states';
-import { Heading, Text } from '../../ui/text';
-
-function HostedShows({ hostId }: { hostId: string }): ReactNode {
-  const live = useShows({ status: 'live', hostId });
-  const scheduled = useShows({ status: 'scheduled', hostId });
-  if (!live.data || !scheduled.data)
-    return <QueryPlaceholder query={live.data ? scheduled : live} skeleton={<SkeletonRows count={1} />} />;
-
-  const shows = [...live.data, ...scheduled.data];
-  if (shows.length === 0) return <Text color="muted">No shows scheduled.</Text>;
-  return (
-    <Column>
-      {shows.map((show) => (
-        <ShowRow key={`${show.id}:${show.status}`} show={show} />
-      ))}
-      {scheduled.hasNextPage && (
-        <Button variant="plain" label="Show more" onPress={() => void scheduled.fetchNextPage()} />
-      )}
-    </Column>
-  );
-}
+import { EmptyState, QueryView } from '../../ui/states';
 
 function ProfileActivity({ profile }: { profile: Profile }): ReactNode {
   return (
@@ -48,10 +25,7 @@ function ProfileActivity({ profile }: { profile: Profile }): ReactNode {
         <FollowButton userId={profile.id} />
       </Row>
       <SharedCollectionLink userId={profile.id} />
-      <Column gap={4}>
-        <Heading>Shows</Heading>
-        <HostedShows hostId={profile.id} />
-      </Column>
+      <HostedShows title="Shows" hostId={profile.id} />
       <ListingStrip sellerId={profile.id} />
     </>
   );

@@ -2,7 +2,8 @@ import { sharingEndpoints } from '@lca/contract/sharing';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Layers from 'lucide-react-native/icons/layers';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
 import { useApiPages, useApiQuery } from '../../api/queries';
 import { useUser } from '../../api/runtime';
 import { ItemSummary } from '../../features/trades/item-summary';
@@ -11,8 +12,11 @@ import { SharedCollectionHeader } from '../../features/trades/shared-collection-
 import { Button } from '../../ui/button';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
-import { SearchField } from '../../ui/search-field';
+import { SearchField, searchParamSchema } from '../../ui/search-field';
 import { EmptyState, QueryView, Skeleton } from '../../ui/states';
+import { useRouteParams } from '../../ui/use-route-params';
+
+const paramsSchema = z.object({ q: searchParamSchema });
 
 function ProposeTradeButton({ slug }: { slug: string }): ReactNode {
   const navigation = useNavigation();
@@ -28,7 +32,7 @@ function ProposeTradeButton({ slug }: { slug: string }): ReactNode {
 export function SharedCollectionScreen({ route }: StaticScreenProps<{ slug: string }>): ReactNode {
   const { slug } = route.params;
   const user = useUser();
-  const [searchText, setSearchText] = useState('');
+  const [{ q: searchText }, setParams] = useRouteParams(paramsSchema);
   const collection = useApiQuery(sharingEndpoints.getSharedCollection, { params: { slug } });
   const items = useApiPages(
     sharingEndpoints.listSharedItems,
@@ -55,7 +59,13 @@ export function SharedCollectionScreen({ route }: StaticScreenProps<{ slug: stri
     <Screen
       holdsList
       title={collection.data?.title ?? 'Shared collection'}
-      toolbar={<SearchField placeholder="Search this collection" onSearch={setSearchText} />}
+      toolbar={
+        <SearchField
+          placeholder="Search this collection"
+          value={searchText}
+          onSearch={(q) => setParams({ q })}
+        />
+      }
       footer={isVisitor && <ProposeTradeButton slug={slug} />}
     >
       <PagedList

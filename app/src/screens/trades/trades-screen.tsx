@@ -1,7 +1,6 @@
-import type { TradeQuery } from '@lca/contract/trades';
-import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
 import { useUser } from '../../api/runtime';
 import { TradeRow } from '../../features/trades/trade-row';
 import { useTrades } from '../../features/trades/use-trades';
@@ -9,18 +8,21 @@ import { ChipGroup } from '../../ui/chips';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { EmptyState, SignInPrompt } from '../../ui/states';
+import { useOpenTab } from '../../ui/use-open-tab';
+import { useRouteParams } from '../../ui/use-route-params';
 
 const STAGE_OPTIONS = [
   { value: 'open', label: 'Open' },
   { value: 'closed', label: 'Past' },
 ] as const;
+const paramsSchema = z.object({ stage: z.enum(STAGE_OPTIONS.map(({ value }) => value)).catch('open') });
 
 export function TradesScreen(): ReactNode {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const user = useUser();
-  const [stage, setStage] = useState<TradeQuery['stage']>('open');
+  const [{ stage }, setParams] = useRouteParams(paramsSchema);
   const query = useTrades(stage);
-  const openCollection = (): void => navigation.navigate('Tabs', { screen: 'Collection' }, { pop: true });
+  const openCollection = (): void => openTab('Collection');
   const emptyState = (
     <EmptyState
       icon={ArrowLeftRight}
@@ -34,7 +36,14 @@ export function TradesScreen(): ReactNode {
     <Screen
       holdsList
       title="Trades"
-      toolbar={<ChipGroup label="Trades" options={STAGE_OPTIONS} value={stage} onChange={setStage} />}
+      toolbar={
+        <ChipGroup
+          label="Trades"
+          options={STAGE_OPTIONS}
+          value={stage}
+          onChange={(value) => setParams({ stage: value })}
+        />
+      }
     >
       {user ? (
         <PagedList

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View, type NativeSyntheticEvent } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CropArea } from '../../device/photos/types';
 import { Button } from '../button';
 import { Sheet } from '../sheet';
@@ -8,13 +8,6 @@ import { QueryView, Skeleton } from '../states';
 import { Text } from '../text';
 import { colors, EDGE, TOUCH_TARGET } from '../theme';
 import { FULL_AREA, moveCorner, type Corner } from './crop-area';
-
-// React Native's View has this prop, but its default type definitions omit it.
-declare module 'react-native' {
-  interface ViewProps {
-    onKeyDown?: (event: NativeSyntheticEvent<{ key: string }>) => void;
-  }
-}
 
 const MAX_STAGE_WIDTH = 440;
 const CORNERS: Corner[] = [

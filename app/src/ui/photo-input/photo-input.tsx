@@ -117,30 +117,34 @@ export function PhotoInput({
   const selected = photos.uploads.find(({ key }) => key === selectedKey) ?? photos.uploads.at(-1);
   return (
     <Field {...fieldProps} error={photos.uploads.find((upload) => upload.error)?.error ?? error}>
-      <Row gap={8} wrap>
-        {photos.uploads.map((upload, index) => (
-          <UploadTile
-            key={upload.key}
-            upload={upload}
-            index={index}
+      <Column gap={8}>
+        {photos.uploads.length > 0 && (
+          <Row gap={8} wrap>
+            {photos.uploads.map((upload, index) => (
+              <UploadTile
+                key={upload.key}
+                upload={upload}
+                index={index}
+                photos={photos}
+                isSelected={upload === selected}
+                onSelect={() => setSelectedKey(upload.key)}
+              />
+            ))}
+          </Row>
+        )}
+        {selected && (
+          <PhotoTools
+            upload={selected}
             photos={photos}
-            isSelected={upload === selected}
-            onSelect={() => setSelectedKey(upload.key)}
+            onMove={(toIndex) => {
+              setSelectedKey(selected.key);
+              photos.moveUpload(selected, toIndex);
+            }}
           />
-        ))}
-      </Row>
-      {selected && (
-        <PhotoTools
-          upload={selected}
-          photos={photos}
-          onMove={(toIndex) => {
-            setSelectedKey(selected.key);
-            photos.moveUpload(selected, toIndex);
-          }}
-        />
-      )}
-      {photos.uploads.length < photos.maxCount && <PhotoSourceButtons photos={photos} />}
-      {photos.deniedSources.includes('camera') && <CameraDeniedNotice photos={photos} />}
+        )}
+        {photos.uploads.length < photos.maxCount && <PhotoSourceButtons photos={photos} />}
+        {photos.deniedSources.includes('camera') && <CameraDeniedNotice photos={photos} />}
+      </Column>
     </Field>
   );
 }

@@ -20,6 +20,8 @@ export interface PhotoUploads {
   maxCount: number;
   /** False while any upload is running or has failed. Saving must wait for it. */
   isComplete: boolean;
+  /** True once the photos differ from `initialUrls`. */
+  isDirty: boolean;
   deniedSources: PhotoSource[];
   clearDeniedSources: () => void;
   addPhotos: (source: PhotoSource) => void;
@@ -85,6 +87,8 @@ export function usePhotoUploads(maxCount: number, initialUrls: string[] = []): P
     urls,
     maxCount,
     isComplete: urls.length === uploads.length,
+    isDirty:
+      uploads.length !== initialUrls.length || uploads.some(({ url }, index) => url !== initialUrls[index]),
     deniedSources,
     clearDeniedSources: () => setDeniedSources([]),
     addPhotos: (source) => void pickAndUpload(source).catch(showOpenFailure),

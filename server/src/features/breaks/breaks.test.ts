@@ -6,6 +6,7 @@ import { verifyDraw } from '@lca/contract/draws';
 import { moderationEndpoints } from '@lca/contract/moderation';
 import { orderEndpoints } from '@lca/contract/orders';
 import { parcelEndpoints } from '@lca/contract/parcels';
+import { showResultEndpoints } from '@lca/contract/show-results';
 import { showEndpoints } from '@lca/contract/shows';
 import { signUp, signUpBuyer, startShow } from '@lca/dev/api-actions';
 import { buySpot, createBreak, logHit } from '@lca/dev/break-actions';
@@ -116,6 +117,15 @@ describe("a spot's order", () => {
     await expectRefusal(shipOrder(host, order), 'wrong_break_state');
     await callBreak('openBreak');
     expect((await shipOrder(host, order)).tracking).not.toBeNull();
+  });
+
+  test("keeps its whole parcel out of the show's shippable count until the break is opened", async () => {
+    const { host, buyer, show, callBreak } = await fillBreak();
+    await winNextLot(environment, { seller: host, buyer, show });
+    const getTotals = () => host.call(showResultEndpoints.getTotals, { params: { id: show.id } });
+    expect(await getTotals()).toMatchObject({ unshippedParcelCount: 1, shippableParcelCount: 0 });
+    await callBreak('openBreak');
+    expect(await getTotals()).toMatchObject({ unshippedParcelCount: 1, shippableParcelCount: 1 });
   });
 
   describe.each([

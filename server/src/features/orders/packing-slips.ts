@@ -1,6 +1,6 @@
 import { formatAddressLines } from '@lca/contract/checkout-setup';
 import { formatExactCents } from '@lca/contract/money';
-import { isAwaitingBreak } from '@lca/contract/order-transitions';
+import { isAwaitingBreak, isParcelShippable } from '@lca/contract/order-transitions';
 import { formatOrderNumber } from '@lca/contract/orders';
 import type { Parcel, ParcelOrder } from '@lca/contract/parcels';
 import type { PriceBreakdown } from '@lca/contract/pricing';
@@ -93,7 +93,7 @@ export async function listParcelsToPrint(
       'too_many_parcels',
       `That is more than ${MAX_SLIP_COUNT} slips. Print one show at a time.`,
     );
-  const parcels = items.filter((parcel) => parcel.address !== null && !parcel.orders.some(isAwaitingBreak));
+  const parcels = items.filter(isParcelShippable);
   if (parcels.length === 0) throw createConflictError('nothing_to_print', 'No parcels are ready to ship.');
   return parcels;
 }

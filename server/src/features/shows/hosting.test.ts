@@ -178,6 +178,7 @@ describe("a show's results", () => {
       refundedCents: 0,
       failedPaymentCount: 1,
       unshippedParcelCount: 1,
+      shippableParcelCount: 1,
       unsoldLotCount: 2,
     });
   });

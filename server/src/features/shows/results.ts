@@ -12,6 +12,14 @@ const IS_SOLD = sql`orders.source_type <> 'prize' and not ${IS_REFUNDED}`;
 /** Other failures, such as a reached spending limit, are private to the buyer. */
 const IS_FAILED_PAYMENT = sql`sales.failure_code in ('payment_declined', 'checkout_setup_required')`;
 
+/** The contract's `isParcelShippable`, for the parcel of a row of `orders`. */
+const IS_PARCEL_SHIPPABLE = sql`
+  exists (select from parcels where parcels.id = orders.parcel_id and parcels.address is not null)
+  and not exists (
+    select from orders as spot_orders
+    where spot_orders.parcel_id = orders.parcel_id and spot_orders.status = 'paid' and spot_orders.break_status <> 'opened'
+  )`;
+
 const SALE_STATUS = sql<ShowSale['status']>`case
   when sales.status = 'failed' then 'failed'
   when sales.status <> 'paid' then 'confirming'
@@ -30,6 +38,9 @@ function getShowTotals(db: Queryable, showId: string): Promise<ShowTotals> {
       sql<number>`coalesce(sum(tax_cents) filter (where ${IS_SOLD}), 0)`.as('taxCents'),
       sql<number>`coalesce(sum(total_cents) filter (where ${IS_REFUNDED}), 0)`.as('refundedCents'),
       sql<number>`count(distinct parcel_id) filter (where orders.status = 'paid')`.as('unshippedParcelCount'),
+      sql<number>`count(distinct parcel_id) filter (where orders.status = 'paid' and ${IS_PARCEL_SHIPPABLE})`.as(
+        'shippableParcelCount',
+      ),
       sql<number>`(
         select count(*) from sales where sales.show_id = ${showId} and ${IS_FAILED_PAYMENT}
       )`.as('failedPaymentCount'),

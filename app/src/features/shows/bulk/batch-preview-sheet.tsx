@@ -8,13 +8,13 @@ import {
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useRuntime } from '../../../api/runtime';
+import { ExpandableRows } from '../../../ui/expandable-rows';
 import { createSubmitHandler, SubmitButton } from '../../../ui/form';
 import { formatCount } from '../../../ui/format';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { ErrorText, Text } from '../../../ui/text';
-import { ExpandableRows } from '../expandable-rows';
 import { describeLotTerms, LotTermsFields, lotTermsSchema, toTypedTerms, type LotTerms } from '../lot-terms';
 import type { LotBatch } from './lot-batch';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
+import { Button } from './button';
+import { Column } from './layout';
 
 const INITIAL_ROW_COUNT = 8;
 const EXPANSION_ROW_COUNT = 50;

@@ -34,11 +34,12 @@ interface StoredReceipt {
   receipt: BidReceipt | null;
 }
 
-/** The stored bids that have the id of one of `requests`. */
+/** The stored bids that have the id of one of `requests`. The `limit` keeps the planner to one index probe per id. */
 function selectReceipts(auctionId: string, requests: BidRequest[]): RawBuilder<StoredReceipt[]> {
   return sql`(
     select coalesce(json_agg(json_build_object('id', id, 'bidderId', bidder_id, 'receipt', receipt)), '[]')
-    from bids where auction_id = ${auctionId} and id = any(${requests.map((request) => request.id)})
+    from unnest(${requests.map((request) => request.id)}::uuid[]) as request_id,
+      lateral (select * from bids where auction_id = ${auctionId} and id = request_id limit 1) as bid
   )`;
 }
 

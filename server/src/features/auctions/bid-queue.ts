@@ -14,8 +14,8 @@ import type { BidRefusal, BidRequest } from './decide-bid';
 
 const MAX_QUEUED_BIDS_PER_AUCTION = 2000;
 
-/** Resolves after the bid has committed. Rejects with an `ApiError` when it is refused. */
-export type PlaceBid = (key: AuctionKey, request: BidRequest) => Promise<BidReceipt>;
+/** Resolves to the receipt after the bid has committed, or to its refusal. */
+export type PlaceBid = (key: AuctionKey, request: BidRequest) => Promise<BidReceipt | ApiError>;
 
 /** Most bids in a contest are refused, and capturing a stack trace costs more than deciding one. */
 function createRefusalError({ status, body }: BidRefusal): ApiError {
@@ -54,7 +54,6 @@ export function createBidQueue(db: Database, hooks: BidHooks): PlaceBid {
 
   return async ({ kind, id }, request) => {
     const outcome = await queues[kind](id, request);
-    if ('refusal' in outcome) throw createRefusalError(outcome.refusal);
-    return outcome.receipt;
+    return 'refusal' in outcome ? createRefusalError(outcome.refusal) : outcome.receipt;
   };
 }

@@ -1,4 +1,3 @@
-import { ApiError } from '@lca/contract/errors';
 import { giveawayEndpoints } from '@lca/contract/giveaways';
 import { createBatcher } from '../../platform/batcher';
 import type { Platform } from '../../platform/platform';
@@ -31,11 +30,9 @@ export function registerGiveaways(dependencies: GiveawayDependencies): void {
   router.handle(giveawayEndpoints.openGiveaway, ({ params, body, session }) =>
     db.transact((tx) => openGiveaway(tx, params.id, session.userId, body)),
   );
-  router.handle(giveawayEndpoints.enterGiveaway, async ({ params, body, session }) => {
-    const outcome = await queueEntry(params.id, { ...body, userId: session.userId });
-    if (outcome instanceof ApiError) throw outcome;
-    return outcome;
-  });
+  router.handle(giveawayEndpoints.enterGiveaway, ({ params, body, session }) =>
+    queueEntry(params.id, { ...body, userId: session.userId }),
+  );
   router.handle(giveawayEndpoints.drawGiveaway, async ({ params, session }) => {
     await db.transact((tx) => drawGiveaway(tx, onOrderStatusChanged, params.id, session.userId));
     return getGiveaway(db, params.id, session.userId);

@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 import type { Settings } from '../settings';
 import { sendError } from './error-handler';
 import { assertStorableInput } from './storable-input';
@@ -17,6 +18,12 @@ function acceptEmptyJsonBody(http: FastifyInstance): void {
     else void parseJson(request, body, done);
   });
 }
+
+/** Compiles a schema to code at its first use, which keeps the start fast. */
+const compileValidator: typeof validatorCompiler = (route) => {
+  let validate: ReturnType<typeof validatorCompiler> | undefined;
+  return (input) => (validate ??= validatorCompiler({ ...route, schema: z.compile(route.schema) }))(input);
+};
 
 /** A coalesced read answers a crowd with one object, which is then validated and encoded once. */
 const compileSerializer: typeof serializerCompiler = (route) => {
@@ -43,7 +50,7 @@ export async function createHttpServer(
     routerOptions: { maxParamLength: 500 },
     frameworkErrors: sendError,
   });
-  http.setValidatorCompiler(validatorCompiler);
+  http.setValidatorCompiler(compileValidator);
   http.setSerializerCompiler(compileSerializer);
   http.setErrorHandler(sendError);
   acceptEmptyJsonBody(http);

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { Endpoint, EndpointOutput, ParsedEndpointInput } from '@lca/contract/endpoint';
-import { errorBodySchema } from '@lca/contract/errors';
+import { errorBodySchema, type ApiError } from '@lca/contract/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, RouteOptions } from 'fastify';
 import type { Authenticate, Session } from '../session';
 import { createForbiddenError, createSignInRequiredError } from './errors';
@@ -22,10 +22,13 @@ export type RouteInput<E extends Endpoint> = ParsedEndpointInput<E> & {
 type RouteOutput<E extends Endpoint> = E extends { produces: string } ? string | Readable : EndpointOutput<E>;
 
 export interface Router {
-  /** Serves `endpoint`: checks access, validates the input, and strips fields that `endpoint.response` lacks. */
+  /**
+   * Serves `endpoint`: checks access, validates the input, and strips fields that `endpoint.response` lacks.
+   * `handler` throws a refusal or, where refusals come in thousands, returns it.
+   */
   handle: <E extends Endpoint>(
     endpoint: E,
-    handler: (input: RouteInput<E>) => Promise<NoInfer<RouteOutput<E>>>,
+    handler: (input: RouteInput<E>) => Promise<NoInfer<RouteOutput<E>> | ApiError>,
   ) => void;
   endpoints: readonly Endpoint[];
 }

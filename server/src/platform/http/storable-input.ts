@@ -15,8 +15,10 @@ export function assertStorableInput(value: unknown, path: string[] = []): void {
   if (typeof value !== 'object' || value === null) return;
   if (path.length >= MAX_NESTING_DEPTH)
     throw createFieldError(path.join('.'), 'That request is nested too deeply.');
-  for (const [key, child] of Object.entries(value)) {
+  for (const key of Object.keys(value)) {
     assertStorableInput(key, path);
-    assertStorableInput(child, [...path, key]);
+    path.push(key);
+    assertStorableInput((value as Record<string, unknown>)[key], path);
+    path.pop();
   }
 }

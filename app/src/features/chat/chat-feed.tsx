@@ -6,23 +6,25 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Avatar } from '../../ui/photo';
 import { Text } from '../../ui/text';
-import { colors, RADIUS, TOUCH_TARGET } from '../../ui/theme';
+import { colors, RADIUS, TOUCH_TARGET, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { MessageSheet } from './message-sheet';
 import { useChatMessages } from './use-chat-messages';
 
 const MessageRow = memo(function MessageRow({
   message,
+  maxLineCount,
   onSelect,
 }: {
   message: ChatMessage;
+  maxLineCount: number;
   onSelect: (message: ChatMessage) => void;
 }): ReactNode {
   const { handle, text } = message;
   return (
     <Touchable aria-label={`${handle}: ${text}`} onPress={() => onSelect(message)} style={styles.message}>
       <Avatar handle={handle} size={22} />
-      <Text grow numberOfLines={8}>
+      <Text grow numberOfLines={maxLineCount}>
         <Text variant="label">{handle}</Text> {text}
       </Text>
     </Touchable>
@@ -40,9 +42,13 @@ export function ChatFeed({
 }): ReactNode {
   const messages = useChatMessages(showId);
   const [selectedMessage, setSelectedMessage] = useState<ChatMessage | null>(null);
+  // A phone's feed is three rows high. A tap shows the whole message.
+  const maxLineCount = useIsWide() ? 8 : 3;
   const renderMessage = useCallback(
-    ({ item }: { item: ChatMessage }) => <MessageRow message={item} onSelect={setSelectedMessage} />,
-    [],
+    ({ item }: { item: ChatMessage }) => (
+      <MessageRow message={item} maxLineCount={maxLineCount} onSelect={setSelectedMessage} />
+    ),
+    [maxLineCount],
   );
   return (
     <Column grow gap={4} role="region" aria-label="Chat">

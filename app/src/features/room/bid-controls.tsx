@@ -11,7 +11,7 @@ import { Text } from '../../ui/text';
 import { colors, RADIUS } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
-import { getBidButtonState, type BidButtonState } from './bid-button-state';
+import { getBidButtonState, type BidButtonState, type BidContext } from './bid-button-state';
 import { CustomBidSheet } from './custom-bid-sheet';
 import { FirstBidSheet } from './first-bid-sheet';
 import { LotActionButton } from './lot-action-button';
@@ -73,31 +73,49 @@ function SideButton({
   );
 }
 
-interface BidControlsProps {
-  needsCheckoutSetup: boolean;
+interface BidButtonsProps extends Omit<BidContext, 'lot' | 'secondsLeft'> {
+  onPress: (state: BidButtonState) => void;
   onOpenLot: (lot: Lot) => void;
 }
 
-export function BidControls({ needsCheckoutSetup, onOpenLot }: BidControlsProps): ReactNode {
-  const navigation = useNavigation();
+/** The part of the controls that re-renders with every bid. */
+function BidButtons({ onPress, onOpenLot, ...bidder }: BidButtonsProps): ReactNode {
   const lot = useCurrentLot();
+  const secondsLeft = useSecondsLeft(lot?.endsAt ?? null);
+  const [customLotId, setCustomLotId] = useState<string | null>(null);
+  const isLeader = bidder.handle !== null && lot?.leaderHandle === bidder.handle;
+  const buttonState = getBidButtonState({ ...bidder, lot, secondsLeft });
+
+  return (
+    <>
+      {lot && lot.status !== 'open' ? (
+        <SideButton label="History" onPress={() => onOpenLot(lot)} />
+      ) : (
+        <SideButton
+          label={isLeader ? 'Max bid' : 'Custom'}
+          disabled={!isLeader && buttonState.action !== 'bid'}
+          onPress={() => setCustomLotId(lot?.id ?? null)}
+        />
+      )}
+      <BidButton state={buttonState} onPress={onPress} />
+      {lot?.id === customLotId && lot.status === 'open' && (
+        <CustomBidSheet lot={lot} isLeader={isLeader} onClose={() => setCustomLotId(null)} />
+      )}
+    </>
+  );
+}
+
+export function BidControls({
+  needsCheckoutSetup,
+  onOpenLot,
+}: Pick<BidButtonsProps, 'needsCheckoutSetup' | 'onOpenLot'>): ReactNode {
+  const navigation = useNavigation();
   const handle = useUser()?.handle ?? null;
+  const buyerState = useBuyerState(useRoomShow().id);
+  const isOnline = useIsOnline();
+  const isConnected = useIsSocketConnected();
   const { placeBid, isSending, hasAcceptedTerms } = usePlaceBid({ onError: showErrorToast });
   const [firstBid, setFirstBid] = useState<LotBid | null>(null);
-  const [customLotId, setCustomLotId] = useState<string | null>(null);
-  const isLeader = handle !== null && lot?.leaderHandle === handle;
-
-  const buyerState = useBuyerState(useRoomShow().id);
-  const buttonState = getBidButtonState({
-    lot,
-    secondsLeft: useSecondsLeft(lot?.endsAt ?? null),
-    handle,
-    buyerState,
-    needsCheckoutSetup,
-    isOnline: useIsOnline(),
-    isConnected: useIsSocketConnected(),
-    isSending,
-  });
 
   function placeFirstBid(bid: LotBid): void {
     setFirstBid(null);
@@ -115,16 +133,11 @@ export function BidControls({ needsCheckoutSetup, onOpenLot }: BidControlsProps)
 
   return (
     <Row gap={8} align="stretch">
-      {lot && lot.status !== 'open' ? (
-        <SideButton label="History" onPress={() => onOpenLot(lot)} />
-      ) : (
-        <SideButton
-          label={isLeader ? 'Max bid' : 'Custom'}
-          disabled={!isLeader && buttonState.action !== 'bid'}
-          onPress={() => setCustomLotId(lot?.id ?? null)}
-        />
-      )}
-      <BidButton state={buttonState} onPress={handlePress} />
+      <BidButtons
+        {...{ handle, buyerState, needsCheckoutSetup, isOnline, isConnected, isSending }}
+        onPress={handlePress}
+        onOpenLot={onOpenLot}
+      />
       {firstBid && (
         <FirstBidSheet
           bid={firstBid}
@@ -132,9 +145,6 @@ export function BidControls({ needsCheckoutSetup, onOpenLot }: BidControlsProps)
           onBid={placeFirstBid}
           onClose={() => setFirstBid(null)}
         />
-      )}
-      {lot?.id === customLotId && lot.status === 'open' && (
-        <CustomBidSheet lot={lot} isLeader={isLeader} onClose={() => setCustomLotId(null)} />
       )}
     </Row>
   );

@@ -15,6 +15,9 @@ import { LotCountdown, LotProgressBar } from './lot-timer';
 import { useLiveLot, useRoom, useRoomShow } from './room-store';
 import { useOwnBid } from './use-buyer-state';
 
+/** A price longer than "$99,999" is set smaller, to leave room for the title on a narrow phone. */
+const MAX_LARGE_PRICE_LENGTH = 7;
+
 function OutbidNotice({ leaderHandle }: { leaderHandle: string }): ReactNode {
   const { playHaptic } = useRuntime().device;
   useEffect(() => {
@@ -33,9 +36,10 @@ function OutbidNotice({ leaderHandle }: { leaderHandle: string }): ReactNode {
 
 function LotPrice({ lot }: { lot: Lot }): ReactNode {
   const { currentCents, startCents } = useLiveLot(lot);
+  const price = formatCents(currentCents ?? startCents);
   return (
-    <Text variant="title" isNumeric>
-      {formatCents(currentCents ?? startCents)}
+    <Text variant={price.length > MAX_LARGE_PRICE_LENGTH ? 'heading' : 'title'} isNumeric>
+      {price}
     </Text>
   );
 }

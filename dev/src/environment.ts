@@ -52,7 +52,8 @@ export async function startEnvironment(options: EnvironmentOptions): Promise<Env
   const standInContext = { http: standInHttp, pool, publicUrl: front.url };
   const apple = await createAppleStandIn(standInContext);
   const notifier = await createFakeNotifier(standInContext);
-  if (metroUrl) await standInHttp.register(import('@fastify/http-proxy'), { upstream: metroUrl, websocket: true });
+  if (metroUrl)
+    await standInHttp.register(import('@fastify/http-proxy'), { upstream: metroUrl, websocket: true });
 
   const settings = {
     ...parseSettings(settingsSchema, {

@@ -3,7 +3,13 @@ import { publishListing } from '@lca/dev/listing-actions';
 import { listCollectionItems, saveCollectionItem } from '@lca/dev/testing/collection';
 import { openLiveLot } from '@lca/dev/testing/live-lot';
 import { addCatalogCard } from '@lca/dev/testing/market-data';
-import { blockRequests, captureScreen, getButton, getVisibleText, submitSignUpForm } from '../support/actions';
+import {
+  blockRequests,
+  captureScreen,
+  getButton,
+  getVisibleText,
+  submitSignUpForm,
+} from '../support/actions';
 import { getTotal, submitItemSheet } from '../support/collection';
 import { expect, test } from '../support/fixtures';
 

@@ -30,7 +30,10 @@ const RoomContext = createContext<RoomStore | null>(null);
 
 function createRoomStore(): RoomStore {
   const store = createStore(() => INITIAL_ROOM_STATE);
-  return { ...store, dispatch: (...actions) => store.setState((state) => actions.reduce(reduceRoom, state), true) };
+  return {
+    ...store,
+    dispatch: (...actions) => store.setState((state) => actions.reduce(reduceRoom, state), true),
+  };
 }
 
 /** Keeps one show's state current, and renders `children` once it has loaded. */

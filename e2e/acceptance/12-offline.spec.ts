@@ -86,13 +86,14 @@ test('an unsent edit never reaches the next account on the device', async ({ env
   const page = await openApp('/collection', await signUp(environment.url));
   const unblockRequests = await blockRequests(page, '*/api/collection/items/*');
   await addManualItem(page, 'First owner');
-  await page.goto('/profile');
+  await expect(getVisibleText(page, '1 change waiting to sync')).toBeVisible();
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Sign up').click();
   await unblockRequests();
   await submitSignUpForm(page, 'second_owner');
 
-  await getVisibleText(page, /^Collection$/).click();
+  await page.getByRole('tab', { name: 'Collection' }).click();
   await addManualItem(page, 'Second owner');
   const listAllItems = () =>
     environment.server.db.selectFrom('collectionItems').select('customTitle').execute();

@@ -63,7 +63,7 @@ export async function captureScreen(page, name) {
   await page.setViewportSize(initialViewport);
 }
 
-/** Returns the function that lifts the block. Unlike `page.route`, it lets no request through during a reload. */
+/** Returns the function that lifts the block. */
 export async function blockRequests(page, urlPattern) {
   const session = await page.context().newCDPSession(page);
   await session.send('Network.enable');

@@ -13,14 +13,23 @@ function matchIdPrefix(prefix: string): RawBuilder<SqlBool> {
 
 function matchHandle(type: TargetType, handle: string): RawBuilder<SqlBool> {
   const userId = sql`(select id from users where lower(handle) = ${handle.toLowerCase()})`;
+  // Unlike `in`, an array lets PostgreSQL combine the indexes of conditions that are joined by `or`.
   return type === 'order'
-    ? sql`targets.id in (select id from orders where buyer_id = ${userId} or seller_id = ${userId})`
+    ? sql`(targets.user_id = ${userId} or targets.id = any(array(select id from orders where buyer_id = ${userId})))`
     : sql`targets.user_id = ${userId}`;
+}
+
+/** An order's `detail` names its buyer, whom `matchHandle` finds. */
+function matchText(type: TargetType, text: string): RawBuilder<SqlBool> {
+  const pattern = buildSubstringPattern(text);
+  return type === 'order'
+    ? sql`title ilike ${pattern}`
+    : sql`(title ilike ${pattern} or detail ilike ${pattern})`;
 }
 
 /**
  * A condition on `targets`. An id, `@handle` or `#order-number` is an index lookup for every type. Any other word
- * also matches text, which is indexed only for users and messages.
+ * also matches text, which is indexed for all but shows and payments.
  */
 export function matchSearchWord(type: TargetType, word: string): RawBuilder<SqlBool> {
   const text = word.replace(/^[#@]/, '');
@@ -28,8 +37,5 @@ export function matchSearchWord(type: TargetType, word: string): RawBuilder<SqlB
   if (idSchema.safeParse(text).success) return sql`targets.id = ${text}`;
   if (word.startsWith('@')) return matchHandle(type, text);
   if (word.startsWith('#') && isIdPrefix && type === 'order') return matchIdPrefix(text);
-  const pattern = buildSubstringPattern(text);
-  return sql`(
-    title ilike ${pattern} or detail ilike ${pattern} or ${matchHandle(type, text)} or ${isIdPrefix && matchIdPrefix(text)}
-  )`;
+  return sql`(${matchText(type, text)} or ${matchHandle(type, text)} or ${isIdPrefix && matchIdPrefix(text)})`;
 }

@@ -137,10 +137,15 @@ describe('search', () => {
     expect(await searchIds('order', formatOrderNumber(order.id))).toEqual([order.id]);
   });
 
-  test("an order is found by its buyer's @handle", async () => {
+  test.each(['@', ''])("an order is found by its buyer's %shandle", async (prefix) => {
     const otherBuyer = await signUpBuyer(url);
     const order = await buyListing(otherBuyer, (await publishListing(seller)).id);
-    expect(await searchIds('order', `@${otherBuyer.handle}`)).toEqual([order.id]);
+    expect(await searchIds('order', prefix + otherBuyer.handle)).toEqual([order.id]);
+  });
+
+  test('an order is found by part of its title', async () => {
+    const order = await buyListing(buyer, (await publishListing(seller, { title: '1909 Honus Wagner' })).id);
+    expect(await searchIds('order', 'wagn')).toEqual([order.id]);
   });
 
   test('a message is found by part of a word, in any letter case', async () => {

@@ -4,7 +4,7 @@ import { showEndpoints } from '@lca/contract/shows';
 import { bidOnLot, signUp, signUpBuyer, startShow } from '@lca/dev/api-actions';
 import { listCollectionItems, saveCollectionItem } from '@lca/dev/testing/collection';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { fillFields, launchApp, pressButton, pressListRow, waitForText } from './support/actions';
 import { createTestDevice, SERVER_URL } from './support/test-device';
 
@@ -116,3 +116,14 @@ test('a screen that throws offers a way back', async () => {
   await waitForText('Live now');
   consoleError.mockRestore();
 });
+
+if (Platform.OS === 'android')
+  test("Android's Back asks before it discards an address", async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await launchApp({ url: (await openLiveLot()).url, account: await signUp(SERVER_URL) });
+    await pressButton('Add payment to bid');
+    await fillFields({ 'Street address': '12 Alder Street' });
+    const [, handleBack] = addBackListener.mock.lastCall;
+    act(() => void handleBack());
+    await waitForText('Discard your changes?');
+  });

@@ -14,6 +14,7 @@ import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
 import { colors, EDGE, useIsWide } from './theme';
 import { ToastHost } from './toast';
+import { useAndroidBack } from './use-android-back';
 import { DISCARD_CONFIRMATION } from './use-discard-guard';
 
 interface SheetProps extends ContentAreaProps {
@@ -95,6 +96,7 @@ export function SheetScreen(props: SheetProps): ReactNode {
   const isFocused = useIsFocused();
   const dialogId = useId();
   const [requestClose, setHasUnsavedChanges] = useGuardedClose(props.onClose);
+  useAndroidBack(isFocused, requestClose);
   const closeSheet = useEffectEvent(requestClose);
   useEffect(
     () => (isFocused ? keyboard?.focusDialog(dialogId, () => closeSheet()) : undefined),

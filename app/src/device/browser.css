@@ -8,3 +8,9 @@ html {
 [role='dialog'] {
   outline: none;
 }
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    transition-duration: 0s !important;
+  }
+}

@@ -1,6 +1,9 @@
 import { CHROMIUM_FLAGS, findChromium } from '@lca/dev/testing/chromium';
 import { defineConfig } from '@playwright/test';
 
+/** Encoding and decoding video is the most expensive work in the suite, and no test needs a smooth picture. */
+const SLOW_CAMERA_FLAG = '--use-fake-device-for-media-stream=fps=5';
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/build-app.ts',
@@ -12,9 +15,11 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     viewport: { width: 390, height: 844 },
+    // Without a graphics card, an animation keeps a core busy.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },
+    launchOptions: { executablePath: findChromium(), args: [...CHROMIUM_FLAGS, SLOW_CAMERA_FLAG] },
   },
   projects: [
     { name: 'default', testIgnore: '**/*.services.spec.ts' },

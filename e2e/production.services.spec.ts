@@ -34,6 +34,8 @@ function runCommand(directory, [command, ...commandArguments], variables = {}) {
 }
 
 const test = base.extend({
+  sharedProfile: null,
+
   /** A copy of the checkout without dev/, after `npm run build`. */
   releaseDirectory: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.

@@ -20,22 +20,27 @@ async function doubleTap(page, first, second) {
   await page.clock.resume();
 }
 
-async function joinOpenLot(environment, openApp) {
+async function joinOpenLot(environment, openApp, preparePage) {
   const { show } = await openLiveLot(environment);
-  return openApp(`/shows/${show.id}`, await signUpBuyer(environment.url), (page) => page.clock.install());
+  return openApp(`/shows/${show.id}`, await signUpBuyer(environment.url), preparePage);
 }
 
-test('a double tap on Custom leaves the focus in the amount field', async ({ environment, openApp }) => {
-  const page = await joinOpenLot(environment, openApp);
-  await expect(getButton(page, 'Custom')).toBeEnabled();
-  await doubleTap(page, getButton(page, 'Custom'), getButton(page, 'Place bid'));
-  await expect(page.getByLabel('Your bid')).toBeFocused();
-});
+test.describe('a double tap', () => {
+  test.use({ sharedProfile: null });
+  const installClock = (page) => page.clock.install();
 
-test('a double tap on a first bid does not agree to the terms', async ({ environment, openApp }) => {
-  const page = await joinOpenLot(environment, openApp);
-  await doubleTap(page, getButton(page, /^Bid \$1/), getButton(page, 'Agree and bid $1'));
-  await expect(getButton(page, 'Agree and bid $1')).toBeVisible();
+  test('on Custom leaves the focus in the amount field', async ({ environment, openApp }) => {
+    const page = await joinOpenLot(environment, openApp, installClock);
+    await expect(getButton(page, 'Custom')).toBeEnabled();
+    await doubleTap(page, getButton(page, 'Custom'), getButton(page, 'Place bid'));
+    await expect(page.getByLabel('Your bid')).toBeFocused();
+  });
+
+  test('on a first bid does not agree to the terms', async ({ environment, openApp }) => {
+    const page = await joinOpenLot(environment, openApp, installClock);
+    await doubleTap(page, getButton(page, /^Bid \$1/), getButton(page, 'Agree and bid $1'));
+    await expect(getButton(page, 'Agree and bid $1')).toBeVisible();
+  });
 });
 
 test.describe('a sheet that opens above another', () => {

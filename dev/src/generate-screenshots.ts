@@ -6,13 +6,14 @@ import { chromium, expect, type Browser } from '@playwright/test';
 import sharp from 'sharp';
 import { signUpBuyer, type Account } from './api-actions';
 import type { Environment } from './environment';
-import { REPOSITORY_ROOT, runExpo } from './expo';
+import { REPOSITORY_ROOT } from './expo';
 import { signInSampleAccount } from './samples/accounts';
 import { startSamples } from './samples/start-samples';
 import { CHROMIUM_FLAGS, findChromium } from './testing/chromium';
 import { saveCollectionItem } from './testing/collection';
-import { buildStorageState } from './testing/storage-state';
+import { storeCredentials } from './testing/store-credentials';
 import { startTestEnvironment } from './testing/test-environment';
+import { buildWebApp, WEB_DIRECTORY } from './testing/web-build';
 
 const OUTPUT_PATH = path.join(REPOSITORY_ROOT, 'docs/screenshots.png');
 const VIEWPORT = { width: 390, height: 844 };
@@ -63,7 +64,8 @@ async function prepareScreens(environment: Environment): Promise<Screen[]> {
 }
 
 async function takeScreenshot(browser: Browser, { account, urlPath, expectedText }: Screen): Promise<Buffer> {
-  const page = await browser.newPage({ viewport: VIEWPORT, storageState: buildStorageState(account) });
+  const page = await browser.newPage({ viewport: VIEWPORT });
+  await storeCredentials(page, account);
   page.setDefaultTimeout(60_000);
   await page.goto(account.serverUrl + urlPath);
   const expectedElement = page.getByText(expectedText).first();
@@ -94,10 +96,8 @@ async function writeMontage(screenshots: Buffer[]): Promise<void> {
 
 await runEntryPoint(async () => {
   const executablePath = findChromium();
-  if (!process.env.SKIP_APP_BUILD) await runExpo('dev', ['export', '--platform', 'web', '--no-minify']);
-  const environment = await startTestEnvironment({
-    settings: { WEB_DIR: path.join(REPOSITORY_ROOT, 'dev/dist') },
-  });
+  await buildWebApp();
+  const environment = await startTestEnvironment({ settings: { WEB_DIR: WEB_DIRECTORY } });
   const browser = await chromium.launch({ executablePath, args: CHROMIUM_FLAGS });
   try {
     const screenshots: Buffer[] = [];

@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -7,9 +8,12 @@ import * as z from 'zod';
 import { createTemporaryDatabase } from '../databases';
 import { REPOSITORY_ROOT } from '../expo';
 import { findChromium } from './chromium';
+import { buildWebApp } from './web-build';
 
 const RESULT_DIRECTORY = path.join(REPOSITORY_ROOT, '.cache/test-results');
 const REPORT_PATH = path.join(RESULT_DIRECTORY, 'report.json');
+
+type Project = 'default' | 'services';
 
 interface Counts {
   passedCount: number;
@@ -35,37 +39,29 @@ const PHONE_SUITE: Suite = {
   reportSchema: jestReportSchema,
 };
 
-function listSuites(project: 'default' | 'services'): Suite[] {
-  return [
-    {
-      command: [
-        'vitest',
-        'run',
-        `--project=${project}`,
-        '--reporter=default',
-        '--reporter=json',
-        `--outputFile.json=${REPORT_PATH}`,
-      ],
-      reportSchema: jestReportSchema,
-    },
-    ...(project === 'default' ? [PHONE_SUITE] : []),
-    {
-      command: ['playwright', 'test', `--project=${project}`, '--reporter=list,json'],
-      reportSchema: playwrightReportSchema,
-    },
-  ];
+function createVitestSuite(project: Project): Suite {
+  const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${REPORT_PATH}`];
+  return { command: ['vitest', 'run', `--project=${project}`, ...reporters], reportSchema: jestReportSchema };
 }
 
-function runSuite({ command, reportSchema }: Suite): Counts {
+function createBrowserSuite(project: Project): Suite {
+  return {
+    command: ['playwright', 'test', `--project=${project}`, '--reporter=list,json'],
+    reportSchema: playwrightReportSchema,
+  };
+}
+
+async function runSuite({ command, reportSchema }: Suite): Promise<Counts> {
   rmSync(REPORT_PATH, { force: true });
-  const { status } = spawnSync('npx', command, {
+  const runner = spawn('npx', command, {
     stdio: 'inherit',
-    env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_PATH },
+    env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_PATH, SKIP_APP_BUILD: '1' },
   });
+  await once(runner, 'exit');
   if (!existsSync(REPORT_PATH)) return { passedCount: 0, failedCount: 1 };
   const { passedCount, failedCount } = reportSchema.parse(JSON.parse(readFileSync(REPORT_PATH, 'utf8')));
   // A runner can fail outside any test, for example on an import error.
-  return { passedCount, failedCount: Math.max(failedCount, status === 0 ? 0 : 1) };
+  return { passedCount, failedCount: Math.max(failedCount, runner.exitCode === 0 ? 0 : 1) };
 }
 
 await runEntryPoint(async () => {
@@ -76,7 +72,12 @@ await runEntryPoint(async () => {
   await (await createTemporaryDatabase()).drop();
 
   mkdirSync(RESULT_DIRECTORY, { recursive: true });
-  const results = listSuites(project).map(runSuite);
+  const results = [await runSuite(createVitestSuite(project))];
+  // The build leaves a core idle for much of its time, and the phone tests use it.
+  const [phoneCounts] = await Promise.all([project === 'default' && runSuite(PHONE_SUITE), buildWebApp()]);
+  if (phoneCounts) results.push(phoneCounts);
+  results.push(await runSuite(createBrowserSuite(project)));
+
   const passedCount = results.reduce((sum, counts) => sum + counts.passedCount, 0);
   const failedCount = results.reduce((sum, counts) => sum + counts.failedCount, 0);
   writeFileSync(path.join(RESULT_DIRECTORY, `${project}.txt`), `${passedCount} ${failedCount}\n`);

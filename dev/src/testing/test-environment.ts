@@ -32,6 +32,25 @@ export async function startTestEnvironment(
   };
 }
 
+/** Empties the tables of the server and the stand-ins, and the inbox. */
+export async function deleteAllData({ server, inbox }: Environment): Promise<void> {
+  const { rows: tables } = await sql<{ schemaName: string; tableName: string }>`
+    select schemaname as schema_name, tablename as table_name from pg_tables
+    where schemaname in ('public', 'dev') and tablename <> 'secrets' and tablename not like 'kysely_migration%'
+  `.execute(server.db);
+  const tableIds = tables.map(({ schemaName, tableName }) => sql.id(schemaName, tableName));
+  // Foreign keys are checked at the end of a statement, so within one the order of the tables does not matter.
+  const deletions = tableIds.map(
+    (tableId, index) => sql`${sql.id(`deletion${index}`)} as (delete from ${tableId})`,
+  );
+  await server.db.transact(async (tx) => {
+    await sql`lock table ${sql.join(tableIds)} in exclusive mode`.execute(tx);
+    await sql`with ${sql.join(deletions)} select`.execute(tx);
+  });
+  await server.jobs.drain();
+  inbox.mails.length = 0;
+}
+
 /** Moves an auction's end, so that a test need not wait for it. The server then closes it as usual. */
 export async function setAuctionTimeLeft(
   { server }: Environment,

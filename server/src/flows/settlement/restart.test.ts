@@ -1,11 +1,12 @@
 import { bidOnLot, signUpBuyer } from '@lca/dev/api-actions';
 import { createTemporaryDatabase } from '@lca/dev/databases';
+import { startEnvironment } from '@lca/dev/environment';
 import { createStandInPool } from '@lca/dev/stand-ins/storage';
 import { openLiveLot } from '@lca/dev/testing/live-lot';
 import { startServerProcess } from '@lca/dev/testing/server-process';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
-let database, pool, serverProcess;
+let database, pool, serverProcess, restartedServer;
 
 beforeEach(async () => {
   database = await createTemporaryDatabase();
@@ -17,6 +18,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await serverProcess.kill();
+  await restartedServer?.close();
   await pool.end();
   await database.drop();
 });
@@ -35,7 +37,7 @@ async function expectOneChargeAndOneOrder() {
 test('a lot whose end passes while the server is down is sold after the restart', async () => {
   await serverProcess.kill();
   await endOpenAuction();
-  serverProcess = await startServerProcess(database.url);
+  restartedServer = await startEnvironment({ databaseUrl: database.url });
   await expectOneChargeAndOneOrder();
 });
 
@@ -57,6 +59,6 @@ test('a server killed in the middle of a charge gives one charge and one order',
   await expect.poll(listCharges).toHaveLength(1);
   expect(await queryRows('select status from payment_attempts')).toEqual([{ status: 'pending' }]);
 
-  serverProcess = await startServerProcess(database.url);
+  restartedServer = await startEnvironment({ databaseUrl: database.url });
   await expectOneChargeAndOneOrder();
 });

@@ -1,5 +1,6 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { extractNotificationData } from './notification-data';
 import type { Notifications, PermissionStatus, TapListener } from './types';
 
 /** Equal to `defaultChannel` in app.json. */
@@ -37,7 +38,7 @@ function subscribeToTaps(listener: TapListener): () => void {
   function handleResponse({ notification }: ExpoNotifications.NotificationResponse): void {
     // Otherwise the next subscriber would receive this tap again.
     ExpoNotifications.clearLastNotificationResponse();
-    listener(notification.request.content.data);
+    listener(extractNotificationData(notification.request));
   }
   // A tap that starts the app precedes every listener.
   const launchResponse = ExpoNotifications.getLastNotificationResponse();

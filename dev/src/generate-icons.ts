@@ -1,10 +1,11 @@
-// Draws the app's icons and splash image into app/assets.
+// Draws the app's icons and splash image into app/assets, and the default link preview image into app/public.
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { REPOSITORY_ROOT } from './expo';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'app/assets');
+const PUBLIC_DIRECTORY = path.join(REPOSITORY_ROOT, 'app/public');
 const COLORS = { page: '#0B0D12', line: '#2A3040', gold: '#FFC53D', live: '#D92D3A' };
 const ALL_WHITE = { line: '#FFFFFF', gold: '#FFFFFF', live: '#FFFFFF' };
 
@@ -58,3 +59,9 @@ const imagesByFileName = {
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 for (const [fileName, image] of Object.entries(imagesByFileName))
   await image.toFile(path.join(OUTPUT_DIRECTORY, fileName));
+
+// 1200 × 630 is Open Graph's usual size. The logo is centred, because some sites crop the image to a square.
+await mkdir(PUBLIC_DIRECTORY, { recursive: true });
+await renderImage(drawBackground(0) + drawLogo(1.08), 630)
+  .extend({ left: 285, right: 285, background: COLORS.page })
+  .toFile(path.join(PUBLIC_DIRECTORY, 'link-preview.png'));

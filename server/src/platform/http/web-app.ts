@@ -13,26 +13,32 @@ const NON_SCREEN_PATH_PATTERN = /^\/(api|photos|assets|_expo)\//;
 export interface LinkPreview {
   title: string;
   description: string;
-  /** May be relative to the server's address. */
+  /** May be relative to the server's address. Null selects the product's logo. */
   imageUrl: string | null;
 }
+
+/** The browser build copies it from app/public. */
+const DEFAULT_IMAGE_PATH = '/link-preview.png';
+const DEFAULT_PREVIEW: LinkPreview = {
+  title: 'Live Card Auction',
+  description: 'Live card auctions and breaks, a marketplace, a price guide and your collection',
+  imageUrl: null,
+};
 
 function addLinkPreview(
   html: string,
   { title, description, imageUrl }: LinkPreview,
   publicUrl: string,
 ): string {
+  const image = imageUrl ?? DEFAULT_IMAGE_PATH;
   const tags = [
     `<title>${escapeHtml(title)}</title>`,
     '<meta property="og:type" content="website">',
     `<meta property="og:title" content="${escapeHtml(title)}">`,
     `<meta property="og:description" content="${escapeHtml(description)}">`,
-    `<meta name="twitter:card" content="${imageUrl ? 'summary_large_image' : 'summary'}">`,
+    `<meta property="og:image" content="${escapeHtml(image.startsWith('/') ? publicUrl + image : image)}">`,
+    '<meta name="twitter:card" content="summary_large_image">',
   ];
-  if (imageUrl)
-    tags.push(
-      `<meta property="og:image" content="${escapeHtml(imageUrl.startsWith('/') ? publicUrl + imageUrl : imageUrl)}">`,
-    );
   // A function, because a replacement string would expand `$&` in a user's title.
   return html.replace(/<title>.*?<\/title>/, () => tags.join('\n'));
 }
@@ -64,10 +70,10 @@ export async function serveWebApp(
   http.setNotFoundHandler(async ({ method, url }, reply) => {
     const isScreen = ['GET', 'HEAD'].includes(method) && !NON_SCREEN_PATH_PATTERN.test(url);
     if (!html || !isScreen) throw createNotFoundError('page');
-    const preview = await findLinkPreview(url);
+    const preview = (await findLinkPreview(url)) ?? DEFAULT_PREVIEW;
     return reply
       .type('text/html; charset=utf-8')
       .header('cache-control', 'no-cache')
-      .send(preview ? addLinkPreview(html, preview, publicUrl) : html);
+      .send(addLinkPreview(html, preview, publicUrl));
   });
 }

@@ -6,7 +6,9 @@ import { REPOSITORY_ROOT } from '@lca/dev/expo';
 import { buyListing, publishListing } from '@lca/dev/listing-actions';
 import { connectSocket } from '@lca/dev/socket-client';
 import { startProductionServer, startProductionServices } from '@lca/dev/testing/production/server';
+import Fastify from 'fastify';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { drainAndClose } from './drain';
 
 async function startServer() {
   const webDirectory = await mkdtemp(path.join(tmpdir(), 'lca-web-'));
@@ -39,3 +41,10 @@ test('on SIGTERM, `npm start` closes its sockets, completes a purchase in flight
   expect(await buyListing(buyer, listing.id)).toMatchObject({ status: 'paid' });
   await expect.poll(() => exitCode, { timeout: 8000 }).toBe(0);
 }, 120_000);
+
+test('a shutdown is logged before and after the server closes', async () => {
+  const events = [];
+  const logger = { info: (message) => events.push(message) };
+  await drainAndClose({ http: Fastify(), logger, close: async () => events.push('close') });
+  expect(events).toEqual(['shutdown started', 'close', 'shutdown complete']);
+});

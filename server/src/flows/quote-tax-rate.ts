@@ -1,9 +1,7 @@
 import type { Address } from '@lca/contract/checkout-setup';
-import type { TaxService } from '../outside/tax-service';
+import { TAX_TIMEOUT_MS, type TaxService } from '../outside/tax-service';
 import { createUnavailableError } from '../platform/http/errors';
 import { awaitWithTimeout } from '../platform/timeout';
-
-const TAX_TIMEOUT_MS = 5000;
 
 /** The tax rate for a request that a user waits on. A failure or timeout becomes a 503. */
 export function quoteTaxRate(taxService: TaxService, address: Address): Promise<number> {

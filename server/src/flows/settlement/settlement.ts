@@ -9,7 +9,7 @@ import {
   type Sale,
 } from '../../features/orders';
 import { resolveAttempt, type PaymentDependencies } from '../../features/payments';
-import type { TaxService } from '../../outside/tax-service';
+import { TAX_TIMEOUT_MS, type TaxService } from '../../outside/tax-service';
 import type { Transaction } from '../../platform/database/database';
 import type { SaleKind } from '../../platform/database/schema.generated';
 import type { Platform } from '../../platform/platform';
@@ -24,7 +24,6 @@ import {
 
 const SWEEP_INTERVAL_MS = 500;
 const MAX_CONCURRENT_SWEPT_SALES = 100;
-const TAX_TIMEOUT_MS = 5000;
 
 /** The one path from any win or purchase to an order: price, save the charge, call the gateway, record the result. */
 export interface Settlement {

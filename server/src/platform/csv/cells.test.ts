@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseQuantityCell } from './cells';
+import { parseQuantityCell, quoteCell } from './cells';
 
 test.each([
   ['', 1],
@@ -13,4 +13,8 @@ test.each([
   ['-1', null],
 ])('the quantity "%s" is %s', (cell, expected) => {
   expect(parseQuantityCell(cell, 1200)).toBe(expected);
+});
+
+test('a quoted cell is truncated to 60 characters', () => {
+  expect(quoteCell('a'.repeat(61))).toBe(`“${'a'.repeat(60)}”`);
 });

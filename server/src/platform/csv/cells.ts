@@ -1,5 +1,7 @@
 import { parseAmount } from '@lca/contract/money';
 
+const MAX_QUOTED_LENGTH = 60;
+
 /** Cents for "$1,250.50", "1.250,50" or "4.5000 USD". Null for an ambiguous amount ("1.250") or another currency. */
 export function parseAmountCell(cell: string): number | null {
   const text = cell.replace(/USD|US\$|\$|\s|['’]/gi, '');
@@ -21,4 +23,9 @@ export function parseQuantityCell(cell: string, maxQuantity: number): number | n
 /** True for the label of a spreadsheet's summary row, such as "Total:". */
 export function isTotalLabel(cell: string): boolean {
   return /^(grand |sub)?totals?:?$/i.test(cell);
+}
+
+/** Quotes the start of `cell` for a message to the user. */
+export function quoteCell(cell: string): string {
+  return `“${cell.slice(0, MAX_QUOTED_LENGTH).toWellFormed()}”`;
 }

@@ -2,13 +2,12 @@ import { itemTextSchema, type ItemInput } from '@lca/contract/collection';
 import type { ColumnMapping, ImportField } from '@lca/contract/collection-imports';
 import { timestampSchema } from '@lca/contract/common';
 import { gradeSchema } from '@lca/contract/grades';
-import { isTotalLabel, parseQuantityCell } from '../../../platform/csv/cells';
+import { isTotalLabel, parseQuantityCell, quoteCell } from '../../../platform/csv/cells';
 import { getCell, type TableRow } from '../../../platform/csv/read-table';
 import { parseCostCell, parseFinishCell } from './parse-cells';
 
 /** The apostrophe with which an export stops a cell from running as a formula. */
 const FORMULA_ESCAPE_PATTERN = /^'(?=['=+\-@＝＋－＠])/;
-const MAX_QUOTED_LENGTH = 60;
 const MAX_ROW_QUANTITY = 99_999;
 
 export interface ParsedRow {
@@ -24,10 +23,6 @@ type ReadField = (field: ImportField) => string;
 interface UnusedCell {
   warning: string;
   note: string;
-}
-
-function quoteCell(cell: string): string {
-  return `"${cell.slice(0, MAX_QUOTED_LENGTH).toWellFormed()}"`;
 }
 
 function parseRowGrade(

@@ -1,11 +1,10 @@
 import { parseGrade } from '@lca/contract/grades';
 import type { ImportedLot } from '@lca/contract/lot-imports';
 import { lotInputSchema, MAX_LOT_TITLE_LENGTH, MAX_LOTS_PER_SHOW } from '@lca/contract/shows';
-import { isTotalLabel, parseAmountCell, parseQuantityCell } from '../../../platform/csv/cells';
+import { isTotalLabel, parseAmountCell, parseQuantityCell, quoteCell } from '../../../platform/csv/cells';
 import { getCell, type Table, type TableRow } from '../../../platform/csv/read-table';
 import type { LotField } from './columns';
 
-const MAX_QUOTED_LENGTH = 30;
 /** What follows the comma in an amount such as $1,250.50. */
 const THOUSANDS_GROUP_PATTERN = /^\d{3}(\.\d+)?$/;
 
@@ -15,7 +14,7 @@ type LotCells = Partial<Record<LotField, string>>;
 export class InvalidRowError extends Error {}
 
 function createCellError(cell: string, explanation: string): InvalidRowError {
-  return new InvalidRowError(`“${cell.slice(0, MAX_QUOTED_LENGTH).toWellFormed()}” ${explanation}`);
+  return new InvalidRowError(`${quoteCell(cell)} ${explanation}`);
 }
 
 function isTitlePart(cell: string): boolean {

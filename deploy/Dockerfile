@@ -1,7 +1,7 @@
-# This file has never been built or run. See docs/operating.md.
+# This file has never been built or run, and the project has run only on Node 20. See docs/operating.md.
 # From the repository's root: docker build --file deploy/Dockerfile .
 
-FROM node:20-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /srv/live-card-auction
 COPY . .
 RUN npm ci && EXPO_NO_TELEMETRY=1 npm run build
@@ -9,7 +9,7 @@ RUN npm ci --omit=dev --workspace server --include-workspace-root \
   && mv app/dist web \
   && rm -r app bench dev e2e
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 WORKDIR /srv/live-card-auction
 COPY --from=build /srv/live-card-auction .
 RUN install --directory --owner node /var/lib/photos

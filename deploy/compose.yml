@@ -30,6 +30,7 @@ services:
       TRUSTED_PROXIES: 127.0.0.1
       DATABASE_URL: postgres://postgres:${POSTGRES_PASSWORD}@127.0.0.1:5432/live_card_auction
       ADAPTERS_MODULE: /srv/adapters/index.ts
+      PHOTO_DIR: /var/lib/photos
     volumes: ['photos:/var/lib/photos', './adapters:/srv/adapters:ro']
     depends_on:
       postgres: { condition: service_healthy }

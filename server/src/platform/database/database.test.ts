@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createTemporaryDatabase } from '@lca/dev/databases';
 import { sql } from 'kysely';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createLogger } from '../logger';
 import { createDatabase } from './database';
+import { isDatabaseUnavailable } from './errors';
 
 const { url, drop } = await createTemporaryDatabase();
 const publish = vi.fn();
@@ -56,4 +57,15 @@ test('a prepared statement keeps working after a migration has added a column', 
   await db.transact((tx) => findNote(tx, noteId));
   await sql`alter table notes add column word_count integer default 0`.execute(db);
   expect(await db.transact((tx) => findNote(tx, noteId))).toEqual([{ noteId, wordCount: 0 }]);
+});
+
+test('a statement without an answer fails as unavailable, and its connection is replaced', async () => {
+  onTestFinished(() => vi.useRealTimers());
+  const transaction = db.transact((tx) => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    return Promise.all([sql`select pg_sleep(10)`.execute(tx), vi.advanceTimersByTimeAsync(17_000)]);
+  });
+  await expect(transaction).rejects.toSatisfy(isDatabaseUnavailable);
+  vi.useRealTimers();
+  expect(await findNote(db, randomUUID())).toEqual([]);
 });

@@ -47,10 +47,9 @@ function createPool({ url, poolSize, logger }: DatabaseOptions): pg.Pool {
     pipeline: true,
     connectionTimeoutMillis: 2000,
     idleTimeoutMillis: 60_000,
-    // Without probes, a query whose server vanished without a reset never returns, and its sweep never runs again.
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
     statement_timeout: 15_000,
+    // For a server that has frozen, or vanished without a reset. The driver then discards the connection.
+    query_timeout: 17_000,
     idle_in_transaction_session_timeout: 30_000,
     // JIT compilation costs more than these short queries take, and the default page cost assumes spinning disks.
     options: '-c TimeZone=UTC -c jit=off -c random_page_cost=1.1',

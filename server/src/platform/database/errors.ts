@@ -6,7 +6,7 @@ const NETWORK_ERROR_CODES = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND
 const UNAVAILABLE_SQL_STATES = /^(08|53|57|25P03)/;
 /** The `pg` driver reports these conditions by message alone. */
 const DRIVER_MESSAGES =
-  /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Client .* not queryable)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Query read timeout|Client .* not queryable)/;
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof pg.DatabaseError)

@@ -14,6 +14,8 @@ export async function createStagingTable(connection: Queryable): Promise<void> {
       line_number integer, card_id text collate "C", grade_key text collate "C", price_cents integer, sold_at timestamptz(3)
     )
   `.execute(connection);
+  // Indexing the full table would be faster, but for a large file that one statement would time out.
+  await sql`create index on staged_sales (card_id)`.execute(connection);
 }
 
 export async function dropStagingTable(connection: Queryable): Promise<void> {
@@ -39,15 +41,6 @@ export async function stageSales(
     select line_number, card_id from batch where is_known is null order by line_number
   `.execute(connection);
   return rows;
-}
-
-function indexStagedSales(connection: Queryable): Promise<void> {
-  return connection.transaction().execute(async (tx) => {
-    // The only statement whose duration grows with the file. It locks nothing that is shared.
-    await sql`set local statement_timeout = 0`.execute(tx);
-    await sql`create index on staged_sales (card_id)`.execute(tx);
-    await sql`analyze staged_sales`.execute(tx);
-  });
 }
 
 async function listNextCardIds(connection: Queryable, afterCardId: string): Promise<string[]> {
@@ -84,7 +77,7 @@ async function mergeCardSales(tx: Queryable, cardIds: string[], isSample: boolea
 
 /** Stores the staged sales that are new, in short transactions of whole cards. Yields how many each one added. */
 export async function* mergeStagedSales(connection: Queryable, isSample: boolean): AsyncGenerator<number> {
-  await indexStagedSales(connection);
+  await sql`analyze staged_sales`.execute(connection);
   let cardIds = await listNextCardIds(connection, '');
   while (cardIds.length > 0) {
     yield await connection.transaction().execute((tx) => mergeCardSales(tx, cardIds, isSample));

@@ -46,10 +46,12 @@ async function reportPresence(db: Database, sockets: SocketHub, processId: strin
   const countsByShowId = new Map<string, number>();
   const hostedShowIds: string[] = [];
   for (const { id, hostId } of shows) {
-    const subscribers = sockets.listSubscribers(`show:${id}`);
-    const viewerCount = subscribers.filter(({ session }) => session?.userId !== hostId).length;
-    countsByShowId.set(id, viewerCount);
-    if (viewerCount < subscribers.length) hostedShowIds.push(id);
+    // An account counts once, however many sockets it opens.
+    const viewers = new Set(
+      sockets.listSubscribers(`show:${id}`).map((socket) => socket.session?.userId ?? socket),
+    );
+    if (viewers.delete(hostId)) hostedShowIds.push(id);
+    countsByShowId.set(id, viewers.size);
   }
   await replaceViewerCounts(db, processId, countsByShowId);
   await markHostsPresent(db, hostedShowIds);

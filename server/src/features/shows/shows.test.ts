@@ -107,6 +107,16 @@ test('the heartbeat carries the committed versions, and counts viewers without t
   });
 });
 
+test('an account with several sockets counts as one viewer', async () => {
+  const show = await startShow(await signUp(url));
+  const options = { token: viewer.token, channel: `show:${show.id}` };
+  await Promise.all([connectSocket(url, options), connectSocket(url, options)]);
+  await server.scheduler.runSweep('send-show-heartbeats');
+  expect(await viewer.call(showEndpoints.getShow, { params: { id: show.id } })).toMatchObject({
+    viewerCount: 1,
+  });
+});
+
 test('scheduled shows are paged by start time', async () => {
   const host = await signUp(url);
   for (const dayCount of [3, 1, 2]) {

@@ -12,6 +12,22 @@ async function joinOpenLot(environment, openApp, buyerOptions) {
   return { ...liveLot, buyer, page };
 }
 
+test('entering a room takes the two requests that the crowd benchmark sends', async ({
+  environment,
+  openApp,
+}) => {
+  const { page } = await joinOpenLot(environment, openApp);
+  await expect(getButton(page, /with shipping and tax$/)).toBeVisible();
+  const urls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+  const requestedParts = urls
+    .filter((url) => url.includes('/api/shows/'))
+    .map((url) => new URL(url).searchParams.get('parts')?.split(',').sort());
+  expect(requestedParts).toEqual([
+    ['role', 'show'],
+    ['breaks', 'buyerState', 'chat', 'checkoutSetup', 'giveaways', 'relations'],
+  ]);
+});
+
 test('a tap that began before the price moved does not bid the new amount', async ({
   environment,
   openApp,

@@ -43,6 +43,7 @@ import {
 import { loadModerationCheck, registerModeration } from './flows/moderation';
 import { registerProfiles } from './flows/profiles';
 import { recordCardSale } from './flows/record-card-sale';
+import { registerRoom } from './flows/room';
 import {
   createAuctionSaleHandler,
   createSaleToLeader,
@@ -166,6 +167,7 @@ function wireFeatures(platform: Platform, outside: Outside): void {
   registerPriceGuide(platform);
   registerProfiles(platform);
   registerRefunds({ ...platform, gateway });
+  registerRoom(platform);
   registerShowBuying({ ...platform, taxService });
   registerShows({ ...platform, streamProvider, placeBid, bidHooks, showHooks });
   registerSpotSales({ ...platform, settlement, taxService });

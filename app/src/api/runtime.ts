@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import type { Device } from '../device/device';
 import { trackConnectivity } from './connectivity';
 import { startOfflineCache } from './offline-cache';
+import { createRoomLoader } from './room-loader';
 import { createServerClock, type ServerClock } from './server-clock';
 import { loadSessionStore, type SessionStore } from './session';
 import { createSocket, type AppSocket } from './socket';
@@ -73,7 +74,11 @@ export async function createRuntime(device: Device): Promise<Runtime> {
   return {
     device,
     session,
-    api: createSessionApi(device.serverUrl, session, checkConnectivity),
+    api: createRoomLoader({
+      api: createSessionApi(device.serverUrl, session, checkConnectivity),
+      socket,
+      getUserId: () => session.getState().credentials?.user.id,
+    }),
     clock,
     socket,
     queryClient,

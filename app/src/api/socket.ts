@@ -20,6 +20,8 @@ export interface AppSocket {
   /** `isConnected` turns true once the server's clock has been measured. */
   status: StoreApi<{ isConnected: boolean }>;
   subscribe: (channel: string, listener: ChannelListener) => () => void;
+  /** True from `subscribe`, or from a lost connection, until the server accepts or refuses the subscription. */
+  isSubscribing: (channel: string) => boolean;
   /** Replaces the connection at once, for example after the token or the network has changed. */
   reconnect: () => void;
   close: () => void;
@@ -37,6 +39,10 @@ function isPong(event: SocketEvent): event is Extract<ControlEvent, { type: 'pon
   return event.type === 'pong';
 }
 
+function isSubscriptionAnswer({ type }: SocketEvent): boolean {
+  return type === 'subscribed' || type === 'refused';
+}
+
 export function createSocket({
   serverUrl,
   clock,
@@ -46,6 +52,7 @@ export function createSocket({
 }: SocketOptions): AppSocket {
   const status = createStore(() => ({ isConnected: false }));
   const listenersByChannel = new Map<string, Set<ChannelListener>>();
+  const answeredChannels = new Set<string>();
   let socket: WebSocket | undefined;
   let pingTimer: ReturnType<typeof setInterval> | undefined;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
@@ -75,7 +82,10 @@ export function createSocket({
       failureCount = 0;
       status.setState({ isConnected: true });
     }
-    for (const listener of listenersByChannel.get(event.channel ?? '') ?? []) listener(event);
+    const { channel = '' } = event;
+    const listeners = listenersByChannel.get(channel);
+    if (listeners && isSubscriptionAnswer(event)) answeredChannels.add(channel);
+    for (const listener of listeners ?? []) listener(event);
   }
 
   function close(): void {
@@ -83,6 +93,7 @@ export function createSocket({
     clearTimeout(reconnectTimer);
     if (socket) Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
     socket = undefined;
+    answeredChannels.clear();
     status.setState({ isConnected: false });
   }
 
@@ -115,10 +126,15 @@ export function createSocket({
       listeners.delete(listener);
       if (listeners.size > 0) return;
       listenersByChannel.delete(channel);
+      answeredChannels.delete(channel);
       send({ type: 'unsubscribe', channel });
     };
   }
 
+  function isSubscribing(channel: string): boolean {
+    return listenersByChannel.has(channel) && !answeredChannels.has(channel);
+  }
+
   reconnect();
-  return { status, subscribe, reconnect, close };
+  return { status, subscribe, isSubscribing, reconnect, close };
 }

@@ -1,15 +1,16 @@
 import { checkoutSetupEndpoints } from '@lca/contract/checkout-setup';
-import { findAddress, lockAccount, removeAddress, saveAddress } from '../features/accounts';
+import { loadAddresses, lockAccount, removeAddress, saveAddress } from '../features/accounts';
 import { hasChargeableBid } from '../features/auctions';
 import { fillMissingParcelAddresses } from '../features/orders';
 import {
-  findPaymentMethod,
+  loadPaymentMethods,
   removePaymentMethod,
   savePaymentMethod,
   type PaymentDependencies,
 } from '../features/payments';
 import { hasActiveSpendingLimit, updateSpendingLimitTaxRates } from '../features/spending-limits';
 import type { TaxService } from '../outside/tax-service';
+import { createBatchReader } from '../platform/batcher';
 import type { Transaction } from '../platform/database/database';
 import { createConflictError } from '../platform/http/errors';
 import type { Platform } from '../platform/platform';
@@ -30,11 +31,16 @@ export function registerCheckoutSetup(
 ): void {
   const { db, router, settings, taxService } = dependencies;
 
-  router.handle(checkoutSetupEndpoints.getCheckoutSetup, async ({ session }) => ({
-    address: await findAddress(db, session.userId),
-    paymentMethod: await findPaymentMethod(db, session.userId),
-    cardFormUrl: settings.CARD_FORM_URL,
-  }));
+  const readSetup = createBatchReader(async (userIds: string[]) => {
+    const addressesByUserId = await loadAddresses(db, userIds);
+    const paymentMethodsByUserId = await loadPaymentMethods(db, userIds);
+    return userIds.map((userId) => ({
+      address: addressesByUserId.get(userId) ?? null,
+      paymentMethod: paymentMethodsByUserId.get(userId) ?? null,
+      cardFormUrl: settings.CARD_FORM_URL,
+    }));
+  });
+  router.handle(checkoutSetupEndpoints.getCheckoutSetup, ({ session }) => readSetup(session.userId));
   router.handle(checkoutSetupEndpoints.saveAddress, async ({ session, body }) => {
     const hasLimit = await hasActiveSpendingLimit(db, session.userId);
     const taxRate = hasLimit ? await quoteTaxRate(taxService, body) : null;

@@ -16,8 +16,8 @@ interface BatcherLimits {
 
 /**
  * Keeps one call of `processBatch` in flight per key. The items of one turn of the event loop form the first batch,
- * and those that arrive during a batch form the next. `processBatch` returns one result per item, in order; if it rejects, so does
- * every item of that batch.
+ * and those that arrive during a batch form the next. `processBatch` returns one result per item, in order; if it
+ * rejects, so does every item of that batch.
  */
 export function createBatcher<Item, Result>(
   { maxQueueLength, pauseMs = 20 }: BatcherLimits,
@@ -54,6 +54,16 @@ export function createBatcher<Item, Result>(
 }
 
 const MAX_WAITING_READERS = 50_000;
+
+/** Reads for simultaneous callers with one call of `readBatch` per key, so that a crowd takes one connection. */
+export function createBatchReader<Item, Result>(
+  readBatch: (items: Item[], key: string) => Promise<Result[]>,
+): (item: Item, key?: string) => Promise<Result> {
+  const queueRead = createBatcher({ maxQueueLength: MAX_WAITING_READERS }, (key, items: Item[]) =>
+    readBatch(items, key),
+  );
+  return (item, key = '') => queueRead(key, item);
+}
 
 /**
  * Lets simultaneous callers with one key share one `read`, as when a crowd opens the same room. Unlike a cache it is

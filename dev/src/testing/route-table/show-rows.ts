@@ -4,6 +4,7 @@ import { chatEndpoints } from '@lca/contract/chat';
 import { encoderEndpoints } from '@lca/contract/encoder-settings';
 import { giveawayEndpoints } from '@lca/contract/giveaways';
 import { lotImportEndpoints } from '@lca/contract/lot-imports';
+import { roomEndpoints } from '@lca/contract/room';
 import { showBuyingEndpoints } from '@lca/contract/show-buying';
 import { showResultEndpoints } from '@lca/contract/show-results';
 import { showRoleEndpoints } from '@lca/contract/show-roles';
@@ -48,7 +49,12 @@ export const SHOW_ROWS: RouteRow[] = [
   ...defineRows('user', [listShowsWithUnsoldLots]),
   ...defineRows(
     'anyone',
-    [showEndpoints.getShow, chatEndpoints.listMessages, giveawayEndpoints.listGiveaways],
+    [
+      showEndpoints.getShow,
+      roomEndpoints.getRoom,
+      chatEndpoints.listMessages,
+      giveawayEndpoints.listGiveaways,
+    ],
     targetOwnShow(undefined),
   ),
   ...defineRows(

@@ -1,4 +1,4 @@
-export { findAddress, removeAddress, saveAddress } from './addresses';
+export { findAddress, loadAddresses, removeAddress, saveAddress } from './addresses';
 export { createAuthenticator } from './authenticator';
 export { registerAccounts } from './register';
 export { startSession } from './sessions';

@@ -12,7 +12,7 @@ export function registerChat(dependencies: Pick<Platform, 'db' | 'router' | 'soc
   const { db, router } = dependencies;
   const coalesceReads = createReadCoalescer<Page<ChatMessage>>();
   router.handle(chatEndpoints.listMessages, ({ params, query }) =>
-    coalesceReads(JSON.stringify([params, query]), () => listMessages(db, params.id, query)),
+    coalesceReads(JSON.stringify([params.id, query]), () => listMessages(db, params.id, query)),
   );
   router.handle(chatEndpoints.sendMessage, ({ params, body, session }) =>
     db.transact((tx) => sendMessage(tx, params.id, session, body.text)),

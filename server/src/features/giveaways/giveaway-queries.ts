@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@lca/contract/common';
 import type { DrawRecord } from '@lca/contract/draws';
-import type { Giveaway, ViewerGiveaway } from '@lca/contract/giveaways';
-import { sql, type AliasedRawBuilder, type Selectable } from 'kysely';
+import type { Giveaway } from '@lca/contract/giveaways';
+import { sql, type Selectable } from 'kysely';
 import * as z from 'zod';
 import type { Queryable, Transaction } from '../../platform/database/database';
 import { buildPage, decodeCursor } from '../../platform/database/pagination';
@@ -45,42 +45,48 @@ export function lockGiveaway(tx: Transaction, giveawayId: string): Promise<Givea
     .executeTakeFirstOrThrow(() => createNotFoundError('giveaway'));
 }
 
-function selectHasEntered(viewerId: string | undefined): AliasedRawBuilder<boolean, 'hasEntered'> {
-  return sql<boolean>`exists (
-    select from giveaway_entries where giveaway_id = giveaways.id and user_id = ${viewerId ?? null}
-  )`.as('hasEntered');
-}
-
-export async function getGiveaway(
-  db: Queryable,
-  giveawayId: string,
-  viewerId: string | undefined,
-): Promise<ViewerGiveaway> {
+export async function getGiveaway(db: Queryable, giveawayId: string): Promise<Giveaway> {
   const row = await db
     .selectFrom('giveaways')
     .selectAll()
-    .select([WINNER_HANDLE, selectHasEntered(viewerId)])
+    .select(WINNER_HANDLE)
     .where('id', '=', giveawayId)
     .executeTakeFirstOrThrow(() => createNotFoundError('giveaway'));
-  return { ...toGiveaway(row), hasEntered: row.hasEntered };
+  return toGiveaway(row);
 }
 
 export async function listGiveaways(
   db: Queryable,
   showId: string,
-  viewerId: string | undefined,
   { cursor, limit }: PageQuery,
-): Promise<Page<ViewerGiveaway>> {
+): Promise<Page<Giveaway>> {
   let query = db
     .selectFrom('giveaways')
     .selectAll()
-    .select([WINNER_HANDLE, selectHasEntered(viewerId)])
+    .select(WINNER_HANDLE)
     .where('showId', '=', showId)
     .orderBy('position', 'desc')
     .limit(limit + 1);
   if (cursor) query = query.where('position', '<', decodeCursor(cursor, z.int32()));
   const page = buildPage(await query.execute(), limit, (row) => row.position);
-  return { ...page, items: page.items.map((row) => ({ ...toGiveaway(row), hasEntered: row.hasEntered })) };
+  return { ...page, items: page.items.map(toGiveaway) };
+}
+
+export interface EntryKey {
+  giveawayId: string;
+  userId: string;
+}
+
+/** Whether an entry exists for each of `keys`, in order. */
+export async function checkEntries(db: Queryable, keys: EntryKey[]): Promise<boolean[]> {
+  const { rows } = await sql<{ hasEntered: boolean }>`
+    select entry.id is not null as has_entered
+    from unnest(${keys.map((key) => key.giveawayId)}::uuid[], ${keys.map((key) => key.userId)}::uuid[])
+      with ordinality as requested (giveaway_id, user_id, position)
+    left join giveaway_entries entry using (giveaway_id, user_id)
+    order by requested.position
+  `.execute(db);
+  return rows.map((row) => row.hasEntered);
 }
 
 export async function getDrawRecord(db: Queryable, giveawayId: string): Promise<DrawRecord> {

@@ -1,9 +1,11 @@
-import { giveawayEndpoints } from '@lca/contract/giveaways';
-import { createBatcher } from '../../platform/batcher';
+import type { Page } from '@lca/contract/common';
+import { giveawayEndpoints, type Giveaway, type ViewerGiveaway } from '@lca/contract/giveaways';
+import { createBatcher, createBatchReader, createReadCoalescer } from '../../platform/batcher';
 import type { Platform } from '../../platform/platform';
+import type { Session } from '../../platform/session';
 import type { OnOrderStatusChanged } from '../orders';
 import { saveEntryBatch, type EntryRequest } from './entry-batch';
-import { getDrawRecord, getGiveaway, listGiveaways } from './giveaway-queries';
+import { checkEntries, getDrawRecord, getGiveaway, listGiveaways, type EntryKey } from './giveaway-queries';
 import { drawGiveaway, openGiveaway } from './lifecycle';
 import { registerGiveawayUpdates } from './updates';
 
@@ -20,11 +22,25 @@ export function registerGiveaways(dependencies: GiveawayDependencies): void {
     (giveawayId, requests: EntryRequest[]) => db.transact((tx) => saveEntryBatch(tx, giveawayId, requests)),
   );
 
-  router.handle(giveawayEndpoints.listGiveaways, ({ params, query, session }) =>
-    listGiveaways(db, params.id, session?.userId, query),
-  );
-  router.handle(giveawayEndpoints.getGiveaway, ({ params, session }) =>
-    getGiveaway(db, params.id, session?.userId),
+  const coalesceListReads = createReadCoalescer<Page<Giveaway>>();
+  const readHasEntered = createBatchReader((keys: EntryKey[]) => checkEntries(db, keys));
+
+  async function addHasEntered(giveaway: Giveaway, session: Session | null): Promise<ViewerGiveaway> {
+    return {
+      ...giveaway,
+      hasEntered:
+        session !== null && (await readHasEntered({ giveawayId: giveaway.id, userId: session.userId })),
+    };
+  }
+
+  router.handle(giveawayEndpoints.listGiveaways, async ({ params, query, session }) => {
+    const page = await coalesceListReads(JSON.stringify([params.id, query]), () =>
+      listGiveaways(db, params.id, query),
+    );
+    return { ...page, items: await Promise.all(page.items.map((item) => addHasEntered(item, session))) };
+  });
+  router.handle(giveawayEndpoints.getGiveaway, async ({ params, session }) =>
+    addHasEntered(await getGiveaway(db, params.id), session),
   );
   router.handle(giveawayEndpoints.getDrawRecord, ({ params }) => getDrawRecord(db, params.id));
   router.handle(giveawayEndpoints.openGiveaway, ({ params, body, session }) =>
@@ -35,7 +51,7 @@ export function registerGiveaways(dependencies: GiveawayDependencies): void {
   );
   router.handle(giveawayEndpoints.drawGiveaway, async ({ params, session }) => {
     await db.transact((tx) => drawGiveaway(tx, onOrderStatusChanged, params.id, session.userId));
-    return getGiveaway(db, params.id, session.userId);
+    return addHasEntered(await getGiveaway(db, params.id), session);
   });
   registerGiveawayUpdates(dependencies);
 }

@@ -1,6 +1,6 @@
 import { showRoleEndpoints, type ShowRole, type ShowRoleEvent } from '@lca/contract/show-roles';
 import { sql } from 'kysely';
-import { createBatcher } from '../../platform/batcher';
+import { createBatchReader } from '../../platform/batcher';
 import type { Queryable } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
 import type { Session } from '../../platform/session';
@@ -13,15 +13,10 @@ import {
   type ShowUser,
 } from './show-roles';
 
-const MAX_QUEUED_LOOKUPS = 50_000;
 const EVICTION_INTERVAL_MS = 3000;
 
-/** Batched, so that a crowd joining at once takes one connection rather than the whole pool. */
 function createRoleLoader(db: Queryable): (showUser: ShowUser) => Promise<ShowRole> {
-  const loadRole = createBatcher({ maxQueueLength: MAX_QUEUED_LOOKUPS }, (_key, showUsers: ShowUser[]) =>
-    listShowRoles(db, showUsers),
-  );
-  return (showUser) => loadRole('roles', showUser);
+  return createBatchReader((showUsers: ShowUser[]) => listShowRoles(db, showUsers));
 }
 
 /** The check throws a 403 error for a viewer who has been removed from the show. */

@@ -1,7 +1,7 @@
 export { createCharge, resolveAttempt, type PaymentDependencies } from './attempts';
 export { checkGatewayConformance } from './conformance';
 export {
-  findPaymentMethod,
+  loadPaymentMethods,
   markCardDeclined,
   removePaymentMethod,
   savePaymentMethod,

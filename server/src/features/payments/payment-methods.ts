@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { PaymentMethod } from '@lca/contract/checkout-setup';
+import { sql } from 'kysely';
 import type { Queryable, Transaction } from '../../platform/database/database';
 import { createConflictError, createUnavailableError } from '../../platform/http/errors';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
@@ -14,13 +15,17 @@ const CARD_SAVES_PER_USER: RateLimit = {
   message: "You've tried a lot of cards. Wait an hour and try again.",
 };
 
-export async function findPaymentMethod(db: Queryable, userId: string): Promise<PaymentMethod | null> {
-  const paymentMethod = await db
+/** By user id. */
+export async function loadPaymentMethods(
+  db: Queryable,
+  userIds: string[],
+): Promise<Map<string, PaymentMethod>> {
+  const rows = await db
     .selectFrom('paymentMethods')
-    .select(['id', 'brand', 'last4', 'declineReason'])
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return paymentMethod ?? null;
+    .select(['userId', 'id', 'brand', 'last4', 'declineReason'])
+    .where('userId', '=', sql<string>`any(${userIds})`)
+    .execute();
+  return new Map(rows.map(({ userId, ...paymentMethod }) => [userId, paymentMethod]));
 }
 
 /** Replaces the saved card. A refused card leaves the previous one in place. */

@@ -40,17 +40,21 @@ export async function isBlockedEitherWay(
   return block !== undefined;
 }
 
-export async function getRelations(db: Queryable, userId: string): Promise<Relations> {
-  const follows = await db
-    .selectFrom('follows')
-    .select('followeeId')
-    .where('followerId', '=', userId)
-    .execute();
-  const blocks = await db.selectFrom('blocks').select('blockedId').where('blockerId', '=', userId).execute();
-  return {
-    followingIds: follows.map((follow) => follow.followeeId),
-    blockedIds: blocks.map((block) => block.blockedId),
-  };
+/** One result for each of `userIds`, in order. */
+export async function listRelations(db: Queryable, userIds: string[]): Promise<Relations[]> {
+  const { rows } = await sql<Relations>`
+    select
+      array(select followee_id from follows where follower_id = user_id) as following_ids,
+      array(select blocked_id from blocks where blocker_id = user_id) as blocked_ids
+    from unnest(${userIds}::uuid[]) with ordinality as requested (user_id, position)
+    order by position
+  `.execute(db);
+  return rows;
+}
+
+async function getRelations(db: Queryable, userId: string): Promise<Relations> {
+  const [relations = { followingIds: [], blockedIds: [] }] = await listRelations(db, [userId]);
+  return relations;
 }
 
 function publishRelationsChange(tx: Transaction, userId: string): void {

@@ -1,11 +1,12 @@
-export { calculateCommittedCents, getNextShippingCents } from './committed-amount';
+export { calculateCommittedCents, getNextShippingCents, type Commitment } from './committed-amount';
 export { listCommitments } from './commitments';
 export { findSpendingLimitRefusal, loadSpendingLimitCheck } from './enforcement';
 export {
-  findSpendingLimit,
   hasActiveSpendingLimit,
+  loadSpendingLimits,
   removeAllSpendingLimits,
   removeSpendingLimit,
   setSpendingLimit,
   updateSpendingLimitTaxRates,
+  type SpendingLimit,
 } from './limits';

@@ -1,21 +1,35 @@
 import { formatCents } from '@lca/contract/money';
-import { sql, type Selectable } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Queryable, Transaction } from '../../platform/database/database';
-import type { SpendingLimits } from '../../platform/database/schema.generated';
+import type { DB, SpendingLimits } from '../../platform/database/schema.generated';
 import { createConflictError } from '../../platform/http/errors';
 import { getShowRow } from '../shows';
 import { listCommitments } from './commitments';
 import { calculateCommittedCents } from './committed-amount';
 
-type SpendingLimit = Selectable<SpendingLimits>;
+export type SpendingLimit = Selectable<SpendingLimits>;
 type LimitKey = Pick<SpendingLimit, 'userId' | 'showId'>;
 
-export function findSpendingLimit(db: Queryable, key: LimitKey): Promise<SpendingLimit | undefined> {
+function selectSpendingLimits(
+  db: Queryable,
+  showId: string,
+  userIds: string[],
+): SelectQueryBuilder<DB, 'spendingLimits', SpendingLimit> {
   return db
     .selectFrom('spendingLimits')
     .selectAll()
-    .where((eb) => eb.and(key))
-    .executeTakeFirst();
+    .where('showId', '=', showId)
+    .where('userId', '=', sql<string>`any(${userIds})`);
+}
+
+/** By user id. */
+export async function loadSpendingLimits(
+  db: Queryable,
+  showId: string,
+  userIds: string[],
+): Promise<Map<string, SpendingLimit>> {
+  const limits = await selectSpendingLimits(db, showId, userIds).execute();
+  return new Map(limits.map((limit) => [limit.userId, limit]));
 }
 
 /** Whatever adds a commitment holds this lock from its check to its commit, so two cannot share the same headroom. */
@@ -24,14 +38,7 @@ export function lockSpendingLimits(
   showId: string,
   userIds: string[],
 ): Promise<SpendingLimit[]> {
-  return tx
-    .selectFrom('spendingLimits')
-    .selectAll()
-    .where('showId', '=', showId)
-    .where('userId', '=', sql<string>`any(${userIds})`)
-    .orderBy('userId')
-    .forNoKeyUpdate()
-    .execute();
+  return selectSpendingLimits(tx, showId, userIds).orderBy('userId').forNoKeyUpdate().execute();
 }
 
 /** Refuses a limit below what is already committed: it would let a leader take back a bid. */

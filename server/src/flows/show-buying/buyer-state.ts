@@ -1,50 +1,95 @@
+import type { Address } from '@lca/contract/checkout-setup';
 import type { BuyerState, OwnBid, Win } from '@lca/contract/show-buying';
-import { getShowRow } from '../../features/shows';
+import { sql } from 'kysely';
+import { loadAddresses } from '../../features/accounts';
+import { getShowRow, type ShowRow } from '../../features/shows';
 import {
   calculateCommittedCents,
-  findSpendingLimit,
   getNextShippingCents,
   listCommitments,
+  loadSpendingLimits,
+  type Commitment,
+  type SpendingLimit,
 } from '../../features/spending-limits';
-import type { Queryable } from '../../platform/database/database';
+import type { Queryable, Transaction } from '../../platform/database/database';
+import { groupBy } from '../../platform/group-by';
 
-function listWins(db: Queryable, showId: string, buyerId: string): Promise<Win[]> {
+/** What is stored about one buyer in one show. */
+interface BuyerRecords {
+  show: ShowRow;
+  address: Address | undefined;
+  limit: SpendingLimit | undefined;
+  wins: Win[];
+  commitments: Commitment[];
+  bids: OwnBid[];
+}
+
+function listWins(db: Queryable, showId: string, buyerIds: string[]): Promise<(Win & { buyerId: string })[]> {
   return db
     .selectFrom('orders')
-    .select(['id', 'title', 'photoUrl', 'itemCents', 'shippingCents', 'taxCents', 'totalCents'])
-    .where((eb) => eb.and({ showId, buyerId }))
+    .select(['id', 'buyerId', 'title', 'photoUrl', 'itemCents', 'shippingCents', 'taxCents', 'totalCents'])
+    .where('showId', '=', showId)
+    .where('buyerId', '=', sql<string>`any(${buyerIds})`)
     .where('status', 'not in', ['cancelled', 'refunded'])
     .orderBy('createdAt', 'desc')
     .execute();
 }
 
-function listOwnBids(db: Queryable, showId: string, bidderId: string): Promise<OwnBid[]> {
+function listOwnBids(
+  db: Queryable,
+  showId: string,
+  bidderIds: string[],
+): Promise<(OwnBid & { bidderId: string })[]> {
   return db
     .selectFrom('bids')
     .innerJoin('auctions', 'auctions.id', 'bids.auctionId')
-    .distinctOn('auctionId')
+    .distinctOn(['auctionId', 'bidderId'])
     .select((eb) => [
       'auctionId as lotId',
+      'bidderId',
       eb.fn.coalesce('maxCents', 'amountCents').as('maxCents'),
       'isVoid',
     ])
-    .where((eb) => eb.and({ showId, bidderId }))
+    .where('showId', '=', showId)
+    .where('bidderId', '=', sql<string>`any(${bidderIds})`)
     .where('bids.kind', '!=', 'automatic')
     .orderBy('auctionId')
+    .orderBy('bidderId')
     .orderBy('sequence', 'desc')
     .execute();
 }
 
-export async function getBuyerState(
-  db: Queryable,
+/** One result for each of `buyerIds`, in order. */
+export async function listBuyerRecords(
+  tx: Transaction,
   showId: string,
-  userId: string,
+  buyerIds: string[],
+): Promise<BuyerRecords[]> {
+  const [show, addressesByUserId, limitsByUserId, wins, commitments, bids] = await Promise.all([
+    getShowRow(tx, showId),
+    loadAddresses(tx, buyerIds),
+    loadSpendingLimits(tx, showId, buyerIds),
+    listWins(tx, showId, buyerIds),
+    listCommitments(tx, showId, buyerIds),
+    listOwnBids(tx, showId, buyerIds),
+  ]);
+  const winsByBuyerId = groupBy(wins, (win) => win.buyerId);
+  const commitmentsByBuyerId = groupBy(commitments, (commitment) => commitment.buyerId);
+  const bidsByBidderId = groupBy(bids, (bid) => bid.bidderId);
+  return buyerIds.map((buyerId) => ({
+    show,
+    address: addressesByUserId.get(buyerId),
+    limit: limitsByUserId.get(buyerId),
+    wins: winsByBuyerId.get(buyerId) ?? [],
+    commitments: commitmentsByBuyerId.get(buyerId) ?? [],
+    bids: bidsByBidderId.get(buyerId) ?? [],
+  }));
+}
+
+export function calculateBuyerState(
+  { show, limit, wins, commitments, bids }: BuyerRecords,
   taxRate: number | null,
-): Promise<BuyerState> {
-  const show = await getShowRow(db, showId);
-  const limit = await findSpendingLimit(db, { showId, userId });
-  const wins = await listWins(db, showId, userId);
-  const commitments = await listCommitments(db, showId, [userId]);
+): BuyerState {
   return {
     taxRate,
     nextShippingCents: getNextShippingCents(
@@ -55,6 +100,6 @@ export async function getBuyerState(
     totalCents: wins.reduce((sumCents, win) => sumCents + win.totalCents, 0),
     limitCents: limit?.limitCents ?? null,
     committedCents: calculateCommittedCents(commitments, show, taxRate ?? limit?.taxRate ?? 0),
-    bids: await listOwnBids(db, showId, userId),
+    bids,
   };
 }

@@ -1,10 +1,11 @@
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Settings } from '../settings';
 import { sendError } from './error-handler';
+import { compileSerializer } from './serializer';
 import { assertStorableInput } from './storable-input';
 
 const MAX_JSON_BYTES = 1024 * 1024;
@@ -23,17 +24,6 @@ function acceptEmptyJsonBody(http: FastifyInstance): void {
 const compileValidator: typeof validatorCompiler = (route) => {
   let validate: ReturnType<typeof validatorCompiler> | undefined;
   return (input) => (validate ??= validatorCompiler({ ...route, schema: z.compile(route.schema) }))(input);
-};
-
-/** A coalesced read answers a crowd with one object, which is then validated and encoded once. */
-const compileSerializer: typeof serializerCompiler = (route) => {
-  const serialize = serializerCompiler(route);
-  const jsonByOutput = new WeakMap<object, string>();
-  return (output: object) => {
-    const json = jsonByOutput.get(output) ?? serialize(output);
-    jsonByOutput.set(output, json);
-    return json;
-  };
 };
 
 export async function createHttpServer(

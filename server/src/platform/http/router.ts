@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, Rout
 import type { Authenticate, Session } from '../session';
 import { createForbiddenError, createSignInRequiredError } from './errors';
 import type { CountRequest } from './request-limiter';
+import { compileSerializer } from './serializer';
 import { addUploadRoute } from './upload';
 
 declare module 'fastify' {
@@ -15,6 +16,11 @@ declare module 'fastify' {
 
 export type RouteInput<E extends Endpoint> = ParsedEndpointInput<E> & {
   session: E['access'] extends 'public' ? Session | null : Session;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+type ParsedRouteInput = Pick<FastifyRequest, 'params' | 'query' | 'session'> & {
   request: FastifyRequest;
   reply: FastifyReply;
 };
@@ -30,6 +36,8 @@ export interface Router {
     endpoint: E,
     handler: (input: RouteInput<E>) => Promise<NoInfer<RouteOutput<E>> | ApiError>,
   ) => void;
+  /** Runs the handler of another GET endpoint, with its access check, and returns its response as JSON text. */
+  readJson: (endpoint: Endpoint, input: ParsedRouteInput) => Promise<string>;
   endpoints: readonly Endpoint[];
 }
 
@@ -71,10 +79,25 @@ function assertAccess(session: Session | null, access: Endpoint['access']): void
 
 export function createRouter(http: FastifyInstance): Router {
   const endpoints: Endpoint[] = [];
+  const jsonReaders = new Map<Endpoint, (input: ParsedRouteInput) => Promise<string>>();
   return {
     endpoints,
+    readJson(endpoint, input) {
+      const readJson = jsonReaders.get(endpoint);
+      if (!readJson) throw new Error(`${endpoint.path} has no handler`);
+      assertAccess(input.session, endpoint.access);
+      return readJson(input);
+    },
     handle(endpoint, handler) {
       endpoints.push(endpoint);
+      const serialize = compileSerializer({
+        method: endpoint.method,
+        url: endpoint.path,
+        schema: endpoint.response,
+      });
+      jsonReaders.set(endpoint, async (input) =>
+        serialize(await handler(input as RouteInput<typeof endpoint>)),
+      );
       const route: RouteOptions = {
         method: endpoint.method,
         url: endpoint.path,

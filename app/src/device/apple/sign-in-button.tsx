@@ -10,7 +10,7 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypt
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../ui/theme';
-import { hasErrorCode } from './error-code';
+import { hasErrorCode } from '../error-code';
 import type { AppleSignInButtonProps } from './types';
 
 async function requestCredential(): Promise<AppleCredential> {

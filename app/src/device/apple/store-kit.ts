@@ -13,7 +13,7 @@ import {
   restorePurchases,
   type Purchase,
 } from 'expo-iap';
-import { hasErrorCode } from './error-code';
+import { hasErrorCode } from '../error-code';
 import type { Store, StoreTransaction } from './types';
 
 let isConnected = false;
@@ -76,7 +76,8 @@ export const storeKit: Store = {
   },
   async restoreTransactions() {
     await ensureConnection();
-    await restorePurchases();
+    // expo-iap gives a cancelled Apple ID prompt no error code of its own. StoreKit still lists the purchases it knows.
+    await restorePurchases().catch(() => undefined);
     return convertPurchases(await getAvailablePurchases());
   },
   async listUnfinishedTransactions() {

@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import Share from 'react-native-share';
+import { hasErrorCode } from '../error-code';
 import { BYTE_ORDER_MARK, type Documents } from './types';
 
 export const phoneDocuments: Documents = {
@@ -16,7 +17,14 @@ export const phoneDocuments: Documents = {
     file.write(BYTE_ORDER_MARK + text);
     await Share.open({ url: file.uri, type: 'text/csv', failOnCancel: false });
   },
-  printHtml: (html) => printAsync({ html }),
+  async printHtml(html) {
+    try {
+      await printAsync({ html });
+    } catch (error) {
+      // iOS rejects with this code when the user closes the print dialog.
+      if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
+    }
+  },
   copyText: async (text) => {
     await setStringAsync(text);
   },

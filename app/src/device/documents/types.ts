@@ -4,6 +4,7 @@ export interface PickedFile {
   file: Blob;
 }
 
+/** No call rejects because the user cancelled it. */
 export interface Documents {
   /** Resolves to null when the user cancels. */
   pickCsv: () => Promise<PickedFile | null>;

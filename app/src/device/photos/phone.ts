@@ -1,4 +1,5 @@
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
+import { hasErrorCode } from '../error-code';
 import type { PhotoPicker, PhotoSource, PickedPhoto } from './types';
 
 const PERMISSION_ERROR_CODES = ['E_NO_LIBRARY_PERMISSION', 'E_NO_CAMERA_PERMISSION'];
@@ -23,15 +24,11 @@ async function openPicker(source: PhotoSource, maxFiles: number): Promise<Image[
   return ImagePicker.openPicker({ ...PICKER_OPTIONS, multiple: true, maxFiles });
 }
 
-function getPickerErrorCode(error: unknown): string {
-  return error instanceof Error && 'code' in error ? String(error.code) : '';
-}
-
 async function openCropScreen(uri: string): Promise<PickedPhoto | null> {
   try {
     return toPickedPhoto(await ImagePicker.openCropper({ ...PICKER_OPTIONS, ...CROP_OPTIONS, path: uri }));
   } catch (error) {
-    if (getPickerErrorCode(error) === 'E_PICKER_CANCELLED') return null;
+    if (hasErrorCode(error, 'E_PICKER_CANCELLED')) return null;
     throw error;
   }
 }
@@ -42,9 +39,8 @@ export const phonePhotoPicker: PhotoPicker = {
     try {
       return (await openPicker(source, maxCount)).map(toPickedPhoto);
     } catch (error) {
-      const code = getPickerErrorCode(error);
-      if (code === 'E_PICKER_CANCELLED') return [];
-      if (PERMISSION_ERROR_CODES.includes(code)) return 'denied';
+      if (hasErrorCode(error, 'E_PICKER_CANCELLED')) return [];
+      if (PERMISSION_ERROR_CODES.some((code) => hasErrorCode(error, code))) return 'denied';
       throw error;
     }
   },

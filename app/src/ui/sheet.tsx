@@ -15,7 +15,7 @@ import { Text } from './text';
 import { colors, EDGE, useIsWide } from './theme';
 import { ToastHost } from './toast';
 import { useAndroidBack } from './use-android-back';
-import { DISCARD_CONFIRMATION } from './use-discard-guard';
+import { DISCARD_CONFIRMATION, useUnloadGuard } from './use-discard-guard';
 
 interface SheetProps extends ContentAreaProps {
   title: string;
@@ -39,6 +39,7 @@ function useGuardedClose(
 ): [requestClose: () => void, setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void] {
   const confirm = useConfirm();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  useUnloadGuard(hasUnsavedChanges);
 
   function requestClose(): void {
     if (hasUnsavedChanges) confirm({ ...DISCARD_CONFIRMATION, onConfirm: onClose });

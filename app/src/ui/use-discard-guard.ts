@@ -1,4 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useRuntime } from '../api/runtime';
 import { useConfirm } from './confirm';
 
 export const DISCARD_CONFIRMATION = {
@@ -9,10 +11,16 @@ export const DISCARD_CONFIRMATION = {
   isDestructive: true,
 };
 
-/** Asks before Back discards a form's changes. Leave a saved form with `StackActions.replace`, which is not asked about. */
+export function useUnloadGuard(hasUnsavedChanges: boolean): void {
+  const { guardUnload } = useRuntime().device;
+  useEffect(() => (hasUnsavedChanges ? guardUnload() : undefined), [guardUnload, hasUnsavedChanges]);
+}
+
+/** Asks before Back or a reload discards a form's changes. Leave a saved form with `StackActions.replace`, which is not asked about. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
   const confirm = useConfirm();
+  useUnloadGuard(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     const onConfirm = (): void => navigation.dispatch(action);
     if (action.type === 'REPLACE') onConfirm();

@@ -44,9 +44,10 @@ export function createTestDevice() {
     createId: randomUUID,
     playHaptic: jest.fn(),
     keepAwake: () => () => undefined,
+    guardUnload: () => () => undefined,
     openSettings: jest.fn(),
     CardForm: View,
-    documents: {},
+    documents: { shareLink: jest.fn(async () => undefined) },
     keyboard: null,
     apple: { SignInButton: null, store: null },
     media: {

@@ -9,7 +9,11 @@ const storage: ListableStorage = {
   removeItem: (key) => Promise.resolve().then(() => localStorage.removeItem(key)),
 };
 
-function subscribeToEvents(target: EventTarget, eventNames: string[], listener: () => void): () => void {
+function subscribeToEvents(
+  target: EventTarget,
+  eventNames: string[],
+  listener: (event: Event) => void,
+): () => void {
   const controller = new AbortController();
   for (const name of eventNames) target.addEventListener(name, listener, { signal: controller.signal });
   return () => controller.abort();
@@ -43,5 +47,6 @@ export const browserSystem: System = {
   // Browsers have no haptic engine.
   playHaptic: () => undefined,
   keepAwake,
+  guardUnload: () => subscribeToEvents(window, ['beforeunload'], (event) => event.preventDefault()),
   openSettings: null,
 };

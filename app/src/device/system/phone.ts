@@ -57,6 +57,8 @@ export function createPhoneSystem(): System {
       void activateKeepAwakeAsync(tag);
       return () => void deactivateKeepAwake(tag);
     },
+    // A phone gives no notice before it ends an app.
+    guardUnload: () => () => undefined,
     openSettings: () => void Linking.openSettings(),
   };
 }

@@ -25,6 +25,8 @@ export interface System {
   playHaptic: (kind: 'tap' | 'warning' | 'success') => void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake: () => () => void;
+  /** Makes a browser ask before it reloads or closes the page, until the returned function is called. */
+  guardUnload: () => () => void;
   /** Null where the app cannot open the system's settings. */
   openSettings: (() => void) | null;
 }

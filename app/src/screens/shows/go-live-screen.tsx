@@ -35,7 +35,7 @@ function GoLiveForm({
   const isCamera = startsNow && !usesOtherCamera;
   const camera = useCamera(isCamera);
   const [, setCameraShowId] = useCameraShowId();
-  useDiscardGuard(form.formState.isDirty);
+  useDiscardGuard(form.formState.isDirty || cover.isDirty);
 
   const submit = createSubmitHandler(form, async (values) => {
     const { id } = await api.call(showEndpoints.createShow, {

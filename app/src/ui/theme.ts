@@ -45,7 +45,8 @@ export const textVariants = {
   badge: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 14 },
 } satisfies Record<string, TextStyle>;
 
-const WIDE_BREAKPOINT = 900;
+/** Above the width of the largest phone in landscape, which is too low for the wide layouts. */
+const WIDE_BREAKPOINT = 960;
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_BREAKPOINT;
@@ -57,6 +58,14 @@ const SHORT_BREAKPOINT = 720;
 export function useIsShort(): boolean {
   const { width, height } = useWindowDimensions();
   return width < WIDE_BREAKPOINT && height < SHORT_BREAKPOINT;
+}
+
+const LANDSCAPE_PHONE = { minWidth: 640, maxHeight: 480 };
+
+/** Occurs only in a browser: the phone app is locked to portrait. */
+export function useIsLandscapePhone(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= LANDSCAPE_PHONE.minWidth && width < WIDE_BREAKPOINT && height <= LANDSCAPE_PHONE.maxHeight;
 }
 
 /** A stable hue for a name, so that generated art and avatars keep their colour. */

@@ -1,14 +1,43 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { registerGlobals, RTCView, type MediaStream as NativeMediaStream } from 'react-native-webrtc';
 import type { HlsViewProps, Media, StreamViewProps } from './types';
 import { webRtcGlobals } from './webrtc-globals';
 
+interface FrameSize {
+  width: number;
+  height: number;
+}
+
+/** Fills its parent. With `landscapeSize`, it sits above the chat and the lot that cover a phone's lower half. */
+function VideoFrame({
+  landscapeSize,
+  children,
+}: {
+  landscapeSize: FrameSize | undefined;
+  children: ReactNode;
+}): ReactNode {
+  // A player reports a size of 0 until it knows the real one.
+  const style = landscapeSize?.height
+    ? { aspectRatio: landscapeSize.width / landscapeSize.height }
+    : styles.fullHeight;
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <View style={styles.spaceAbove} />
+      <View testID="video-frame" style={[styles.frame, style]}>
+        {children}
+      </View>
+      <View style={styles.spaceBelow} />
+    </View>
+  );
+}
+
 function StreamView({ stream, isMuted, isMirrored, shouldFill }: StreamViewProps): ReactNode {
   const nativeStream = stream as unknown as NativeMediaStream;
-  const [hasPortraitFrames, setHasPortraitFrames] = useState(true);
+  const [frameSize, setFrameSize] = useState<FrameSize>();
+  const hasPortraitFrames = !frameSize || frameSize.height > frameSize.width;
   // Android reports the camera's frame size before rotation. The app is locked to portrait, and so is its camera.
   const isPortrait = hasPortraitFrames || nativeStream.getVideoTracks().some((track) => !track.remote);
 
@@ -20,28 +49,40 @@ function StreamView({ stream, isMuted, isMirrored, shouldFill }: StreamViewProps
   }, [nativeStream, isMuted]);
 
   return (
-    <RTCView
-      streamURL={nativeStream.toURL()}
-      mirror={isMirrored}
-      objectFit={shouldFill && isPortrait ? 'cover' : 'contain'}
-      onDimensionsChange={({ nativeEvent }) => setHasPortraitFrames(nativeEvent.height > nativeEvent.width)}
-      style={StyleSheet.absoluteFill}
-    />
+    <VideoFrame landscapeSize={shouldFill && !isPortrait ? frameSize : undefined}>
+      <RTCView
+        streamURL={nativeStream.toURL()}
+        mirror={isMirrored}
+        objectFit={shouldFill && isPortrait ? 'cover' : 'contain'}
+        onDimensionsChange={({ nativeEvent }) => setFrameSize(nativeEvent)}
+        style={StyleSheet.absoluteFill}
+      />
+    </VideoFrame>
   );
 }
 
-function HlsView({ url, isMuted, onPlaying, onError }: HlsViewProps): ReactNode {
+function HlsView({ url, isMuted, shouldFill, onPlaying, onError }: HlsViewProps): ReactNode {
   const player = useVideoPlayer({ uri: url, contentType: 'hls' }, (createdPlayer) => createdPlayer.play());
+  const [frameSize, setFrameSize] = useState<FrameSize>();
+  const isPortrait = frameSize !== undefined && frameSize.height > frameSize.width;
   useEffect(() => {
     player.muted = isMuted;
   }, [player, isMuted]);
+  useEventListener(player, 'videoTrackChange', ({ videoTrack }) => setFrameSize(videoTrack?.size));
   useEventListener(player, 'playToEnd', onError);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'readyToPlay') onPlaying();
     if (status === 'error') onError();
   });
   return (
-    <VideoView player={player} nativeControls={false} contentFit="contain" style={StyleSheet.absoluteFill} />
+    <VideoFrame landscapeSize={shouldFill && !isPortrait ? frameSize : undefined}>
+      <VideoView
+        player={player}
+        nativeControls={false}
+        contentFit={shouldFill && isPortrait ? 'cover' : 'contain'}
+        style={StyleSheet.absoluteFill}
+      />
+    </VideoFrame>
   );
 }
 
@@ -54,3 +95,10 @@ export function createPhoneMedia(): Media {
   registerGlobals();
   return { ...webRtcGlobals, runsInBackground: false, releaseStream, StreamView, HlsView };
 }
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxHeight: '100%', alignSelf: 'center' },
+  fullHeight: { height: '100%' },
+  spaceAbove: { flex: 1 },
+  spaceBelow: { flex: 3 },
+});

@@ -2,7 +2,7 @@ import type { Endpoint, EndpointInput, EndpointOutput } from './endpoint';
 import { ApiError, errorBodySchema } from './errors';
 
 const JSON_TIMEOUT_MS = 30_000;
-const UPLOAD_TIMEOUT_MS = 180_000;
+export const UPLOAD_TIMEOUT_MS = 180_000;
 export const UNREACHABLE = {
   code: 'unreachable',
   message: "Can't reach the server. Check your connection and try again.",

@@ -1,6 +1,4 @@
 import type { User } from '@lca/contract/accounts';
-import { createApiClient, type ApiClient } from '@lca/contract/client';
-import { isTransientError } from '@lca/contract/errors';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
@@ -10,38 +8,24 @@ import { startOfflineCache } from './offline-cache';
 import { createRoomLoader } from './room-loader';
 import { createServerClock, type ServerClock } from './server-clock';
 import { loadSessionStore, type SessionStore } from './session';
+import { createSessionApi, type SessionApi } from './session-api';
+import { shouldRetry } from './should-retry';
 import { createSocket, type AppSocket } from './socket';
 
 /** The app's long-lived objects, created once at start. */
 export interface Runtime {
   device: Device;
   session: SessionStore;
-  api: ApiClient;
+  api: SessionApi;
   clock: ServerClock;
   socket: AppSocket;
   queryClient: QueryClient;
 }
 
-/** Sends the current token. Only the server's refusal of that token signs the user out; a network failure never does. */
-function createSessionApi(serverUrl: string, session: SessionStore, onUnreachable: () => void): ApiClient {
-  return {
-    call(endpoint, ...input) {
-      const token = session.getState().credentials?.token;
-      function onStatus(status: number): void {
-        if (status === 0) onUnreachable();
-        const isTokenRefused = status === 401 && endpoint.access !== 'public';
-        if (isTokenRefused && session.getState().credentials?.token === token)
-          session.setState({ credentials: null });
-      }
-      return createApiClient({ serverUrl, token, onStatus }).call(endpoint, ...input);
-    },
-  };
-}
-
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { retry: (failureCount, error) => failureCount < 2 && isTransientError(error) },
+      queries: { retry: shouldRetry },
       // A mutation fails at once while offline. Bids, purchases and chat must never be sent later.
       mutations: { networkMode: 'always' },
     },

@@ -8,14 +8,13 @@ import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { invalidateEndpoints } from '../../api/queries';
 import { useRuntime } from '../../api/runtime';
+import { shouldRetry } from '../../api/should-retry';
 import { AmountRow } from '../../ui/amount-row';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm';
 import { NestedFooter } from '../../ui/content-area';
 import { ErrorText } from '../../ui/text';
 import { PriceLines } from './checkout-summary';
-
-const MAX_RETRY_COUNT = 3;
 
 interface BuyNowFormProps {
   quote: PriceBreakdown;
@@ -36,7 +35,7 @@ export function BuyNowForm({ quote, isQuoteLoading, sendPurchase, invalidates }:
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: (totalCents: number) => sendPurchase({ id: purchaseId, totalCents }),
-    retry: (failureCount, failure) => failureCount < MAX_RETRY_COUNT && isTransientError(failure),
+    retry: shouldRetry,
     onSuccess: () => device.playHaptic('success'),
     onError(failure) {
       device.playHaptic('warning');

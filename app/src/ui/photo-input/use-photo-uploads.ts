@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useRuntime } from '../../api/runtime';
-import { uploadPhoto } from '../../api/upload-photo';
 import type { PhotoSource, PickedPhoto } from '../../device/photos/types';
 import { showToast } from '../toast';
 
@@ -48,10 +47,12 @@ export function usePhotoUploads(maxCount: number, initialUrls: string[] = []): P
         current.map((upload) => (upload.key === key ? { key, picked, ...status } : upload)),
       );
     setStatus({ progress: 0 });
-    uploadPhoto(runtime, picked, (progress) => setStatus({ progress })).then(
-      (url) => setStatus({ url }),
-      (error: unknown) => setStatus({ error: (error as Error).message }),
-    );
+    runtime.api
+      .uploadPhoto(picked.file, (progress) => setStatus({ progress }))
+      .then(
+        (url) => setStatus({ url }),
+        (error: unknown) => setStatus({ error: (error as Error).message }),
+      );
   }
 
   async function pickAndUpload(source: PhotoSource): Promise<void> {

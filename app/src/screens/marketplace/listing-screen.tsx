@@ -1,5 +1,6 @@
 import type { Listing } from '@lca/contract/listings';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useUser } from '../../api/runtime';
 import { BidHistory } from '../../features/listings/bid-history';
@@ -9,13 +10,25 @@ import { ListingGallery } from '../../features/listings/listing-gallery';
 import { SellerActions } from '../../features/listings/seller-actions';
 import { useLiveListing } from '../../features/listings/use-listings';
 import { GuideValue } from '../../features/price-guide/guide-value';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Column, Panel, Row } from '../../ui/layout';
 import { ReportButton } from '../../ui/report-button';
 import { Screen } from '../../ui/screen';
 import { QueryView, Skeleton, SkeletonRows } from '../../ui/states';
 import { useIsWide } from '../../ui/theme';
 import { useScreenTitle } from '../../ui/use-screen-title';
+import { useShareLink } from '../../ui/use-share-link';
+
+function HeaderActions({ listing }: { listing: Listing }): ReactNode {
+  const shareListing = useShareLink(listing.title, `/listings/${listing.id}`);
+  const isSeller = useUser()?.id === listing.sellerId;
+  return (
+    <>
+      <IconButton icon={Share} label="Share this listing" onPress={shareListing} />
+      {!isSeller && <ReportButton targetType="listing" targetId={listing.id} />}
+    </>
+  );
+}
 
 function ListingActions({ listing }: { listing: Listing }): ReactNode {
   if (useUser()?.id === listing.sellerId) return <SellerActions listing={listing} />;
@@ -67,16 +80,12 @@ function ListingContent({ listing }: { listing: Listing }): ReactNode {
 export function ListingScreen({ route }: StaticScreenProps<{ listingId: string }>): ReactNode {
   const query = useLiveListing(route.params.listingId);
   useScreenTitle(query.data?.title);
-  const user = useUser();
   const isWide = useIsWide();
   return (
     <Screen
       isFullWidth
       title=""
-      actions={
-        query.data &&
-        query.data.sellerId !== user?.id && <ReportButton targetType="listing" targetId={query.data.id} />
-      }
+      actions={query.data && <HeaderActions listing={query.data} />}
       footer={query.data && !isWide && <ListingActions listing={query.data} />}
     >
       <QueryView

@@ -6,6 +6,7 @@ import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import MonitorUp from 'lucide-react-native/icons/monitor-up';
 import Pin from 'lucide-react-native/icons/pin';
+import Share from 'lucide-react-native/icons/share';
 import Video from 'lucide-react-native/icons/video';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
@@ -39,6 +40,7 @@ import { BackButton } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { useIsWide } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
+import { useShareLink } from '../../ui/use-share-link';
 import { ConsoleQuickLotSheet, SoldSheet } from './console-sheets';
 import { CurrentLotGuideValue } from './current-lot-guide-value';
 import { AddLotToShowSheet, HostLots } from './host-lots';
@@ -106,6 +108,12 @@ function GoLiveButtons(): ReactNode {
       />
     </>
   );
+}
+
+function ShareShowButton(): ReactNode {
+  const { id, title } = useRoomShow();
+  const shareShow = useShareLink(title, `/shows/${id}`);
+  return <Button isCompact variant="secondary" icon={Share} label="Share" onPress={shareShow} />;
 }
 
 /** A mouse cannot drag a row sideways, so on a wide screen the buttons wrap. */
@@ -182,9 +190,11 @@ function Console(): ReactNode {
             onPress={() => setSheet('edit-show')}
           />
         )}
+        {!isLive && <ShareShowButton />}
         <Button isCompact variant="secondary" icon={Grid3x3} label="Break" onPress={openBreak} />
         {isLive && <HostGiveawayButton showId={show.id} onStart={() => setSheet('giveaway')} />}
         <Button isCompact variant="secondary" icon={Pin} label="Pin" onPress={() => setSheet('pin')} />
+        {isLive && <ShareShowButton />}
         <Button
           isCompact
           variant="secondary"

@@ -2,6 +2,7 @@ import { isCheckoutSetupComplete } from '@lca/contract/checkout-setup';
 import type { Lot } from '@lca/contract/shows';
 import { useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
+import Share from 'lucide-react-native/icons/share';
 import Store from 'lucide-react-native/icons/store';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -32,6 +33,7 @@ import { Text } from '../../ui/text';
 import { TOUCH_TARGET, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useOpenTab } from '../../ui/use-open-tab';
+import { useShareLink } from '../../ui/use-share-link';
 import { CurrentLotGuideValue } from './current-lot-guide-value';
 import { RoomOverlays } from './room-overlays';
 import { ShowVideo } from './show-video';
@@ -68,6 +70,7 @@ export function LiveRoom(): ReactNode {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const isWide = useIsWide();
+  const shareShow = useShareLink(show.title, `/shows/${show.id}`);
   const setup = useCheckoutSetup().data;
   const [isMuted, setIsMuted] = useState(false);
   const [areLotsOpen, setAreLotsOpen] = useState(false);
@@ -98,6 +101,9 @@ export function LiveRoom(): ReactNode {
         onPress={() => navigation.navigate('Shop', { sellerId: show.hostId })}
       />
       <MyWinsShortcut showId={show.id} />
+      {isWide && (
+        <RoomShortcut icon={Share} label="Share" accessibilityLabel="Share this show" onPress={shareShow} />
+      )}
     </>
   );
 
@@ -114,6 +120,7 @@ export function LiveRoom(): ReactNode {
           show.status !== 'ended' && (
             <Row>
               <ChatInput showId={show.id} />
+              {!isWide && <IconButton icon={Share} label="Share this show" onPress={shareShow} />}
               <IconButton
                 icon={isMuted ? VolumeX : Volume2}
                 label={isMuted ? 'Turn sound on' : 'Turn sound off'}

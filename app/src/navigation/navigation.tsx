@@ -18,11 +18,20 @@ import { tradeRoutes } from './routes/trades';
 import { ScreenLayout } from './screen-layout';
 import { Tabs } from './tabs';
 
+/** The tabs have their own side bar, and a show needs the width for its three panes. */
+const FULL_WINDOW_ROUTES = ['Tabs', 'Show'];
+
 const RootStack = createNativeStackNavigator({
   // A screen opened from a link has the tabs beneath it, so Back stays in the app.
   initialRouteName: 'Tabs',
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => <ScreenLayout>{children}</ScreenLayout>,
+  screenLayout: ({ route, options, children }) => (
+    <ScreenLayout
+      hasSideBar={!FULL_WINDOW_ROUTES.includes(route.name) && options.presentation !== 'transparentModal'}
+    >
+      {children}
+    </ScreenLayout>
+  ),
   screens: {
     Tabs,
     ...accountRoutes,

@@ -1,4 +1,3 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
@@ -6,25 +5,33 @@ import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../ui/text';
 import { colors, RADIUS, useIsWide } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 
 const TAB_ICONS = { Home: House, Marketplace: Store, Sell: CirclePlus, Collection: Layers, Profile: User };
+type TabName = keyof typeof TAB_ICONS;
+
+interface TabBarProps {
+  /** Absent beside a screen that is above the tabs. */
+  selectedName?: string;
+  onSelect: (name: TabName) => void;
+}
 
 /** A bottom bar on a phone, and a side bar on a wide screen. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ selectedName, onSelect }: TabBarProps): ReactNode {
   const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
   const tabs = Object.entries(TAB_ICONS).map(([name, Icon]) => {
-    const isSelected = state.routes[state.index]?.name === name;
+    const isSelected = name === selectedName;
     const color = isSelected ? 'gold' : 'muted';
     return (
       <Touchable
         key={name}
         role="tab"
         aria-selected={isSelected}
-        // Without `merge`, the tab would lose its search and filters.
-        onPress={() => navigation.navigate(name, undefined, { merge: true })}
+        onPress={() => onSelect(name as TabName)}
         style={isWide ? [styles.sideTab, isSelected && styles.selectedSideTab] : styles.bottomTab}
       >
         <Icon size={22} color={colors[color]} />

@@ -10,7 +10,13 @@ import { TabBar } from './tab-bar';
 
 export const Tabs = createBottomTabNavigator({
   backBehavior: 'fullHistory',
-  tabBar: (props) => <TabBar {...props} />,
+  tabBar: ({ state, navigation }) => (
+    <TabBar
+      selectedName={state.routes[state.index]?.name}
+      // Without `merge`, the tab would lose its search and filters.
+      onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+    />
+  ),
   screens: {
     Home: { screen: HomeScreen, linking: '', options: { title: 'Live now' } },
     Marketplace: { screen: MarketplaceScreen, linking: 'marketplace', options: { title: 'Marketplace' } },

@@ -227,6 +227,7 @@ test('a refused form focuses the field with the error', async ({ environment, op
   await fillFields(page, { Price: '1,25', Title: 'Boxed Game Boy' });
   await getButton(page, 'Publish listing').click();
   await expect(page.getByLabel('Price', { exact: true })).toBeFocused();
+  await expect(page.getByLabel('Price', { exact: true })).toHaveCSS('border-color', 'rgb(255, 107, 107)');
 });
 
 test('"Show more" adds the next page of listings to a profile', async ({ environment, openApp }) => {
@@ -236,4 +237,28 @@ test('"Show more" adds the next page of listings to a profile', async ({ environ
   const page = await openApp(`/users/${seller.handle}`);
   await getButton(page, 'Show more').click();
   await expect(getButton(page, /Oldest listing/)).toBeVisible();
+});
+
+test("on a wide screen, a listing's side bar returns to the search", async ({ environment, openApp }) => {
+  await publishListing(await signUp(environment.url), { title: 'Boxed Game Boy' });
+  const page = await openApp('/marketplace?q=boxed', null, (newPage) =>
+    newPage.setViewportSize({ width: 1280, height: 800 }),
+  );
+  await getVisibleText(page, 'Boxed Game Boy').click();
+  await expect(getButton(page, 'Share this listing')).toBeVisible();
+  await captureScreen(page, 'listing-side-bar');
+  await page.getByRole('tab', { name: 'Marketplace' }).click();
+  await expect(page).toHaveURL('/marketplace?q=boxed');
+});
+
+test('a reload asks before it discards a form', async ({ environment, openApp }) => {
+  const page = await openApp('/list-item', await signUp(environment.url));
+  await page.getByLabel('Title', { exact: true }).pressSequentially('Mew');
+  const dialogTypes = [];
+  page.on('dialog', (dialog) => {
+    dialogTypes.push(dialog.type());
+    void dialog.accept();
+  });
+  await page.reload();
+  expect(dialogTypes).toEqual(['beforeunload']);
 });

@@ -17,3 +17,14 @@ export function PriceChange({ ratio }: { ratio: number | null }): ReactNode {
     </Text>
   );
 }
+
+/** "+6.4% in 30 days · ", to start a line of facts. Renders nothing without a `ratio`. */
+export function MonthlyChangePrefix({ ratio }: { ratio: number | null }): ReactNode {
+  if (ratio === null) return null;
+  return (
+    <>
+      <PriceChange ratio={ratio} />
+      {' in 30 days · '}
+    </>
+  );
+}

@@ -110,7 +110,7 @@ export function SelectField<Value>({
       <Touchable
         aria-label={`${fieldProps.label}: ${selectedLabel}`}
         onPress={() => setIsOpen(true)}
-        style={[inputStyles.box, styles.row]}
+        style={[inputStyles.box, styles.row, fieldProps.error ? inputStyles.invalid : null]}
       >
         <Text grow numberOfLines={1}>
           {selectedLabel}

@@ -68,7 +68,7 @@ export function Input({ ref, style, autoFocus, onBlur, ...props }: InputProps): 
         setIsFocused(false);
         onBlur?.(event);
       }}
-      style={[inputStyles.box, inputStyles.text, style, isFocused && inputStyles.focused]}
+      style={[inputStyles.box, inputStyles.text, isFocused && inputStyles.focused, style]}
     />
   );
 }

@@ -10,7 +10,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useUser } from '../../api/runtime';
 import { ChartRangeChips } from '../../ui/chart-range';
-import { formatCount } from '../../ui/format';
+import { formatCount, joinFacts } from '../../ui/format';
 import { Column } from '../../ui/layout';
 import { LineChart } from '../../ui/line-chart';
 import { QueryView, Skeleton } from '../../ui/states';
@@ -30,12 +30,13 @@ function Totals({
         {formatCents(totalCents)}
       </Text>
       <Text variant="caption" color="muted">
-        {changeRatio === null ? (
-          '—'
-        ) : (
-          <SignedAmount cents={changeCents} suffix={`(${Math.abs(changeRatio * 100).toFixed(1)}%)`} />
+        {changeRatio !== null && (
+          <>
+            <SignedAmount cents={changeCents} suffix={`(${Math.abs(changeRatio * 100).toFixed(1)}%)`} />
+            {' in 30 days · '}
+          </>
         )}
-        {` in 30 days · ${formatCount(totalQuantity, 'item')}${isSample ? ' · Sample data' : ''}`}
+        {joinFacts([formatCount(totalQuantity, 'item'), isSample && 'Sample data'])}
       </Text>
     </Column>
   );

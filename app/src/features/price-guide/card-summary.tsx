@@ -11,7 +11,7 @@ import { formatCount } from '../../ui/format';
 import { Column, Panel, Row } from '../../ui/layout';
 import { Photo } from '../../ui/photo';
 import { PhotoViewerButton } from '../../ui/photo-viewer';
-import { PriceChange } from '../../ui/price-change';
+import { MonthlyChangePrefix } from '../../ui/price-change';
 import { Skeleton } from '../../ui/states';
 import { Heading, Text } from '../../ui/text';
 import { describeBasis } from './describe-estimate';
@@ -35,8 +35,8 @@ export function CardSummary({ profile }: { profile: CardProfile }): ReactNode {
         </Text>
         {estimate && (
           <Text variant="caption" color="muted">
-            <PriceChange ratio={calculateChangeRatio(estimate.valueCents, estimate.previousCents)} />
-            {` in 30 days · ${describeBasis(estimate)}`}
+            <MonthlyChangePrefix ratio={calculateChangeRatio(estimate.valueCents, estimate.previousCents)} />
+            {describeBasis(estimate)}
           </Text>
         )}
         {estimate?.isAllGrades && (

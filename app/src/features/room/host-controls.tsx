@@ -57,7 +57,7 @@ export function LotControls({ onAddLot }: { onAddLot: () => void }): ReactNode {
         <LotActionButton
           label="Next lot"
           detail={
-            nextLot && `${nextLot.title} · ${formatCents(nextLot.startCents)} · ${nextLot.durationSec} s`
+            nextLot && `${formatCents(nextLot.startCents)} · ${nextLot.durationSec} s · ${nextLot.title}`
           }
           color={canOpen ? 'gold' : 'raised'}
           onPress={openLot}

@@ -1,9 +1,9 @@
 import { formatCents } from '@lca/contract/money';
 import type { SharedCollection } from '@lca/contract/sharing';
 import type { ReactNode } from 'react';
-import { formatCount } from '../../ui/format';
+import { formatCount, joinFacts } from '../../ui/format';
 import { Column } from '../../ui/layout';
-import { PriceChange } from '../../ui/price-change';
+import { MonthlyChangePrefix } from '../../ui/price-change';
 import { Text } from '../../ui/text';
 import { TraderRow } from './trader-row';
 
@@ -16,8 +16,8 @@ export function SharedCollectionHeader({ collection }: { collection: SharedColle
           {formatCents(totalCents)}
         </Text>
         <Text variant="caption" color="muted">
-          <PriceChange ratio={changeRatio} />
-          {` in 30 days · ${formatCount(totalQuantity, 'item')}${isSample ? ' · Sample data' : ''}`}
+          <MonthlyChangePrefix ratio={changeRatio} />
+          {joinFacts([formatCount(totalQuantity, 'item'), isSample && 'Sample data'])}
         </Text>
       </Column>
       <TraderRow user={owner} />

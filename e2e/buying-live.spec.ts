@@ -49,7 +49,7 @@ test('a raised maximum, and being outbid, survive a reload', async ({ environmen
   const { lot, rival, page } = await joinShow(environment, openApp);
   const initialBox = await getButton(page, /^Bid \$1/).boundingBox();
   await getButton(page, /^Bid \$1/).click();
-  await getButton(page, 'Agree and bid $1').click();
+  await getButton(page, /^Agree and bid \$1\b/).click();
   await getButton(page, 'Max bid').click();
   await fillFields(page, { 'Your maximum': '40' });
   await getButton(page, 'Set maximum').click();
@@ -66,7 +66,7 @@ test('signing out drops "You were outbid"', async ({ environment, openApp }) => 
   const { lot, buyer, rival, page } = await joinShow(environment, openApp);
   await bidOnLot(rival, lot.id, 100, 900);
   await getButton(page, /^Bid \$2/).click();
-  await getButton(page, 'Agree and bid $2').click();
+  await getButton(page, /^Agree and bid \$2\b/).click();
   await expect(getVisibleText(page, 'You were outbid')).toBeVisible();
   await buyer.call(accountEndpoints.signOut);
   await expect(getVisibleText(page, 'slabby is winning')).toBeVisible();
@@ -168,6 +168,8 @@ test("the video plays on, through a purchase from the host's shop and a change o
   await getButton(page, 'Close').click();
   await captureScreen(page, 'room-video');
 
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(getButton(page, 'Lots')).toBeInViewport({ ratio: 1 });
   await page.setViewportSize({ width: 1280, height: 800 });
   await expect(page.getByRole('heading', { name: 'Chat' })).toBeVisible();
   expect(await video.evaluate((element) => element.isConnected && !element.paused)).toBe(true);

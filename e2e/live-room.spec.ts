@@ -33,13 +33,21 @@ test('a tap that began before the price moved does not bid the new amount', asyn
   openApp,
 }) => {
   const { lot, page } = await joinOpenLot(environment, openApp);
-  await getButton(page, /^Bid \$1/).hover();
+  const rival = await signUpBuyer(environment.url);
+  await getButton(page, /^Bid \$1/).click();
+  await getButton(page, /^Agree and bid \$1\b/).hover();
   await page.mouse.down();
-  await bidOnLot(await signUpBuyer(environment.url), lot.id, 50_000);
-  await expect(getButton(page, /^Bid \$525/)).toBeVisible();
+  await bidOnLot(rival, lot.id, 50_000);
+  await expect(getButton(page, /^Agree and bid \$525\b/)).toBeVisible();
   await page.mouse.up();
-  await getButton(page, 'Agree and bid $1').click();
   await expect(getVisibleText(page, 'The minimum bid is now $525.')).toBeVisible();
+
+  await getButton(page, /^Bid \$525/).hover();
+  await page.mouse.down();
+  await bidOnLot(await signUpBuyer(environment.url), lot.id, 60_000);
+  await expect(getButton(page, /^Bid \$625/)).toBeVisible();
+  await page.mouse.up();
+  await expect(getVisibleText(page, 'The minimum bid is now $625.')).toBeVisible();
 });
 
 test('an unusually high custom bid is confirmed first', async ({ environment, openApp }) => {
@@ -60,7 +68,7 @@ test('a bid answered with 503 offers a retry', async ({ environment, openApp }) 
     { times: 3 },
   );
   await getButton(page, /^Bid \$1/).click();
-  await getButton(page, 'Agree and bid $1').click();
+  await getButton(page, /^Agree and bid \$1\b/).click();
   await getButton(page, 'Retry').click();
   await expect(getButton(page, /^You're winning/)).toBeVisible();
 });

@@ -111,7 +111,7 @@ test('the production server runs an auction from the camera to the charge', asyn
 
   await getButton(hostPage, /^Next lot/).click();
   await getButton(buyerPage, /^Bid \$18/).click();
-  await getButton(buyerPage, 'Agree and bid $18').click();
+  await getButton(buyerPage, /^Agree and bid \$18\b/).click();
   await expect(getVisibleText(buyerPage, 'You won Griffey #1')).toBeVisible();
   await hostPage.goto('/orders/sales');
   await expect(getVisibleText(hostPage, /^Paid$/)).toBeVisible();

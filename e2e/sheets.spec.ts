@@ -38,8 +38,8 @@ test.describe('a double tap', () => {
 
   test('on a first bid does not agree to the terms', async ({ environment, openApp }) => {
     const page = await joinOpenLot(environment, openApp, installClock);
-    await doubleTap(page, getButton(page, /^Bid \$1/), getButton(page, 'Agree and bid $1'));
-    await expect(getButton(page, 'Agree and bid $1')).toBeVisible();
+    await doubleTap(page, getButton(page, /^Bid \$1/), getButton(page, /^Agree and bid \$1\b/));
+    await expect(getButton(page, /^Agree and bid \$1\b/)).toBeVisible();
   });
 });
 

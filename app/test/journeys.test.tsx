@@ -46,7 +46,16 @@ describe('bidding', () => {
     const { url } = await openLiveLot();
     await launchApp({ url, account: await signUpBuyer(SERVER_URL) });
     await pressButton(/^Bid \$1/);
-    await pressButton('Agree and bid $1');
+    await pressButton(/^Agree and bid \$1\b/);
+    await waitForText(/You're winning/);
+  });
+
+  test("the first bid's sheet follows the price", async () => {
+    const { lot, url } = await openLiveLot();
+    await launchApp({ url, account: await signUpBuyer(SERVER_URL) });
+    await pressButton(/^Bid \$1/);
+    await bidOnLot(await signUpBuyer(SERVER_URL), lot.id, 500);
+    await pressButton(/^Agree and bid \$6\b/);
     await waitForText(/You're winning/);
   });
 
@@ -88,6 +97,13 @@ test('an edit to a collection item reaches the server', async () => {
 });
 
 describe('links', () => {
+  test("Share gives the show's link to the share sheet", async () => {
+    const { lot, url } = await openLiveLot();
+    const { documents } = await launchApp({ url });
+    await pressButton('Share this show');
+    expect(documents.shareLink).toHaveBeenCalledWith(expect.any(String), `${SERVER_URL}/shows/${lot.showId}`);
+  });
+
   test('Back from a link that started the app leads to Home', async () => {
     await launchApp({ url: (await openLiveLot()).url });
     await waitForText('Sign in to bid');

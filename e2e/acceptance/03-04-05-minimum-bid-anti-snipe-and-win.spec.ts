@@ -61,7 +61,7 @@ test('a host goes live from a camera, two viewers outbid each other, and the win
 
   await test.step('check 3: on $18, $18.50 is rejected and $19 accepted; from $20 the increment is $5', async () => {
     await getButton(ann, /^Bid \$18/).click();
-    await getButton(ann, 'Agree and bid $18').click();
+    await getButton(ann, /^Agree and bid \$18\b/).click();
     await expect(getButton(bob, /^Bid \$19/)).toBeVisible();
     await getButton(bob, 'Custom').click();
     await fillFields(bob, { 'Your bid': '18.50' });

@@ -1,6 +1,6 @@
 import type { Lot } from '@lca/contract/shows';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
 import { useUser } from '../../api/runtime';
@@ -11,48 +11,13 @@ import { Text } from '../../ui/text';
 import { colors, RADIUS } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
+import { BidButton } from './bid-button';
 import { getBidButtonState, type BidButtonState, type BidContext } from './bid-button-state';
 import { CustomBidSheet } from './custom-bid-sheet';
 import { FirstBidSheet } from './first-bid-sheet';
-import { LotActionButton } from './lot-action-button';
 import { useCurrentLot, useRoomShow } from './room-store';
 import { useBuyerState } from './use-buyer-state';
-import { usePlaceBid, type LotBid } from './use-place-bid';
-
-/** A press acts on what the button said when the finger went down, even if the price has moved since. */
-function BidButton({
-  state,
-  onPress,
-}: {
-  state: BidButtonState;
-  onPress: (state: BidButtonState) => void;
-}): ReactNode {
-  const stateAtTouchStart = useRef<BidButtonState>(null);
-  const idleColor = state.action === null && state.isWinning ? 'green' : 'raised';
-
-  // The capture phase runs at the touch itself; `onPressIn` is delayed in browsers.
-  function captureState(): boolean {
-    stateAtTouchStart.current = state.action ? state : null;
-    return false;
-  }
-
-  function handlePress(): void {
-    // A keyboard or screen reader presses without a touch.
-    onPress(stateAtTouchStart.current ?? state);
-    stateAtTouchStart.current = null;
-  }
-
-  return (
-    <Row grow onStartShouldSetResponderCapture={captureState}>
-      <LotActionButton
-        label={state.label}
-        detail={state.detail}
-        color={state.action ? 'gold' : idleColor}
-        onPress={handlePress}
-      />
-    </Row>
-  );
-}
+import { usePlaceBid } from './use-place-bid';
 
 /** Its width is fixed, so that a new label does not move the bid button. */
 function SideButton({
@@ -74,17 +39,29 @@ function SideButton({
 }
 
 interface BidButtonsProps extends Omit<BidContext, 'lot' | 'secondsLeft'> {
+  hasAcceptedTerms: boolean;
   onPress: (state: BidButtonState) => void;
   onOpenLot: (lot: Lot) => void;
 }
 
 /** The part of the controls that re-renders with every bid. */
-function BidButtons({ onPress, onOpenLot, ...bidder }: BidButtonsProps): ReactNode {
+function BidButtons({ hasAcceptedTerms, onPress, onOpenLot, ...bidder }: BidButtonsProps): ReactNode {
   const lot = useCurrentLot();
   const secondsLeft = useSecondsLeft(lot?.endsAt ?? null);
   const [customLotId, setCustomLotId] = useState<string | null>(null);
+  const [firstBidLotId, setFirstBidLotId] = useState<string | null>(null);
   const isLeader = bidder.handle !== null && lot?.leaderHandle === bidder.handle;
   const buttonState = getBidButtonState({ ...bidder, lot, secondsLeft });
+
+  function handleBidButtonPress(state: BidButtonState): void {
+    if (state.action === 'bid' && !hasAcceptedTerms) setFirstBidLotId(state.lotId);
+    else onPress(state);
+  }
+
+  function handleFirstBidPress(state: BidButtonState): void {
+    setFirstBidLotId(null);
+    onPress(state);
+  }
 
   return (
     <>
@@ -97,7 +74,15 @@ function BidButtons({ onPress, onOpenLot, ...bidder }: BidButtonsProps): ReactNo
           onPress={() => setCustomLotId(lot?.id ?? null)}
         />
       )}
-      <BidButton state={buttonState} onPress={onPress} />
+      <BidButton state={buttonState} onPress={handleBidButtonPress} />
+      {lot?.id === firstBidLotId && (
+        <FirstBidSheet
+          lot={lot}
+          buttonState={buttonState}
+          onPress={handleFirstBidPress}
+          onClose={() => setFirstBidLotId(null)}
+        />
+      )}
       {lot?.id === customLotId && lot.status === 'open' && (
         <CustomBidSheet lot={lot} isLeader={isLeader} onClose={() => setCustomLotId(null)} />
       )}
@@ -115,37 +100,20 @@ export function BidControls({
   const isOnline = useIsOnline();
   const isConnected = useIsSocketConnected();
   const { placeBid, isSending, hasAcceptedTerms } = usePlaceBid({ onError: showErrorToast });
-  const [firstBid, setFirstBid] = useState<LotBid | null>(null);
-
-  function placeFirstBid(bid: LotBid): void {
-    setFirstBid(null);
-    placeBid(bid);
-  }
 
   function handlePress(state: BidButtonState): void {
     if (state.action === 'sign_in') navigation.navigate('SignIn');
     if (state.action === 'set_up_checkout') navigation.navigate('CheckoutSetup');
-    if (state.action !== 'bid') return;
-    const bid = { lotId: state.lotId, amountCents: state.amountCents };
-    if (hasAcceptedTerms) placeBid(bid);
-    else setFirstBid(bid);
+    if (state.action === 'bid') placeBid({ lotId: state.lotId, amountCents: state.amountCents });
   }
 
   return (
     <Row gap={8} align="stretch">
       <BidButtons
-        {...{ handle, buyerState, needsCheckoutSetup, isOnline, isConnected, isSending }}
+        {...{ handle, buyerState, needsCheckoutSetup, isOnline, isConnected, isSending, hasAcceptedTerms }}
         onPress={handlePress}
         onOpenLot={onOpenLot}
       />
-      {firstBid && (
-        <FirstBidSheet
-          bid={firstBid}
-          buyerState={buyerState}
-          onBid={placeFirstBid}
-          onClose={() => setFirstBid(null)}
-        />
-      )}
     </Row>
   );
 }

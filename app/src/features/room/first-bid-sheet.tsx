@@ -1,29 +1,46 @@
 import { formatCents } from '@lca/contract/money';
-import type { BuyerState } from '@lca/contract/show-buying';
+import type { Lot } from '@lca/contract/shows';
 import type { ReactNode } from 'react';
 import { BidTerms } from '../../ui/bid-terms';
-import { Button } from '../../ui/button';
+import { Column, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { describeCost } from './describe-cost';
-import type { LotBid } from './use-place-bid';
+import { BidButton } from './bid-button';
+import type { BidButtonState } from './bid-button-state';
+import { LotPrice } from './lot-panel';
+import { LotCountdown, LotProgressBar } from './lot-timer';
 
 interface FirstBidSheetProps {
-  bid: LotBid;
-  buyerState: BuyerState | undefined;
-  onBid: (bid: LotBid) => void;
+  lot: Lot;
+  buttonState: BidButtonState;
+  onPress: (state: BidButtonState) => void;
   onClose: () => void;
 }
 
-/** Shown once per account and device. Every later bid is a single tap. */
-export function FirstBidSheet({ bid, buyerState, onBid, onClose }: FirstBidSheetProps): ReactNode {
+/** Shown once per account and device. It covers the lot's panel, so it repeats the live price, clock and button. */
+export function FirstBidSheet({ lot, buttonState, onPress, onClose }: FirstBidSheetProps): ReactNode {
+  const label =
+    buttonState.action === 'bid'
+      ? `Agree and bid ${formatCents(buttonState.amountCents)}`
+      : buttonState.label;
+  const footer = (
+    <Row>
+      <BidButton state={{ ...buttonState, label }} onPress={onPress} />
+    </Row>
+  );
   return (
-    <Sheet title="Your first bid" onClose={onClose}>
-      <Text variant="label" isNumeric>
-        {describeCost(bid.amountCents, buyerState)}
-      </Text>
+    <Sheet title="Your first bid" footer={footer} onClose={onClose}>
       <BidTerms />
-      <Button label={`Agree and bid ${formatCents(bid.amountCents)}`} onPress={() => onBid(bid)} />
+      <Column gap={8}>
+        <Row gap={12}>
+          <Text grow variant="label" numberOfLines={2}>
+            {lot.title}
+          </Text>
+          <LotCountdown lot={lot} />
+          <LotPrice lot={lot} />
+        </Row>
+        <LotProgressBar lot={lot} />
+      </Column>
     </Sheet>
   );
 }

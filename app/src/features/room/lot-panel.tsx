@@ -34,7 +34,7 @@ function OutbidNotice({ leaderHandle }: { leaderHandle: string }): ReactNode {
   );
 }
 
-function LotPrice({ lot }: { lot: Lot }): ReactNode {
+export function LotPrice({ lot }: { lot: Lot }): ReactNode {
   const { currentCents, startCents } = useLiveLot(lot);
   const price = formatCents(currentCents ?? startCents);
   return (

@@ -1,4 +1,5 @@
 import type { User } from '@lca/contract/accounts';
+import type { ApiClient } from '@lca/contract/client';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
@@ -8,7 +9,7 @@ import { startOfflineCache } from './offline-cache';
 import { createRoomLoader } from './room-loader';
 import { createServerClock, type ServerClock } from './server-clock';
 import { loadSessionStore, type SessionStore } from './session';
-import { createSessionApi, type SessionApi } from './session-api';
+import { createSessionApi } from './session-api';
 import { shouldRetry } from './should-retry';
 import { createSocket, type AppSocket } from './socket';
 
@@ -16,7 +17,7 @@ import { createSocket, type AppSocket } from './socket';
 export interface Runtime {
   device: Device;
   session: SessionStore;
-  api: SessionApi;
+  api: ApiClient;
   clock: ServerClock;
   socket: AppSocket;
   queryClient: QueryClient;

@@ -1,3 +1,4 @@
+import { photoEndpoints } from '@lca/contract/photos';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createStore } from 'zustand';
 import { createSessionApi } from './session-api';
@@ -17,7 +18,8 @@ async function failUpload(status, response) {
   const session = createStore(() => ({ credentials: { token: 'token' } }));
   const onUnreachable = vi.fn();
   const api = createSessionApi('', session, onUnreachable);
-  await expect(api.uploadPhoto(new Blob([]), vi.fn())).rejects.toMatchObject({ status });
+  const upload = api.call(photoEndpoints.uploadPhoto, { formData: new FormData(), onProgress: vi.fn() });
+  await expect(upload).rejects.toMatchObject({ status });
   return { session, onUnreachable };
 }
 

@@ -1,5 +1,7 @@
+import { photoEndpoints } from '@lca/contract/photos';
 import { useMemo, useState } from 'react';
 import { useRuntime } from '../../api/runtime';
+import type { UploadInput } from '../../api/send-upload';
 import type { PhotoSource, PickedPhoto } from '../../device/photos/types';
 import { showToast } from '../toast';
 
@@ -47,12 +49,15 @@ export function usePhotoUploads(maxCount: number, initialUrls: string[] = []): P
         current.map((upload) => (upload.key === key ? { key, picked, ...status } : upload)),
       );
     setStatus({ progress: 0 });
-    runtime.api
-      .uploadPhoto(picked.file, (progress) => setStatus({ progress }))
-      .then(
-        (url) => setStatus({ url }),
-        (error: unknown) => setStatus({ error: (error as Error).message }),
-      );
+    const input: UploadInput = {
+      formData: new FormData(),
+      onProgress: (progress) => setStatus({ progress }),
+    };
+    input.formData.append('file', picked.file);
+    runtime.api.call(photoEndpoints.uploadPhoto, input).then(
+      ({ url }) => setStatus({ url }),
+      (error: unknown) => setStatus({ error: (error as Error).message }),
+    );
   }
 
   async function pickAndUpload(source: PhotoSource): Promise<void> {

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createBatcher } from './batcher';
 
 const createDoubler = () => vi.fn(async (_key, items) => items.map((item) => item * 2));
@@ -40,4 +40,18 @@ test('an item beyond the queue limit is refused with 503', async () => {
   const submit = createBatcher({ maxQueueLength: 2 }, createDoubler());
   const results = await Promise.allSettled([submit('a', 1), submit('a', 2), submit('a', 3)]);
   expect(results).toMatchObject([{ value: 2 }, { value: 4 }, { reason: { status: 503 } }]);
+});
+
+test('items that arrive quickly, but one at a time, come to share a batch', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => vi.useRealTimers());
+  const processBatch = createDoubler();
+  const submit = createBatcher({ maxQueueLength: 500 }, processBatch);
+  const results = [];
+  for (let item = 0; item < 500; item++) {
+    results.push(submit('a', item));
+    await setImmediate();
+  }
+  await Promise.all(results);
+  expect(processBatch.mock.calls.length).toBeLessThan(250);
 });

@@ -1,6 +1,8 @@
 import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import { createUnavailableError } from './http/errors';
 
+const CROWD_BATCHES_PER_SECOND = 50;
+
 interface QueuedItem<Item, Result> {
   item: Item;
   resolve: (result: Result) => void;
@@ -10,8 +12,20 @@ interface QueuedItem<Item, Result> {
 interface BatcherLimits {
   /** An item beyond this is refused with 503. */
   maxQueueLength: number;
-  /** The pause after a batch of several items, so that a crowd costs a few large batches instead of many small ones. */
+  /** The pause between batches in a crowd, so that it costs a few large batches instead of many small ones. */
   pauseMs?: number;
+}
+
+/** Each call returns how many calls the current second has had. */
+function createRateCounter(): () => number {
+  let countedSecond = 0;
+  let callCount = 0;
+  return () => {
+    const second = Math.floor(performance.now() / 1000);
+    callCount = second === countedSecond ? callCount + 1 : 1;
+    countedSecond = second;
+    return callCount;
+  };
 }
 
 /**
@@ -24,6 +38,7 @@ export function createBatcher<Item, Result>(
   processBatch: (key: string, items: Item[]) => Promise<Result[]>,
 ): (key: string, item: Item) => Promise<Result> {
   const queues = new Map<string, QueuedItem<Item, Result>[]>();
+  const countBatch = createRateCounter();
 
   async function drainQueue(key: string, queue: QueuedItem<Item, Result>[]): Promise<void> {
     queues.set(key, queue);
@@ -39,7 +54,9 @@ export function createBatcher<Item, Result>(
       } catch (error) {
         for (const { reject } of batch) reject(error);
       }
-      if (batch.length > 1 && pauseMs > 0) await sleep(pauseMs);
+      // Node accepts one connection per turn of the event loop, so a crowd can also arrive one item at a time.
+      const isCrowd = batch.length > 1 || countBatch() > CROWD_BATCHES_PER_SECOND;
+      if (isCrowd && pauseMs > 0) await sleep(pauseMs);
     }
     queues.delete(key);
   }

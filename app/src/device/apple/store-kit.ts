@@ -76,8 +76,12 @@ export const storeKit: Store = {
   },
   async restoreTransactions() {
     await ensureConnection();
-    // expo-iap gives a cancelled Apple ID prompt no error code of its own. StoreKit still lists the purchases it knows.
-    await restorePurchases().catch(() => undefined);
+    try {
+      await restorePurchases();
+    } catch (error) {
+      // A cancelled Apple ID prompt has no error code of its own. Either way, StoreKit may know a purchase already.
+      if ((await getAvailablePurchases()).length === 0) throw error;
+    }
     return convertPurchases(await getAvailablePurchases());
   },
   async listUnfinishedTransactions() {

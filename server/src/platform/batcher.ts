@@ -1,7 +1,8 @@
 import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import { createUnavailableError } from './http/errors';
 
-const CROWD_BATCHES_PER_SECOND = 50;
+/** A crowd is this many items within a second. */
+const CROWD_ITEM_COUNT = 100;
 
 interface QueuedItem<Item, Result> {
   item: Item;
@@ -16,29 +17,18 @@ interface BatcherLimits {
   pauseMs?: number;
 }
 
-/** Each call returns how many calls the current second has had. */
-function createRateCounter(): () => number {
-  let countedSecond = 0;
-  let callCount = 0;
-  return () => {
-    const second = Math.floor(performance.now() / 1000);
-    callCount = second === countedSecond ? callCount + 1 : 1;
-    countedSecond = second;
-    return callCount;
-  };
-}
-
 /**
  * Keeps one call of `processBatch` in flight per key. The items of one turn of the event loop form the first batch,
  * and those that arrive during a batch form the next. `processBatch` returns one result per item, in order; if it
  * rejects, so does every item of that batch.
  */
 export function createBatcher<Item, Result>(
-  { maxQueueLength, pauseMs = 20 }: BatcherLimits,
+  { maxQueueLength, pauseMs = 100 }: BatcherLimits,
   processBatch: (key: string, items: Item[]) => Promise<Result[]>,
 ): (key: string, item: Item) => Promise<Result> {
   const queues = new Map<string, QueuedItem<Item, Result>[]>();
-  const countBatch = createRateCounter();
+  const arrivalTimesMs = new Array<number>(CROWD_ITEM_COUNT).fill(-Infinity);
+  const isCrowded = (): boolean => performance.now() - (arrivalTimesMs[0] ?? 0) < 1000;
 
   async function drainQueue(key: string, queue: QueuedItem<Item, Result>[]): Promise<void> {
     queues.set(key, queue);
@@ -54,15 +44,15 @@ export function createBatcher<Item, Result>(
       } catch (error) {
         for (const { reject } of batch) reject(error);
       }
-      // Node accepts one connection per turn of the event loop, so a crowd can also arrive one item at a time.
-      const isCrowd = batch.length > 1 || countBatch() > CROWD_BATCHES_PER_SECOND;
-      if (isCrowd && pauseMs > 0) await sleep(pauseMs);
+      if (pauseMs > 0 && isCrowded()) await sleep(pauseMs);
     }
     queues.delete(key);
   }
 
   return (key, item) =>
     new Promise((resolve, reject) => {
+      arrivalTimesMs.shift();
+      arrivalTimesMs.push(performance.now());
       const queue = queues.get(key);
       if (!queue) void drainQueue(key, [{ item, resolve, reject }]);
       else if (queue.length < maxQueueLength) queue.push({ item, resolve, reject });

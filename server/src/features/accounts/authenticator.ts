@@ -32,6 +32,7 @@ export function createAuthenticator(
   const sessionsByToken = new LRUCache<string, Session>({
     max: MAX_CACHED_SESSIONS,
     ttl: SESSION_CACHE_TTL_MS,
+    noDeleteOnStaleGet: true,
   });
   let evictionCount = 0;
 
@@ -49,7 +50,7 @@ export function createAuthenticator(
 
   // Batched, so that a crowd joining at once takes one connection rather than the whole pool.
   const findSession = createBatcher(
-    { maxQueueLength: MAX_QUEUED_LOOKUPS, pauseMs: 5 },
+    { maxQueueLength: MAX_QUEUED_LOOKUPS, pauseMs: 15 },
     async (_key, sessionIds: string[]) => {
       const sessions = await findSessions(db, sessionIds);
       return sessionIds.map((id) => sessions.get(id) ?? null);
@@ -57,7 +58,8 @@ export function createAuthenticator(
   );
 
   async function loadSession(token: string): Promise<Session | null> {
-    const sessionId = verifyToken(token);
+    // An expired entry still proves that the token's signature is valid.
+    const sessionId = sessionsByToken.peek(token, { allowStale: true })?.id ?? verifyToken(token);
     if (!sessionId) return null;
     const evictionCountBefore = evictionCount;
     const session = await findSession('sessions', sessionId);

@@ -18,7 +18,7 @@ interface GiveawayDependencies extends Pick<Platform, 'db' | 'router' | 'schedul
 export function registerGiveaways(dependencies: GiveawayDependencies): void {
   const { db, router, onOrderStatusChanged } = dependencies;
   const queueEntry = createBatcher(
-    { maxQueueLength: MAX_QUEUED_ENTRIES_PER_GIVEAWAY },
+    { maxQueueLength: MAX_QUEUED_ENTRIES_PER_GIVEAWAY, pauseMs: 50 },
     (giveawayId, requests: EntryRequest[]) => db.transact((tx) => saveEntryBatch(tx, giveawayId, requests)),
   );
 

@@ -1,9 +1,11 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { encodeTextFrame } from './text-frame';
 
+/** A pass that would take longer than this takes CPU from other work, such as a crowd that is joining. */
+const PASS_TARGET_MS = 140;
 /** Short, because Node accepts only one new connection per turn of the event loop. */
-const MIN_SLICE_MS = 0.3;
-const MAX_SLICE_MS = 3;
+const SLICE_MS = 0.3;
+const MAX_LATE_SLICE_MS = 5;
 /** In a flood, a frame keeps only this many of its newest droppable events. */
 const MAX_DROPPABLE_EVENTS_PER_FRAME = 20;
 
@@ -35,12 +37,13 @@ function encodeFrame(entries: LogEntry[]): Buffer {
   return encodeTextFrame(`[${encodedEvents.join(',')}]`);
 }
 
-/** Yields, and returns the end of the next slice. It lasts half of the pause, so a pass gets a third of a busy CPU. */
-async function waitForNextSlice(): Promise<number> {
+/** Yields, and returns the end of the next slice. A late pass gets two thirds of a busy CPU. */
+async function waitForNextSlice(dueTimeMs: number): Promise<number> {
   const pauseStartMs = performance.now();
   await yieldToEventLoop();
   const nowMs = performance.now();
-  return nowMs + Math.min(Math.max((nowMs - pauseStartMs) / 2, MIN_SLICE_MS), MAX_SLICE_MS);
+  if (nowMs < dueTimeMs) return nowMs + SLICE_MS;
+  return nowMs + Math.min(Math.max(2 * (nowMs - pauseStartMs), SLICE_MS), MAX_LATE_SLICE_MS);
 }
 
 export function createRoom<V extends Viewer>(): Room<V> {
@@ -61,14 +64,16 @@ export function createRoom<V extends Viewer>(): Room<V> {
 
   /** Events appended during a pass reach its remaining viewers at once, and the others in the next pass. */
   async function runPasses(): Promise<void> {
-    let sliceEndMs = performance.now() + MIN_SLICE_MS;
+    let sliceEndMs = performance.now() + SLICE_MS;
     while (log.length > 0) {
       const deliveredCount = log.length;
+      let dueTimeMs = performance.now();
       for (const [viewer, cursor] of cursors) {
+        dueTimeMs += PASS_TARGET_MS / cursors.size;
         if (cursor === getNextSequence()) continue;
         cursors.set(viewer, getNextSequence());
         viewer.sendFrame(getFrame(cursor));
-        if (performance.now() > sliceEndMs) sliceEndMs = await waitForNextSlice();
+        if (performance.now() > sliceEndMs) sliceEndMs = await waitForNextSlice(dueTimeMs);
       }
       log.splice(0, deliveredCount);
       logStartSequence += deliveredCount;

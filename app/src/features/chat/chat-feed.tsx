@@ -102,6 +102,7 @@ export function ChatFeed({
           extraData={rowHeight}
           recycleItems
           estimatedItemSize={TOUCH_TARGET}
+          getFixedItemSize={() => rowHeight}
           // In a busy chat, most rows above the visible ones are replaced before anyone scrolls to them.
           drawDistance={0}
           alignItemsAtEnd

@@ -6,7 +6,7 @@ import { useApiQuery } from '../../api/queries';
 import { useChannel } from '../../api/use-channel';
 
 /** Limits how often a busy chat is redrawn. */
-const BATCH_INTERVAL_MS = 400;
+const BATCH_INTERVAL_MS = 600;
 
 /**
  * The latest messages, oldest first: the fetched history plus what the socket has delivered since.

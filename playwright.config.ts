@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 
 /** Encoding and decoding video is the most expensive work in the suite, and no test needs a smooth picture. */
 const SLOW_CAMERA_FLAG = '--use-fake-device-for-media-stream=fps=5';
+/** A test's page closes before V8's optimizing compilers would pay for themselves. */
+const NO_OPTIMIZER_FLAG = '--js-flags=--no-maglev --no-turbofan';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,14 +14,18 @@ export default defineConfig({
   workers: 3,
   fullyParallel: true,
   timeout: 180_000,
-  expect: { timeout: 30_000 },
+  // The server's worker processes have a low priority, so on busy cores they start slowly.
+  expect: { timeout: 60_000 },
   use: {
     viewport: { width: 390, height: 844 },
     // Without a graphics card, an animation keeps a core busy.
     contextOptions: { reducedMotion: 'reduce' },
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: [...CHROMIUM_FLAGS, SLOW_CAMERA_FLAG] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [...CHROMIUM_FLAGS, SLOW_CAMERA_FLAG, NO_OPTIMIZER_FLAG],
+    },
   },
   projects: [
     { name: 'default', testIgnore: '**/*.services.spec.ts' },

@@ -7,12 +7,14 @@ import { uploadPhoto, type Account } from './api-actions';
 import { renderSlabPhoto } from './samples/slab-art';
 
 const DAY_MS = 86_400_000;
+/** Small, because the tests publish hundreds of listings and the server resizes each photo. */
+const PHOTO_WIDTH = 200;
 
 type ListingOverrides = Partial<z.input<typeof listingInputSchema>>;
 
 /** A $25 Buy Now card with free shipping, unless `overrides` says otherwise. */
 export async function publishListing(seller: Account, overrides: ListingOverrides = {}): Promise<Listing> {
-  const photos = overrides.photos ?? [await uploadPhoto(seller, await renderSlabPhoto(210))];
+  const photos = overrides.photos ?? [await uploadPhoto(seller, await renderSlabPhoto(210, PHOTO_WIDTH))];
   return seller.call(listingEndpoints.createListing, {
     body: {
       title: '1989 Upper Deck Ken Griffey Jr. #1',

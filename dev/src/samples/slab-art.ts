@@ -21,8 +21,8 @@ export function drawSlab(hue: number, glintOffset = 0): string {
     </g>`;
 }
 
-export function renderSlabPhoto(hue: number): Promise<Buffer> {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1440" viewBox="0 0 300 480">
+export function renderSlabPhoto(hue: number, width = 900): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${width * 1.6}" viewBox="0 0 300 480">
     <rect width="300" height="480" fill="#1f2430"/>${drawSlab(hue)}</svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
 }

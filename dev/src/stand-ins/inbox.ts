@@ -46,7 +46,7 @@ export async function startInbox(): Promise<Inbox> {
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   return {
-    smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}?pool=true`,
     mails,
     close: () => smtpServer.close(),
   };

@@ -8,8 +8,8 @@ const timeouts = {
   expect: { poll: { timeout: 20_000, interval: 20 } },
 };
 
-/** These mostly wait for real leases and timeouts, so they start first and the other files fill the CPU meanwhile. */
-const LONG_RUNNING_FILE_PATTERN = /(stress|restart)\.test\.ts$/;
+/** These mostly wait for leases or child processes, so they start first and the other files fill the CPU meanwhile. */
+const LONG_RUNNING_FILE_PATTERN = /(stress|restart|startup-errors|drain|worker-process)\.test\.ts$/;
 
 class LongRunningFirstSequencer extends BaseSequencer {
   override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {

@@ -172,13 +172,9 @@ test.describe('a sheet that is a route', () => {
     return page;
   }
 
-  test('takes the focus', async ({ openApp }) => {
+  test('takes the focus, and keeps it from the screen beneath', async ({ openApp }) => {
     const page = await openSignInSheet(openApp);
     await expect(page.locator('[role="dialog"]:focus-within')).toBeVisible();
-  });
-
-  test('keeps the focus from the screen beneath', async ({ openApp }) => {
-    const page = await openSignInSheet(openApp);
     const coveredTab = page.locator('[role="tab"]').first();
     await coveredTab.focus();
     await expect(coveredTab).not.toBeFocused();

@@ -3,6 +3,8 @@ import axe from 'axe-core';
 import { captureScreen } from './actions';
 
 export const SMALL_PHONE = { width: 360, height: 640 };
+/** `region` is slow, and its violations are never serious. */
+const AXE_OPTIONS = { resultTypes: ['violations'], rules: { region: { enabled: false } } };
 
 /** Goes to `path` as the browser's Back button does, which is several times faster than loading the app again. */
 export function navigateInApp(page, path) {
@@ -16,7 +18,8 @@ export function navigateInApp(page, path) {
 async function findAccessibilityViolations(page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const violations = await page.evaluate(
-    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+    async (options) => (await window.axe.run(options)).violations,
+    AXE_OPTIONS,
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -1,7 +1,7 @@
 import { CHROMIUM_FLAGS, findChromium } from '@lca/dev/testing/chromium';
 import { defineConfig } from '@playwright/test';
 
-/** Encoding and decoding video is the most expensive work in the suite, and no test needs a smooth picture. */
+/** Encoding and decoding video is expensive, and no test needs a smooth picture. */
 const SLOW_CAMERA_FLAG = '--use-fake-device-for-media-stream=fps=5';
 /** A test's page closes before V8's optimizing compilers would pay for themselves. */
 const NO_OPTIMIZER_FLAG = '--js-flags=--no-maglev --no-turbofan';
